@@ -1,0 +1,79 @@
+import { FormatError } from './errors';
+import type { Job } from './job';
+import { enforce, MB, type Limit } from './limits';
+
+export interface ByteSource {
+  readonly size: number;
+  /** True where going back means inflating again from the start. Such a source serves one read at a time. */
+  readonly sequential?: boolean;
+  /** Resolves to exactly `length` bytes. Use `readRange` for a range that came from the file. */
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+
+export const sourceOf = (bytes: Uint8Array): ByteSource => ({
+  size: bytes.length,
+  read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+});
+
+export function checkRange(offset: number, length: number, size: number): void {
+  if (!(offset >= 0 && length >= 0 && offset + length <= size)) throw new FormatError('it is cut short');
+}
+
+export function readRange(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {
+  checkRange(offset, length, source.size);
+  return source.read(offset, length);
+}
+
+/** Up to `length` bytes from the start. */
+export const readHead = (source: ByteSource, length: number): Promise<Uint8Array> =>
+  source.read(0, Math.min(length, source.size));
+
+export function windowOn(source: ByteSource, start: number, size: number): ByteSource {
+  checkRange(start, size, source.size);
+  return { size, sequential: source.sequential, read: (offset, length) => source.read(start + offset, length) };
+}
+
+/** Hands over the source in order, holding one chunk at a time. */
+export async function forEachChunk(
+  source: ByteSource,
+  job: Job,
+  take: (chunk: Uint8Array, offset: number) => void | Promise<void>,
+): Promise<void> {
+  for (let offset = 0; offset < source.size; offset += MB) {
+    const chunk = await source.read(offset, Math.min(MB, source.size - offset));
+    // An inflating source counts its own progress.
+    if (!source.sequential) job.advance(chunk.length);
+    await job.checkpoint();
+    await take(chunk, offset);
+  }
+}
+
+export async function readWhole(source: ByteSource, limit: Limit, job: Job): Promise<Uint8Array> {
+  enforce(limit, source.size);
+  if (source.size <= MB) return source.read(0, source.size);
+  const whole = new Uint8Array(source.size);
+  await forEachChunk(source, job, (chunk, offset) => whole.set(chunk, offset));
+  return whole;
+}
+
+/** Exact up to 2^53, which is more than any offset or size that a file can hold. */
+export function uint64At(view: DataView, offset: number, littleEndian = true): number {
+  const low = view.getUint32(offset + (littleEndian ? 0 : 4), littleEndian);
+  return view.getUint32(offset + (littleEndian ? 4 : 0), littleEndian) * 2 ** 32 + low;
+}
+
+// Engines cap the number of arguments to a call.
+const UNITS_PER_CALL = 8192;
+
+/** Makes a string of UTF-16 code units, which the phone's TextDecoder cannot do. */
+export function fromCodeUnits(units: Uint8Array | Uint16Array): string {
+  if (units.length <= UNITS_PER_CALL) return Reflect.apply(String.fromCharCode, null, units);
+  let text = '';
+  for (let at = 0; at < units.length; at += UNITS_PER_CALL)
+    text += fromCodeUnits(units.subarray(at, at + UNITS_PER_CALL));
+  return text;
+}
+
+export const hex32 = (value: number): string => `0x${(value >>> 0).toString(16).padStart(8, '0')}`;

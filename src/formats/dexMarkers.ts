@@ -1,0 +1,55 @@
+import type { DexTables } from './dexTables';
+
+/** What a compiler wrote about itself into the string table. */
+export interface CompilerMarker {
+  tool: 'D8' | 'R8' | 'L8';
+  version: string | null;
+  /** "debug" or "release". */
+  mode: string | null;
+  minApi: number | null;
+}
+
+const MARKER_PREFIX = '~~';
+const MAX_MARKERS = 32;
+// A merge by D8 adds its marker to those of the tools that really compiled the code.
+const TOOL_ORDER = ['R8', 'L8', 'D8'];
+
+/** The distinct markers, the most telling first. */
+export function readCompilerMarkers(dex: DexTables): CompilerMarker[] {
+  const { count } = dex.header.strings;
+  // Strings are sorted, so the markers are found without reading the rest.
+  let first = 0;
+  for (let high = count; first < high;) {
+    const middle = (first + high) >>> 1;
+    if (dex.string(middle) < MARKER_PREFIX) first = middle + 1;
+    else high = middle;
+  }
+  const markers = new Map<string, CompilerMarker>();
+  for (let index = first; index < Math.min(count, first + MAX_MARKERS); index++) {
+    const text = dex.string(index);
+    if (!text.startsWith(MARKER_PREFIX)) break;
+    const marker = parseMarker(text);
+    if (marker) markers.set(JSON.stringify(marker), marker);
+  }
+  return [...markers.values()].sort((a, b) => TOOL_ORDER.indexOf(a.tool) - TOOL_ORDER.indexOf(b.tool));
+}
+
+function parseMarker(text: string): CompilerMarker | null {
+  const tool = text.slice(2, 4);
+  if ((tool !== 'D8' && tool !== 'R8' && tool !== 'L8') || text[4] !== '{') return null;
+  let fields: Record<string, unknown>;
+  try {
+    fields = JSON.parse(text.slice(4));
+  } catch {
+    return null;
+  }
+  // This one shrank a library's class files, before any DEX was made.
+  if (fields.backend === 'cf') return null;
+  const { version, 'compilation-mode': mode, 'min-api': minApi } = fields;
+  return {
+    tool,
+    version: typeof version === 'string' ? version : null,
+    mode: typeof mode === 'string' ? mode : null,
+    minApi: typeof minApi === 'number' ? minApi : null,
+  };
+}

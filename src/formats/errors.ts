@@ -1,0 +1,16 @@
+/** Bytes that do not follow their format. The message is a clause that can follow a file's name. */
+export class FormatError extends Error {}
+
+/** Thrown at a checkpoint of a job that was stopped. */
+export class Cancelled extends Error {}
+
+export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
+
+/** Says why a part could not be read. A cancellation is no failure, so it is thrown on. */
+export function causeOf(error: unknown): string {
+  if (error instanceof Cancelled) throw error;
+  if (error instanceof FormatError) return error.message;
+  // The parsers leave single fields to DataView's own bounds check.
+  if (error instanceof RangeError) return 'it is cut short, or points past its own end';
+  return `unexpected error (${messageOf(error)})`;
+}

@@ -1,0 +1,62 @@
+import { Cancelled } from './errors';
+
+/** Gives the thread to the screen and resolves when the job may go on. */
+export type Pause = () => Promise<void>;
+
+// With one more step of work after it, a slice stays near a 16 ms frame.
+const SLICE_MS = 12;
+const PROGRESS_INTERVAL_MS = 150;
+
+/** The context of long work: it shares the thread, reports progress and can be stopped. */
+export class Job {
+  private sliceEnd = Date.now() + SLICE_MS;
+  private nextReport = 0;
+  private stopped = false;
+  private totalBytes = 0;
+  private stepStart = 0;
+  private stepEnd = 0;
+  private doneBytes = 0;
+
+  constructor(
+    private readonly pause: Pause,
+    public onProgress?: (fraction: number) => void,
+  ) {}
+
+  /** Lets a hot loop skip the cost of awaiting a checkpoint that would do nothing. */
+  get due(): boolean {
+    return this.stopped || Date.now() >= this.sliceEnd;
+  }
+
+  async checkpoint(): Promise<void> {
+    const now = Date.now();
+    if (!this.stopped && now >= this.sliceEnd) {
+      if (this.totalBytes > 0 && now >= this.nextReport) {
+        this.nextReport = now + PROGRESS_INTERVAL_MS;
+        this.onProgress?.(this.doneBytes / this.totalBytes);
+      }
+      await this.pause();
+      this.sliceEnd = Date.now() + SLICE_MS;
+    }
+    if (this.stopped) throw new Cancelled();
+  }
+
+  cancel(): void {
+    this.stopped = true;
+  }
+
+  /** Sets the amount of work that progress is measured against. */
+  plan(totalBytes: number): void {
+    this.totalBytes = totalBytes;
+    this.stepStart = this.stepEnd = this.doneBytes = 0;
+  }
+
+  /** Ends the previous share of the plan and begins the next, so a wrong estimate stays within its own step. */
+  step(bytes: number): void {
+    this.doneBytes = this.stepStart = this.stepEnd;
+    this.stepEnd = this.stepStart + bytes;
+  }
+
+  advance(bytes: number): void {
+    this.doneBytes = Math.min(this.stepEnd, this.doneBytes + bytes);
+  }
+}

@@ -1,0 +1,35 @@
+import { FormatError } from './errors';
+
+export const MB = 2 ** 20;
+
+const count = (max: number, what: string) => ({ max, text: `${max} ${what}` });
+const megabytes = (max: number, what: string) => ({ max: max * MB, text: `${max} MB for ${what}` });
+
+/** Each is well above what real packages need, and keeps a hostile file from taking the phone's time or memory. */
+export const LIMITS = {
+  entries: count(250_000, 'entries in an archive'),
+  directoryBytes: megabytes(64, 'a zip directory'),
+  xmlBytes: megabytes(16, 'an XML file'),
+  xmlDepth: count(256, 'nested XML elements'),
+  xmlElements: count(100_000, 'XML elements'),
+  poolCharacters: count(50_000_000, 'characters read from a string pool'),
+  tableBytes: megabytes(128, 'a resource table'),
+  referenceChain: count(32, 'resource references in a chain'),
+  iconBytes: megabytes(8, 'an icon'),
+  jsonBytes: megabytes(4, 'manifest.json'),
+  innerApks: count(1000, 'APKs in a bundle'),
+  libraries: count(5000, 'native libraries in an APK'),
+  programHeaderOffset: megabytes(512, 'the offset of ELF program headers'),
+  dexFiles: count(1000, 'DEX files'),
+  dexBytes: megabytes(128, 'a DEX file'),
+  nameLength: count(4096, 'characters in a name'),
+  packageDepth: count(128, 'levels of packages'),
+  indexedTypes: count(2_000_000, 'classes in the index'),
+  indexedPackages: count(200_000, 'packages in the index'),
+};
+
+export type Limit = keyof typeof LIMITS;
+
+export function enforce(limit: Limit, value: number): void {
+  if (value > LIMITS[limit].max) throw new FormatError(`it is over the limit of ${LIMITS[limit].text}`);
+}
