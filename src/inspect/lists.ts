@@ -1,0 +1,40 @@
+import TinyQueue from 'tinyqueue';
+
+export const sumOf = <T>(items: readonly T[], value: (item: T) => number): number =>
+  items.reduce((sum, item) => sum + value(item), 0);
+
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Sorts only as far as it is read, so the first screen of a long list costs one pass. It takes over `items`. */
+export function* inOrder<T>(items: T[], compare: (a: T, b: T) => number): Generator<T> {
+  const heap = new TinyQueue(items, compare);
+  while (heap.length > 0) yield heap.pop() as T;
+}
+
+/** Rows that are worked out when they are first wanted. */
+export class LazyList<T> {
+  private readonly known: T[] = [];
+  private readonly rest: Iterator<T>;
+
+  constructor(rows: Iterable<T>) {
+    this.rest = rows[Symbol.iterator]();
+  }
+
+  first(count: number): T[] {
+    while (this.known.length < count) {
+      const next = this.rest.next();
+      if (next.done) break;
+      this.known.push(next.value);
+    }
+    return this.known.slice(0, count);
+  }
+}

@@ -1,0 +1,49 @@
+// Controls, line and direction changes, and characters with no width. Joiners stay: scripts and emoji need them.
+const HIDDEN =
+  /[\u0000-\u001f\u007f-\u009f\u00ad\u061c\u180e\u200b\u200e\u200f\u2028-\u202e\u2060-\u206f\ufeff\ufff9-\ufffb]/g;
+
+export const replaceHidden = (text: string, replacement: (character: string) => string): string =>
+  text.replace(HIDDEN, replacement);
+
+export const codeOf = (character: string): string =>
+  character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+
+/** Spells out the characters that could disguise a name, such as the override that turns "gpj.exe" into "exe.jpg". */
+export const visibleText = (text: string): string => replaceHidden(text, (character) => `\\u${codeOf(character)}`);
+
+// Intl is slow to start on the phone, and the app's words are English anyway.
+export const formatCount = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+const SIZE_UNITS = ['B', 'KB', 'MB', 'GB', 'TB'];
+
+/** In units of 1,024. */
+export function formatSize(bytes: number): string {
+  let unit = 0;
+  let value = bytes;
+  for (; value >= 999.5 && unit < SIZE_UNITS.length - 1; unit++) value /= 1024;
+  return `${unit === 0 || value >= 99.95 ? Math.round(value) : value.toFixed(1)} ${SIZE_UNITS[unit]}`;
+}
+
+/** Never rounds a part to nothing or to the whole. */
+export function formatShare(part: number, whole: number): string {
+  const percent = whole > 0 ? (100 * part) / whole : 0;
+  if (percent > 0 && percent < 1) return '<1%';
+  return `${percent > 99 && percent < 100 ? 99 : Math.round(percent)}%`;
+}
+
+/** Turns a cause into a sentence of its own. */
+export const sentence = (clause: string): string => `${clause.charAt(0).toUpperCase()}${clause.slice(1)}.`;
+
+const MAX_NAMED = 5;
+
+export function nameSome(names: string[]): string {
+  const rest = names.length - MAX_NAMED;
+  return names.slice(0, MAX_NAMED).join(', ') + (rest > 0 ? ` and ${formatCount(rest)} more` : '');
+}
+
+export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
