@@ -1,0 +1,42 @@
+import { element, writeBinaryXml, type Attributes, type Element, type XmlOptions } from './binaryXml';
+import { writeZip, type ZipFile } from './zip';
+
+export interface ApkSpec {
+  packageName?: string;
+  /** Attributes of the manifest, uses-sdk and application elements. */
+  manifest?: Attributes;
+  sdk?: Attributes;
+  application?: Attributes;
+  permissions?: string[];
+  /** Further children of the manifest. */
+  elements?: Element[];
+  components?: Element[];
+  files?: ZipFile[];
+  xml?: XmlOptions;
+}
+
+export function manifestOf(spec: ApkSpec = {}): Element {
+  return element(
+    'manifest',
+    { versionCode: 21, versionName: '2.1', ':package': spec.packageName ?? 'org.example.app', ...spec.manifest },
+    element('uses-sdk', spec.sdk ?? { minSdkVersion: 24, targetSdkVersion: 35 }),
+    ...(spec.permissions ?? []).map((name) =>
+      element('uses-permission', { name: name.includes('.') ? name : `android.permission.${name}` }),
+    ),
+    ...(spec.elements ?? []),
+    element('application', spec.application ?? { label: 'Example' }, ...(spec.components ?? [])),
+  );
+}
+
+export const apkFiles = (spec: ApkSpec = {}): ZipFile[] => [
+  { path: 'AndroidManifest.xml', data: writeBinaryXml(manifestOf(spec), spec.xml) },
+  ...(spec.files ?? []),
+];
+
+export const writeApk = (spec?: ApkSpec): Uint8Array => writeZip(apkFiles(spec));
+
+export const writeSplit = (split: string, spec: ApkSpec = {}): Uint8Array =>
+  writeApk({ sdk: {}, application: {}, ...spec, manifest: { ':split': split, ...spec.manifest } });
+
+export const intentFilter = (action: string): Element =>
+  element('intent-filter', {}, element('action', { name: action }));
