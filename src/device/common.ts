@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { uuid } from 'expo-modules-core';
+import type { Device } from './types';
+
+// XAPK and APKS have no dependable type, so anything zip-like is offered and the bytes decide.
+const PACKAGE_TYPES = [
+  'application/vnd.android.package-archive',
+  'application/xapk-package-archive',
+  'application/zip',
+  'application/x-zip-compressed',
+  'application/octet-stream',
+];
+
+export async function pickDocument(moreTypes: string[] = []): Promise<DocumentPickerAsset | null> {
+  // The picker's own copy would block the UI thread and hide the original URI.
+  const result = await getDocumentAsync({
+    type: [...PACKAGE_TYPES, ...moreTypes],
+    copyToCacheDirectory: false,
+    base64: false,
+  });
+  return result.assets?.[0] ?? null;
+}
+
+/** What the same libraries do on both platforms. */
+export const commonDevice: Pick<Device, 'records' | 'copyText' | 'newId'> = {
+  records: AsyncStorage,
+  // Android rejects text past the size of one system transaction, about 1 MB.
+  copyText: (text) => setStringAsync(text).catch(() => false),
+  newId: () => uuid.v4(),
+};

@@ -1,0 +1,71 @@
+import { StorageError, type Cache } from '../inspect/storage';
+import { pickBrowserFolder } from './browserFolder';
+import { commonDevice, pickDocument } from './common';
+import type { Device } from './types';
+
+// A page can read a picked file only until it is reloaded.
+const picked = new Map<string, Blob>();
+// The browser keeps large blobs on disk, and a picked file's blob is only a reference to it.
+const cached = new Map<string, { blob: Blob; modifiedAt: number }>();
+
+const readBlob = async (blob: Blob, offset: number, length: number) =>
+  new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+
+function pickedFile(uri: string): Blob {
+  const file = picked.get(uri);
+  if (!file) throw new StorageError('unavailable');
+  return file;
+}
+
+const cache: Cache = {
+  freeBytes: () => Infinity,
+  async importFile(uri, name) {
+    cached.set(name, { blob: pickedFile(uri), modifiedAt: Date.now() });
+  },
+  create(name) {
+    const parts: Blob[] = [];
+    return {
+      write: async (bytes) => void parts.push(new Blob([bytes as BlobPart])),
+      close: async () => void cached.set(name, { blob: new Blob(parts), modifiedAt: Date.now() }),
+    };
+  },
+  open(name) {
+    const blob = cached.get(name)?.blob;
+    if (!blob) throw new StorageError('unavailable');
+    return { size: blob.size, read: (offset, length) => readBlob(blob, offset, length), close() {} };
+  },
+  list: () => [...cached].map(([name, { blob, modifiedAt }]) => ({ name, sizeBytes: blob.size, modifiedAt })),
+  remove: (name) => void cached.delete(name),
+};
+
+export const device: Device = {
+  ...commonDevice,
+  cache,
+  pickFolder: pickBrowserFolder,
+
+  async pickPackage() {
+    const { file } = (await pickDocument(['.apk', '.xapk', '.apks', '.apkm'])) ?? {};
+    if (!file) return null;
+    const uri = `picked:${file.size}/${file.name}`;
+    picked.set(uri, file);
+    return { uri, name: file.name };
+  },
+
+  async sizeOf(uri) {
+    const file = pickedFile(uri);
+    // A file that has changed or gone since it was picked fails at its first read.
+    await readBlob(file, 0, 1).catch(() => Promise.reject(new StorageError('unavailable')));
+    return file.size;
+  },
+
+  // Unlike a timer, a message is not slowed down in a hidden tab.
+  pause: () =>
+    new Promise((resolve) => {
+      const { port1, port2 } = new MessageChannel();
+      port1.onmessage = () => {
+        port1.close();
+        resolve();
+      };
+      port2.postMessage(null);
+    }),
+};

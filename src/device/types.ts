@@ -1,0 +1,18 @@
+import type { PickedFile, ShelfDevice } from '../inspect/packageShelf';
+import type { ChosenFolder } from '../inspect/storage';
+
+export interface RecordStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** Everything that differs between the phone, the browser and the tests. */
+export interface Device extends ShelfDevice {
+  /** Null when the user cancels. */
+  pickPackage(): Promise<PickedFile | null>;
+  /** Null when the user cancels. */
+  pickFolder(): Promise<ChosenFolder | null>;
+  /** False when the clipboard did not take it. */
+  copyText(text: string): Promise<boolean>;
+  records: RecordStorage;
+}
