@@ -31,7 +31,6 @@ export interface IndexState {
   /** By the file's id. A new map each time a file is done. */
   results: ReadonlyMap<string, DexResult>;
   progress: number;
-  complete: boolean;
 }
 
 // The checksum covers everything after the signature and itself.
@@ -40,7 +39,7 @@ const CHECKSUM_START = 12;
 /** The classes of a package's DEX files, read one file at a time. */
 export class DexIndex {
   readonly tree = new ClassTree();
-  readonly state = createStore<IndexState>(() => ({ results: new Map(), progress: 0, complete: false }));
+  readonly state = createStore<IndexState>(() => ({ results: new Map(), progress: 0 }));
   private readonly waiting: DexFile[];
   private readonly sources = new Map<DexFile, ByteSource | Error>();
   private lastRead: { file: DexFile; pages: PagedBytes } | undefined;
@@ -66,7 +65,6 @@ export class DexIndex {
         );
         this.state.setState({ results: new Map(this.state.getState().results).set(file.id, result) });
       }
-      this.state.setState({ progress: 1, complete: true });
     } catch (error) {
       if (!(error instanceof Cancelled)) throw error;
     } finally {

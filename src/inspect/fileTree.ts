@@ -87,10 +87,9 @@ export function* folderRows({ children }: FileNode): Generator<FileNode> {
 /** One byte for each file of a tree, 1 where it is selected. */
 export type Selection = Uint8Array;
 
-export function selectionState(
-  selection: Selection,
-  { from, to }: FileNode,
-): 'checked' | 'indeterminate' | 'unchecked' {
+export type SelectionState = 'checked' | 'indeterminate' | 'unchecked';
+
+export function selectionState(selection: Selection, { from, to }: FileNode): SelectionState {
   const range = selection.subarray(from, to);
   if (!range.includes(1)) return 'unchecked';
   return range.includes(0) ? 'indeterminate' : 'checked';

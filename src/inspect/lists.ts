@@ -20,12 +20,21 @@ export function* inOrder<T>(items: T[], compare: (a: T, b: T) => number): Genera
   while (heap.length > 0) yield heap.pop() as T;
 }
 
+const lazyLists = new WeakMap<object, unknown>();
+
 /** Rows that are worked out when they are first wanted. */
 export class LazyList<T> {
   private readonly known: T[] = [];
   private readonly rest: Iterator<T>;
 
-  constructor(rows: Iterable<T>) {
+  /** A generator can be read only once, so the same rows always give the same list. */
+  static of<T>(rows: Iterable<T>): LazyList<T> {
+    const list = (lazyLists.get(rows) as LazyList<T> | undefined) ?? new LazyList(rows);
+    lazyLists.set(rows, list);
+    return list;
+  }
+
+  private constructor(rows: Iterable<T>) {
     this.rest = rows[Symbol.iterator]();
   }
 

@@ -87,6 +87,7 @@ export interface NativeLib {
   sizeBytes: number;
   is64bit: boolean;
   minLoadAlign: number | null;
+  stored: boolean;
   /** Null for a compressed library, which Android unpacks. */
   zipAligned16k: boolean | null;
   relroSafe: boolean | null;

@@ -1,7 +1,7 @@
 import { PT_GNU_RELRO, PT_LOAD, readElfHeaders, type ElfSegment } from '../formats/elf';
 import { enforce } from '../formats/limits';
 import type { ZipArchive } from '../formats/zipArchive';
-import type { ZipDirectory, ZipEntry } from '../formats/zipDirectory';
+import { STORED, type ZipDirectory, type ZipEntry } from '../formats/zipDirectory';
 import type { InnerApk, NativeLib, PageSizeVerdict } from './model';
 import type { Warnings } from './warnings';
 
@@ -42,6 +42,7 @@ export async function readNativeLib(
     sizeBytes: entry.sizeBytes,
     is64bit: abi.includes('64'),
     minLoadAlign: null,
+    stored: entry.method === STORED,
     zipAligned16k: null,
     relroSafe: null,
     verdict: 'unknown',
@@ -49,6 +50,7 @@ export async function readNativeLib(
   };
   try {
     const { data, dataOffset, stored } = await archive.open(entry);
+    lib.stored = stored;
     if (stored) lib.zipAligned16k = dataOffset % PAGE_BYTES === 0;
     const { is64bit, segments } = await readElfHeaders(data);
     lib.is64bit = is64bit;

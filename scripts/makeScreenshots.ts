@@ -1,0 +1,29 @@
+// npm run screenshots [-- FOLDER [WIDTH]]   Without a folder, only the README's pictures are made.
+import { chromium } from '@playwright/test';
+import { AppDriver, PHONE } from '../tests/browser/appDriver';
+import { launchOptions } from '../tests/browser/chromium';
+import { serveBuild } from '../tests/browser/server';
+import { tourSample } from '../tests/browser/tour';
+
+const IN_README = ['overview-light', 'permissions-light', 'native-libraries-light', 'dex-files-dark', 'dex-file-dark', 'dex-class-dark'];
+const SETTLE_MS = 350;
+
+async function main(folder?: string, width = PHONE.viewport.width) {
+  const server = await serveBuild();
+  const browser = await chromium.launch(launchOptions());
+  for (const colorScheme of ['light', 'dark'] as const) {
+    const page = await browser.newPage({ viewport: { ...PHONE.viewport, width }, deviceScaleFactor: 2, colorScheme });
+    await page.goto(server.origin);
+    await tourSample(new AppDriver(page), async (screen) => {
+      const name = `${screen}-${colorScheme}`;
+      if (!folder && !IN_README.includes(name)) return;
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `${folder ?? 'screenshots'}/${name}.png` });
+    });
+  }
+  await browser.close();
+  server.stop();
+}
+
+const [folder, width] = process.argv.slice(2);
+void main(folder, width ? Number(width) : undefined);

@@ -1,0 +1,36 @@
+import type { BundleItem } from './inspect/model';
+import { formatSize } from './inspect/text';
+import { openInnerApk } from './Opening';
+import { PackageScreen, usePackage } from './PackageScreen';
+import type { ScreenProps } from './Routes';
+import { Row } from './Row';
+import { RowList } from './RowList';
+
+const NO_ITEMS: BundleItem[] = [];
+
+export function BundleContents({ navigation }: ScreenProps<'BundleContents'>) {
+  const { opened, report, packageId } = usePackage();
+
+  function renderItem({ path, entry, role, splitName, sizeBytes, note }: BundleItem) {
+    const isObb = role === 'obb';
+    return (
+      <Row
+        opens
+        title={path}
+        tone="accent"
+        value={formatSize(sizeBytes)}
+        details={[splitName && `Split name: ${splitName}`, note, isObb && 'Expansion data. Tap to extract it.']}
+        pills={[{ text: isObb ? 'OBB' : role, tone: role === 'base' ? 'accent' : 'neutral' }]}
+        onPress={() =>
+          isObb ? navigation.push('Extract', { packageId, entries: [entry.index] }) : openInnerApk(opened, entry)
+        }
+      />
+    );
+  }
+
+  return (
+    <PackageScreen title="Bundle Contents">
+      <RowList rows={report.items ?? NO_ITEMS} renderRow={renderItem} />
+    </PackageScreen>
+  );
+}

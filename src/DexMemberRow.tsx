@@ -1,0 +1,26 @@
+import { AppText } from './AppText';
+import type { DexClass, DexField, DexMethod } from './formats/dexClass';
+import { fieldSignature, isNative, isSynthetic, methodSignature } from './inspect/javaNames';
+import { formatSize } from './inspect/text';
+import { Row } from './Row';
+
+export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; owner: DexClass }) {
+  const isMethod = 'parameters' in member;
+  const { before, name, after } = isMethod ? methodSignature(member, owner) : fieldSignature(member);
+  return (
+    <Row
+      title={
+        <AppText variant="code">
+          {before}
+          <AppText variant="inherit" tone="accent">
+            {name}
+          </AppText>
+          {after}
+        </AppText>
+      }
+      value={isMethod && member.codeBytes !== null ? formatSize(member.codeBytes) : undefined}
+      details={[isSynthetic(member) && 'Added by the compiler']}
+      pills={[isMethod && isNative(member) && { text: 'native', tone: 'caution' }]}
+    />
+  );
+}

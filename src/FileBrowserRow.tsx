@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native';
+import { Icon as PaperIcon } from 'react-native-paper';
+import type { FileNode, SelectionState } from './inspect/fileTree';
+import { countOf, formatSize, visibleText } from './inspect/text';
+import { Row } from './Row';
+import { useAppTheme } from './Theme';
+import { Touchable } from './Touchable';
+
+// Paper's Checkbox animates, which a recycled row must not, and is smaller than a thumb.
+const BOXES = { checked: 'checkbox-marked', indeterminate: 'minus-box', unchecked: 'checkbox-blank-outline' };
+
+interface Props {
+  node: FileNode;
+  state: SelectionState;
+  onPress: () => void;
+  onToggle: () => void;
+}
+
+export function FileBrowserRow({ node, state, onPress, onToggle }: Props) {
+  const { colors } = useAppTheme();
+  const { name, children, sizeBytes, compressedBytes } = node;
+  const compressed = `${formatSize(compressedBytes)} compressed`;
+  const checkbox = (
+    <Touchable
+      role="checkbox"
+      aria-label={`Select ${visibleText(name)}`}
+      aria-checked={state === 'indeterminate' ? 'mixed' : state === 'checked'}
+      onPress={onToggle}
+      style={styles.checkbox}
+    >
+      <PaperIcon
+        source={BOXES[state]}
+        size={24}
+        color={state === 'unchecked' ? colors.onSurfaceVariant : colors.primary}
+      />
+    </Touchable>
+  );
+  return (
+    <Row
+      icon={children ? 'folder' : 'file'}
+      title={name}
+      tone={children ? 'accent' : undefined}
+      value={formatSize(sizeBytes)}
+      details={[children ? `${countOf(node.to - node.from, 'file')} · ${compressed}` : compressed]}
+      onPress={onPress}
+      onLongPress={onToggle}
+      control={checkbox}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,83 @@
+import { memo } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { RectButton } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { ThemeProvider } from 'react-native-paper';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { formatSize } from './inspect/text';
+import { openRecent } from './Opening';
+import { colorOfPackage } from './Palette';
+import { Pill } from './Pill';
+import { Row } from './Row';
+import { useSaved, type RecentFile } from './Store';
+import { themedStyles, themeFor, useAppTheme } from './Theme';
+
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
+const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'delete', label: 'Remove from history' }];
+
+export const HomeRow = memo(function HomeRow({ file }: { file: RecentFile }) {
+  const styles = useStyles();
+  const { scheme, onTone } = useAppTheme();
+  const open = () => void openRecent(file);
+  const forget = () => useSaved.getState().forget(file.id);
+  const behind = (side: 'flex-start' | 'flex-end') => (
+    <View style={[styles.behind, { alignItems: side }]}>
+      <Icon name="delete" color={onTone} />
+    </View>
+  );
+  return (
+    <Swipeable
+      renderLeftActions={() => behind('flex-start')}
+      renderRightActions={() => behind('flex-end')}
+      leftThreshold={96}
+      rightThreshold={96}
+      onSwipeableWillOpen={forget}
+    >
+      <RectButton
+        onPress={open}
+        style={styles.button}
+        accessible
+        accessibilityRole="button"
+        accessibilityActions={SCREEN_READER_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+          nativeEvent.actionName === 'delete' ? forget() : open()
+        }
+      >
+        <ThemeProvider theme={themeFor(scheme, colorOfPackage(file.packageName ?? ''))}>
+          <Row title={file.displayName} tone="accent" value={formatSize(file.sizeBytes)} details={[file.packageName]}>
+            <View style={styles.lastLine}>
+              <Pill text={file.kind.toUpperCase()} tone="accent" />
+              <AppText variant="detail">{TIME_FORMAT.format(new Date(file.openedAt))}</AppText>
+            </View>
+          </Row>
+        </ThemeProvider>
+      </RectButton>
+    </Swipeable>
+  );
+});
+
+const useStyles = themedStyles(({ colors, tones }) => ({
+  button: { backgroundColor: colors.background },
+  lastLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: 2,
+  },
+  behind: {
+    flex: 1,
+    justifyContent: 'center',
+    margin: 2,
+    paddingHorizontal: 20,
+    borderRadius: 2,
+    backgroundColor: tones.bad,
+  },
+}));

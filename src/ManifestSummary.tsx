@@ -1,0 +1,70 @@
+import { useMemo } from 'react';
+import { effectiveExport } from './inspect/androidVersions';
+import type { Component, ComponentType, DeclaredPermission, PackageReport } from './inspect/model';
+import { NothingFound, usePackage } from './PackageScreen';
+import type { PillSpec } from './Pill';
+import { QualifiedName } from './QualifiedName';
+import { useStack } from './Routes';
+import { Row } from './Row';
+import { RowList, section } from './RowList';
+
+const TYPE_TITLES: Record<ComponentType, string> = {
+  activity: 'Activities',
+  service: 'Services',
+  receiver: 'Receivers',
+  provider: 'Providers',
+};
+
+function exportPill(component: Component, report: PackageReport): PillSpec {
+  const { exported, why } = effectiveExport(component, report);
+  if (exported === null) return { text: 'export not declared', tone: 'neutral' };
+  const text = exported ? 'exported' : 'not exported';
+  return { text: why ? `${text} (${why})` : text, tone: exported ? 'caution' : 'neutral' };
+}
+
+export function ManifestSummary() {
+  const navigation = useStack();
+  const { report, packageId } = usePackage();
+  const rows = useMemo(
+    () => [
+      ...Object.entries(TYPE_TITLES).flatMap(([type, title]) =>
+        section<Component | DeclaredPermission>(
+          title,
+          report.components.filter((component) => component.type === type),
+        ),
+      ),
+      ...section('Declared permissions', report.declaredPermissions),
+    ],
+    [report],
+  );
+
+  function renderRow(row: Component | DeclaredPermission) {
+    const title = <QualifiedName name={row.name} />;
+    if ('protectionLevel' in row) return <Row title={title} pills={[{ text: row.protectionLevel, tone: 'neutral' }]} />;
+    const { className } = row;
+    return (
+      <Row
+        opens
+        title={title}
+        details={[className !== row.name && `Alias of ${className}`]}
+        pills={[exportPill(row, report)]}
+        accessibilityHint="Opens its class"
+        onPress={() => navigation.push('DexClass', { packageId, className })}
+      />
+    );
+  }
+
+  return (
+    <RowList
+      rows={rows}
+      renderRow={renderRow}
+      empty={
+        <NothingFound
+          icon="appstore"
+          title="No components"
+          hint="It declares no activity, service, receiver or provider."
+        />
+      }
+    />
+  );
+}

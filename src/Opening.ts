@@ -1,0 +1,101 @@
+import { toByteArray } from 'base64-js';
+import { create } from 'zustand';
+import sample from '../assets/sample.json';
+import { device } from './device';
+import { Cancelled } from './formats/errors';
+import { Job } from './formats/job';
+import type { ZipEntry } from './formats/zipDirectory';
+import type { OpenPackage } from './inspect/openPackage';
+import { asRefusal, type PickedFile } from './inspect/packageShelf';
+import type { Refusal } from './inspect/refusal';
+import { baseName } from './inspect/text';
+import { shelf, showPackage } from './Packages';
+import { useSaved, type RecentFile } from './Store';
+
+const SAMPLE: PickedFile = { uri: 'sample:', name: sample.name };
+// A dialog for quicker work would only flash.
+const SLOW_AFTER_MS = 250;
+
+interface OpeningState {
+  slow: { name: string; progress: number | null; cancel: () => void } | null;
+  refused: { name: string; refusal: Refusal; recent?: RecentFile } | null;
+}
+
+export const useOpening = create<OpeningState>(() => ({ slow: null, refused: null }));
+
+let current: Job | null = null;
+
+/** Opens one thing at a time, and ends in its Overview or in a refusal. */
+async function open(name: string, start: (job: Job) => Promise<OpenPackage>, recent?: RecentFile) {
+  if (current) return null;
+  const job: Job = new Job(device.pause, (progress) => showSlow(progress));
+  const finish = () => {
+    if (current !== job) return;
+    current = null;
+    clearTimeout(timer);
+    useOpening.setState({ slow: null });
+  };
+  // A native copy cannot be stopped, so the dialog does not wait for it.
+  const cancel = () => {
+    job.cancel();
+    finish();
+  };
+  const showSlow = (progress: number | null) =>
+    current === job && useOpening.setState({ slow: { name, progress, cancel } });
+  const timer = setTimeout(() => useOpening.getState().slow ?? showSlow(null), SLOW_AFTER_MS);
+  current = job;
+  try {
+    const opened = await start(job);
+    if (current !== job) {
+      opened.release();
+      return null;
+    }
+    showPackage(opened);
+    return opened;
+  } catch (error) {
+    if (current === job && !(error instanceof Cancelled)) {
+      useOpening.setState({ refused: { name, refusal: asRefusal(error), recent } });
+    }
+    return null;
+  } finally {
+    finish();
+  }
+}
+
+async function openFile(file: PickedFile, recent?: RecentFile): Promise<void> {
+  const start = (job: Job) =>
+    file.uri === SAMPLE.uri ? shelf.openBytes(file.name, toByteArray(sample.base64), job) : shelf.openFile(file, job);
+  const opened = await open(file.name, start, recent);
+  if (!opened) return;
+  const entry = { id: device.newId(), uri: file.uri, displayName: file.name, openedAt: new Date().toISOString() };
+  const remember = () => {
+    const { kind, sizeBytes, packageName, versionName } = opened.report.getState();
+    useSaved.getState().remember({ ...entry, kind, sizeBytes, packageName: packageName || null, versionName });
+  };
+  remember();
+  // A slow bundle's name and version may come later.
+  opened.report.subscribe((now, before) => {
+    if (now.packageName !== before.packageName || now.versionName !== before.versionName) remember();
+  });
+}
+
+let picking = false;
+
+export async function pickAndOpen(): Promise<void> {
+  // Android's picker rejects a second call while it is up.
+  if (picking) return;
+  picking = true;
+  const file = await device.pickPackage().catch((error) => {
+    useOpening.setState({ refused: { name: '', refusal: asRefusal(error) } });
+    return null;
+  });
+  picking = false;
+  if (file) await openFile(file);
+}
+
+export const openSample = () => openFile(SAMPLE);
+
+export const openRecent = (recent: RecentFile) => openFile({ uri: recent.uri, name: recent.displayName }, recent);
+
+export const openInnerApk = (bundle: OpenPackage, entry: ZipEntry) =>
+  open(baseName(entry.path), (job) => shelf.openInner(bundle, entry, job));

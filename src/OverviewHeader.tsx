@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+import { AppText } from './AppText';
+import { Callout } from './Callout';
+import { Facts } from './Facts';
+import { describeSdk } from './inspect/androidVersions';
+import { countOf, formatSize } from './inspect/text';
+import { copyValue } from './Notices';
+import { OverviewIcon } from './OverviewIcon';
+import { describePartial, titleOf, usePackage } from './PackageScreen';
+import { Pill } from './Pill';
+import { themedStyles } from './Theme';
+import { Touchable } from './Touchable';
+
+export function OverviewHeader() {
+  const styles = useStyles();
+  const { opened, report } = usePackage();
+  const { packageName, sizeBytes } = report;
+  const title = titleOf(report, opened);
+  const partial = describePartial(report);
+  const absent = report.manifest || report.splitName ? 'Not declared' : 'Unknown';
+  return (
+    <View style={styles.panel}>
+      <Touchable
+        accessibilityHint="Copies the package name"
+        onPress={() => copyValue(packageName ? 'Package name' : 'File name', packageName || title)}
+        style={styles.identity}
+      >
+        <OverviewIcon icon={report.icon} name={report.label ?? (packageName.split('.').pop() || title)} />
+        <View style={styles.names}>
+          <AppText variant="title" tone="accent" numberOfLines={4} style={styles.label}>
+            {title}
+          </AppText>
+          {packageName !== '' && packageName !== title && <AppText>{packageName}</AppText>}
+          <View style={styles.pills}>
+            <Pill text={report.kind.toUpperCase()} tone="accent" />
+            {report.debuggable && <Pill text="debuggable" tone="caution" />}
+          </View>
+        </View>
+      </Touchable>
+      {partial && <Callout caution text={partial} />}
+      {report.conflicts.map(({ field, claimed, actual }) => (
+        <Callout
+          key={field}
+          caution
+          text={`${field}: manifest.json says ${claimed}, but the APK inside says ${actual}.`}
+        />
+      ))}
+      <Facts
+        facts={[
+          { label: 'Version name', value: report.versionName ?? absent },
+          { label: 'Version code', value: report.versionCodeText ?? absent },
+          { label: 'Min SDK', value: describeSdk(report, 'min') },
+          { label: 'Target SDK', value: describeSdk(report, 'target') },
+          { label: 'Size', value: `${formatSize(sizeBytes)} (${countOf(sizeBytes, 'byte')})`, long: true },
+        ]}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: { margin: 2, paddingBottom: 6, borderRadius: 2, backgroundColor: colors.elevation.level1 },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10 },
+  names: { flex: 1, gap: 1 },
+  label: { fontSize: 18, lineHeight: 24, fontWeight: 'bold' },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 3 },
+}));

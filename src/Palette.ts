@@ -1,0 +1,46 @@
+/** A deep shade for the light theme and a pale one for the dark. Each reaches 4.5:1 on its theme's surfaces. */
+export interface Shades {
+  light: string;
+  dark: string;
+}
+
+const shades = (light: string, dark: string): Shades => ({ light, dark });
+
+// No red: a header in it would read as a verdict.
+export const PACKAGE_COLORS = [
+  shades('#3949AB', '#AEB6F2'),
+  shades('#1565C0', '#90CAF9'),
+  shades('#006A80', '#7AD7EA'),
+  shades('#00695C', '#7FD6C8'),
+  shades('#33691E', '#AED89A'),
+  shades('#5C6600', '#D4DC8A'),
+  shades('#8A5A00', '#FFD180'),
+  shades('#A8430A', '#FFB98F'),
+  shades('#AD1457', '#F6A5C3'),
+  shades('#7B1FA2', '#DBA6E6'),
+  shades('#512DA8', '#C3B0EC'),
+  shades('#6D4C41', '#D2B8AE'),
+];
+
+export const TONE_COLORS = {
+  good: shades('#1B6E35', '#8FD9A3'),
+  bad: shades('#B3261E', '#FFB4AB'),
+  caution: shades('#8F4E00', '#FFC46B'),
+  neutral: shades('#5C5962', '#C4C0CA'),
+};
+
+/** For telling parts apart: the sections of a DEX file, and the pieces of XML. */
+export const SERIES_COLORS = [
+  PACKAGE_COLORS[1],
+  PACKAGE_COLORS[4],
+  PACKAGE_COLORS[7],
+  PACKAGE_COLORS[9],
+  TONE_COLORS.neutral,
+];
+
+/** The same name always gets the same colour. */
+export function colorOfPackage(packageName: string): Shades {
+  let hash = 0;
+  for (let i = 0; i < packageName.length; i++) hash = (hash * 31 + packageName.charCodeAt(i)) % 1_000_003;
+  return PACKAGE_COLORS[hash % PACKAGE_COLORS.length];
+}

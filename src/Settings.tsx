@@ -1,0 +1,63 @@
+import { ScrollView } from 'react-native';
+import { List } from 'react-native-paper';
+import { formatSize } from './inspect/text';
+import { showNotice } from './Notices';
+import { shelf } from './Packages';
+import { useStack } from './Routes';
+import { Screen } from './Screen';
+import { useSaved } from './Store';
+import { SwitchItem } from './SwitchItem';
+
+const leading = (icon: string) =>
+  function LeadingIcon(props: { color: string }) {
+    return <List.Icon {...props} icon={icon} />;
+  };
+
+function clearCache(): void {
+  try {
+    showNotice(`Cache cleared: ${formatSize(shelf.clearCache())} freed`);
+  } catch {
+    showNotice('The cache could not be cleared');
+  }
+}
+
+export function Settings() {
+  const navigation = useStack();
+  const { settings, setKeepHistory } = useSaved();
+  const { keepHistory, historyLimit } = settings;
+  return (
+    <Screen isTab title="Settings">
+      <ScrollView>
+        <List.Section>
+          <List.Subheader>Data</List.Subheader>
+          <SwitchItem
+            title="Keep history"
+            description={`Lists the last ${historyLimit} files that you opened. When off, the list stays until you clear it.`}
+            left={leading('history')}
+            value={keepHistory}
+            onChange={setKeepHistory}
+          />
+          <List.Item
+            role="button"
+            title="Clear cache"
+            description="A package’s working copy goes when you close it. This removes any that were left behind."
+            descriptionNumberOfLines={0}
+            left={leading('broom')}
+            onPress={clearCache}
+          />
+        </List.Section>
+        <List.Section>
+          <List.Subheader>App</List.Subheader>
+          <List.Item
+            role="button"
+            title="About"
+            description="Privacy, fair use and version"
+            left={leading('information-outline')}
+            right={leading('chevron-right')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </List.Section>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,12 @@
+import type { NativeLib, PageSizeVerdict } from './inspect/model';
+import type { PillSpec } from './Pill';
+
+export const VERDICTS: Record<PageSizeVerdict, PillSpec> = {
+  ok: { text: '16KB OK', tone: 'good' },
+  not_aligned: { text: 'Not aligned', tone: 'bad' },
+  not_required: { text: 'Not required', tone: 'neutral' },
+  unknown: { text: 'Unknown', tone: 'caution' },
+};
+
+export const badgeOf = ({ verdict, is64bit }: NativeLib): PillSpec =>
+  verdict === 'not_required' && !is64bit ? { text: 'Not required (32-bit)', tone: 'neutral' } : VERDICTS[verdict];

@@ -1,0 +1,54 @@
+import type { AppDriver } from './appDriver';
+
+/** Opens the sample from an empty Home, and stops on every screen. */
+export async function tourSample(app: AppDriver, visit: (screen: string) => Promise<void>): Promise<void> {
+  const stop = async (screen: string, sign: string | RegExp) => {
+    await app.text(sign).first().waitFor();
+    await visit(screen);
+  };
+  await stop('home-empty', 'No files opened yet');
+  await app.tap('Try a sample');
+  await stop('overview', 'org.example.trailnotes');
+  await app.tap(/^Permissions,/);
+  await stop('permissions', 'android.permission.CAMERA');
+  await app.back();
+  await app.tap(/^Components,/);
+  await stop('manifest', 'Activities');
+  await app.tap('XML');
+  await stop('manifest-xml', '<manifest');
+  await app.back();
+  await app.tap(/^16KB,/);
+  await stop('native-libraries', 'libcompass.so');
+  await app.back();
+
+  await app.tap(/^DEX files,/);
+  await stop('dex-files', /Built with D8/);
+  await app.tap(/^classes\.dex/);
+  await stop('dex-file', 'Holds');
+  await app.back();
+  await app.tap(/^Packages/);
+  await stop('dex-packages', 'this app');
+  await app.tap('Search classes');
+  await app.field('Search classes').fill('trail');
+  await stop('dex-search', 'TrailStore');
+  await app.tap(/^MainActivity/);
+  await stop('dex-class', 'Superclass');
+  await app.back(4);
+
+  await app.tap(/^Included files,/);
+  await stop('bundle-contents', 'base');
+  await app.tap(/^org\.example\.trailnotes\.apk/, /^Files, 7/);
+  await app.page.getByRole('checkbox', { name: 'Select assets' }).click();
+  await stop('files', /2 files selected/);
+  await app.tap(/^Extract$/);
+  await stop('extract', 'Total size');
+  await app.tap('Close');
+  await app.back(5);
+
+  await stop('home', 'sample.xapk');
+  await app.page.getByRole('tab', { name: 'Settings' }).click();
+  await stop('settings', 'Keep history');
+  await app.tap('About');
+  await stop('about', 'No files are uploaded');
+  await app.back();
+}
