@@ -5,7 +5,14 @@ import { launchOptions } from '../tests/browser/chromium';
 import { serveBuild } from '../tests/browser/server';
 import { tourSample } from '../tests/browser/tour';
 
-const IN_README = ['overview-light', 'permissions-light', 'native-libraries-light', 'dex-files-dark', 'dex-file-dark', 'dex-class-dark'];
+const IN_README = [
+  'overview-light',
+  'permissions-light',
+  'native-libraries-light',
+  'dex-files-dark',
+  'dex-file-dark',
+  'dex-class-dark',
+];
 const SETTLE_MS = 350;
 
 async function main(folder?: string, width = PHONE.viewport.width) {

@@ -26,7 +26,8 @@ export function AppText({ variant = 'body', tone, style, children, ...rest }: Pr
 }
 
 const useStyles = themedStyles(({ colors, fonts }) => {
-  const text = { color: colors.onSurface, fontFamily: fonts.default.fontFamily };
+  // In a browser, a long word would otherwise widen its row in place of wrapping.
+  const text = { minWidth: 0, color: colors.onSurface, fontFamily: fonts.default.fontFamily };
   return {
     heading: { ...text, fontSize: 24, lineHeight: 30, fontWeight: 'bold' },
     title: { ...text, fontSize: 16, lineHeight: 22 },

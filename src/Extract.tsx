@@ -126,13 +126,13 @@ export function Extract({ route: { params }, navigation }: ScreenProps<'Extract'
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: colors.backdrop },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: 'rgba(0, 0, 0, 0.5)' },
   sheet: {
     width: '100%',
     maxWidth: 560,
     borderTopLeftRadius: 12,
     borderTopRightRadius: 12,
-    backgroundColor: colors.background,
+    backgroundColor: colors.elevation.level2,
   },
   title: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 4, fontSize: 20, lineHeight: 26 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 10 },

@@ -31,7 +31,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
             <AppText
               variant="heading"
               tone={tone}
-              style={[styles.centred, value.length > MAX_BIG_LENGTH && styles.words]}
+              style={[styles.centred, figures.length > 1 && value.length > MAX_BIG_LENGTH && styles.words]}
             >
               {value}
             </AppText>

@@ -1,5 +1,6 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet } from 'react-native';
-import { Icon as PaperIcon } from 'react-native-paper';
+
 import type { FileNode, SelectionState } from './inspect/fileTree';
 import { countOf, formatSize, visibleText } from './inspect/text';
 import { Row } from './Row';
@@ -7,7 +8,7 @@ import { useAppTheme } from './Theme';
 import { Touchable } from './Touchable';
 
 // Paper's Checkbox animates, which a recycled row must not, and is smaller than a thumb.
-const BOXES = { checked: 'checkbox-marked', indeterminate: 'minus-box', unchecked: 'checkbox-blank-outline' };
+const BOXES = { checked: 'checkbox-marked', indeterminate: 'minus-box', unchecked: 'checkbox-blank-outline' } as const;
 
 interface Props {
   node: FileNode;
@@ -28,8 +29,9 @@ export function FileBrowserRow({ node, state, onPress, onToggle }: Props) {
       onPress={onToggle}
       style={styles.checkbox}
     >
-      <PaperIcon
-        source={BOXES[state]}
+      <MaterialCommunityIcons
+        aria-hidden
+        name={BOXES[state]}
         size={24}
         color={state === 'unchecked' ? colors.onSurfaceVariant : colors.primary}
       />

@@ -33,33 +33,35 @@ export const HomeRow = memo(function HomeRow({ file }: { file: RecentFile }) {
     </View>
   );
   return (
-    <Swipeable
-      renderLeftActions={() => behind('flex-start')}
-      renderRightActions={() => behind('flex-end')}
-      leftThreshold={96}
-      rightThreshold={96}
-      onSwipeableWillOpen={forget}
-    >
-      <RectButton
-        onPress={open}
-        style={styles.button}
-        accessible
-        accessibilityRole="button"
-        accessibilityActions={SCREEN_READER_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
-          nativeEvent.actionName === 'delete' ? forget() : open()
-        }
+    <ThemeProvider theme={themeFor(scheme, colorOfPackage(file.packageName ?? ''))}>
+      <Swipeable
+        renderLeftActions={() => behind('flex-start')}
+        renderRightActions={() => behind('flex-end')}
+        leftThreshold={96}
+        rightThreshold={96}
+        onSwipeableWillOpen={forget}
       >
-        <ThemeProvider theme={themeFor(scheme, colorOfPackage(file.packageName ?? ''))}>
-          <Row title={file.displayName} tone="accent" value={formatSize(file.sizeBytes)} details={[file.packageName]}>
-            <View style={styles.lastLine}>
-              <Pill text={file.kind.toUpperCase()} tone="accent" />
-              <AppText variant="detail">{TIME_FORMAT.format(new Date(file.openedAt))}</AppText>
-            </View>
-          </Row>
-        </ThemeProvider>
-      </RectButton>
-    </Swipeable>
+        <RectButton
+          onPress={open}
+          style={styles.button}
+          accessible
+          accessibilityRole="button"
+          accessibilityActions={SCREEN_READER_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
+            nativeEvent.actionName === 'delete' ? forget() : open()
+          }
+        >
+          <View>
+            <Row title={file.displayName} tone="accent" value={formatSize(file.sizeBytes)} details={[file.packageName]}>
+              <View style={styles.lastLine}>
+                <Pill text={file.kind.toUpperCase()} tone="accent" />
+                <AppText variant="detail">{TIME_FORMAT.format(new Date(file.openedAt))}</AppText>
+              </View>
+            </Row>
+          </View>
+        </RectButton>
+      </Swipeable>
+    </ThemeProvider>
   );
 });
 

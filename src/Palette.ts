@@ -6,7 +6,7 @@ export interface Shades {
 
 const shades = (light: string, dark: string): Shades => ({ light, dark });
 
-// No red: a header in it would read as a verdict.
+// No red or pink: names and headers in it would read as a verdict.
 export const PACKAGE_COLORS = [
   shades('#3949AB', '#AEB6F2'),
   shades('#1565C0', '#90CAF9'),
@@ -16,7 +16,7 @@ export const PACKAGE_COLORS = [
   shades('#5C6600', '#D4DC8A'),
   shades('#8A5A00', '#FFD180'),
   shades('#A8430A', '#FFB98F'),
-  shades('#AD1457', '#F6A5C3'),
+  shades('#3F5F78', '#B0C8DC'),
   shades('#7B1FA2', '#DBA6E6'),
   shades('#512DA8', '#C3B0EC'),
   shades('#6D4C41', '#D2B8AE'),

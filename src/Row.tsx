@@ -92,6 +92,6 @@ const useStyles = themedStyles(({ colors }) => ({
   body: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   title: { flex: 1, fontSize: 15, lineHeight: 21 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 2 },
 }));

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { List } from 'react-native-paper';
 import { formatSize } from './inspect/text';
 import { showNotice } from './Notices';
@@ -8,9 +8,13 @@ import { Screen } from './Screen';
 import { useSaved } from './Store';
 import { SwitchItem } from './SwitchItem';
 
-const leading = (icon: string) =>
-  function LeadingIcon(props: { color: string }) {
-    return <List.Icon {...props} icon={icon} />;
+const listIcon = (icon: string) =>
+  function DecorativeIcon({ color, style }: { color: string; style?: StyleProp<ViewStyle> }) {
+    return (
+      <View aria-hidden style={style}>
+        <List.Icon color={color} icon={icon} />
+      </View>
+    );
   };
 
 function clearCache(): void {
@@ -33,7 +37,7 @@ export function Settings() {
           <SwitchItem
             title="Keep history"
             description={`Lists the last ${historyLimit} files that you opened. When off, the list stays until you clear it.`}
-            left={leading('history')}
+            left={listIcon('history')}
             value={keepHistory}
             onChange={setKeepHistory}
           />
@@ -42,7 +46,7 @@ export function Settings() {
             title="Clear cache"
             description="A package’s working copy goes when you close it. This removes any that were left behind."
             descriptionNumberOfLines={0}
-            left={leading('broom')}
+            left={listIcon('broom')}
             onPress={clearCache}
           />
         </List.Section>
@@ -52,8 +56,8 @@ export function Settings() {
             role="button"
             title="About"
             description="Privacy, fair use and version"
-            left={leading('information-outline')}
-            right={leading('chevron-right')}
+            left={listIcon('information-outline')}
+            right={listIcon('chevron-right')}
             onPress={() => navigation.navigate('About')}
           />
         </List.Section>

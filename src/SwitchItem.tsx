@@ -1,30 +1,27 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { List, Switch, type ListItemProps } from 'react-native-paper';
 
-interface Props extends Pick<ListItemProps, 'title' | 'description' | 'left' | 'style'> {
+interface Props extends Pick<ListItemProps, 'description' | 'left' | 'style'> {
+  title: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-/** The whole item is the switch, since Paper's own is smaller than a thumb. */
+/** The switch is the control. Pressing anywhere on the item works too, since a switch is smaller than a thumb. */
 export function SwitchItem({ value, onChange, ...item }: Props) {
   return (
     <List.Item
       {...item}
-      role="switch"
-      aria-checked={value}
+      accessible={false}
+      tabIndex={-1}
       titleNumberOfLines={0}
       descriptionNumberOfLines={0}
       onPress={() => onChange(!value)}
-      right={() => (
-        <View aria-hidden style={styles.state}>
-          <Switch value={value} />
-        </View>
-      )}
+      right={() => <Switch aria-label={item.title} value={value} onValueChange={onChange} style={styles.switch} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  state: { alignSelf: 'center', paddingLeft: 12, pointerEvents: 'none' },
+  switch: { alignSelf: 'center', marginLeft: 12 },
 });

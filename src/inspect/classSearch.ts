@@ -3,6 +3,9 @@ import { classRow, isWithin, type ClassRow } from './classRows';
 import type { ClassTree, NameBlock } from './classTree';
 import type { DexFile } from './model';
 
+// Bounds the work before the first hit.
+const MAX_HELD_BACK = 1000;
+
 /** A text to look for in one block. Slashes in it pin it to the start or the end of a name. */
 type Probe = [block: NameBlock, needle: string];
 
@@ -16,19 +19,33 @@ export function* searchClasses(
   input: string,
   ownPath: string | null,
 ): Generator<ClassRow> {
-  const query = parseClassQuery(input);
-  if (query === '') return;
+  let found = false;
+  // A line can name several classes, such as an exception of Java's and the class that it is about.
+  for (const query of parseClassQuery(input)) {
+    for (const record of rankedMatches(tree, query, ownPath)) {
+      found = true;
+      yield classRow(tree, files, record);
+    }
+    if (found) return;
+  }
+}
+
+function* rankedMatches(tree: ClassTree, query: string, ownPath: string | null): Generator<number> {
   const seen = new Set<number>();
   for (const probes of tiers(tree.nameBlocks.slice(), query)) {
     const isOwn = ([{ node }]: Probe) => ownPath !== null && isWithin(node.path, ownPath);
     const own = probes.filter(isOwn);
+    // A DEX lists Main$1 before Main, but Main is more often the one that is meant.
+    const inner: number[] = [];
     for (const [block, needle] of own.length > 0 ? own.concat(probes) : probes) {
       for (const record of matchesIn(block, needle)) {
         if (seen.has(record)) continue;
         seen.add(record);
-        yield classRow(tree, files, record);
+        if (tree.names[record].includes('$') && inner.length < MAX_HELD_BACK) inner.push(record);
+        else yield record;
       }
     }
+    yield* inner;
   }
 }
 

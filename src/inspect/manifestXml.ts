@@ -11,6 +11,8 @@ import { codeOf, replaceHidden } from './text';
 export const MAX_XML_CHARACTERS = 2 * MB;
 const ANDROID_NAMESPACE = 'http://schemas.android.com/apk/res/android';
 const INDENT = '  ';
+// A tag shares a line with its one attribute only where both fit a phone.
+const INLINE_COLUMNS = 44;
 const ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
 // XML has no way to write these, even as a character reference.
 const UNWRITABLE =
@@ -92,7 +94,7 @@ export function renderManifestXml({ document, resources }: DecodedManifest): Man
 
   function startTag(name: string, attributes: string[], indent: string, end: string): string[] {
     const tag =
-      attributes.length < 2
+      attributes.length < 2 && indent.length + name.length + (attributes[0]?.length ?? 0) <= INLINE_COLUMNS
         ? [`${indent}<${[name, ...attributes].join(' ')}`]
         : [`${indent}<${name}`, ...attributes.map((attribute) => indent + INDENT + INDENT + attribute)];
     tag[tag.length - 1] += end;

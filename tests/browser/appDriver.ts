@@ -17,7 +17,10 @@ export class AppDriver {
   }
 
   field(name: string): Locator {
-    return this.page.getByRole('searchbox', { name }).or(this.page.getByRole('textbox', { name })).filter({ visible: true });
+    return this.page
+      .getByRole('searchbox', { name })
+      .or(this.page.getByRole('textbox', { name }))
+      .filter({ visible: true });
   }
 
   async tap(...names: (string | RegExp)[]): Promise<void> {
@@ -33,7 +36,9 @@ export class AppDriver {
     const chooser = this.page.waitForEvent('filechooser');
     await this.tap('Open package');
     const mimeType = 'application/octet-stream';
-    await (await chooser).setFiles(typeof file === 'string' ? file : { name: file.name, mimeType, buffer: Buffer.from(file.bytes) });
+    await (
+      await chooser
+    ).setFiles(typeof file === 'string' ? file : { name: file.name, mimeType, buffer: Buffer.from(file.bytes) });
   }
 
   async open(file: Pickable): Promise<void> {

@@ -6,5 +6,8 @@ import serveFiles from 'serve-handler';
 export async function serveBuild(): Promise<{ origin: string; stop: () => void }> {
   const server = createServer((request, response) => void serveFiles(request, response, { public: 'dist' }));
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return { origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, stop: () => server.close().closeAllConnections() };
+  return {
+    origin: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    stop: () => server.close().closeAllConnections(),
+  };
 }

@@ -1,0 +1,27 @@
+const ESM_PACKAGES =
+  'tinyqueue|react-native|@react-native|expo|@expo|@react-navigation|@shopify/flash-list|standard-navigation';
+const transformIgnorePatterns = [`/node_modules/(?!(${ESM_PACKAGES}))`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'engine',
+      testMatch: ['<rootDir>/tests/{formats,inspect,build}/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    {
+      // The Android forms of React Native and of src/device, with native code replaced.
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/tests/{device,screens}/*.test.{ts,tsx}'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/nativeMocks.js'],
+      // The worklets plugin only works on the source.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      transformIgnorePatterns,
+    },
+  ],
+};

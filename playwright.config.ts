@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './tests/browser/appDriver';
+import { launchOptions } from './tests/browser/chromium';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, actionTimeout: 30_000, launchOptions: launchOptions() },
+});

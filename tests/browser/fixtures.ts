@@ -1,0 +1,60 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { AppDriver } from './appDriver';
+import { serveBuild } from './server';
+
+export { expect };
+
+/** The app, freshly loaded. A request to another origin, or an error in the page, fails the test. */
+export const test = base.extend<{ app: AppDriver }, { origin: string }>({
+  origin: [
+    async ({}, provide) => {
+      const server = await serveBuild();
+      await provide(server.origin);
+      server.stop();
+    },
+    { scope: 'worker' },
+  ],
+  app: async ({ page, context, origin }, provide) => {
+    const faults: string[] = [];
+    await context.route(
+      (url) => url.origin !== origin,
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    await page.goto(origin);
+    const app = new AppDriver(page);
+    await app.button('Open package').waitFor();
+    await provide(app);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Everything in the folder that `usePrivateFolder` chooses, by path. */
+export function privateFolderContents(page: Page): Promise<Record<string, number[]>> {
+  return page.evaluate(async () => {
+    const contents: Record<string, number[]> = {};
+    const folders: [string, FileSystemDirectoryHandle][] = [['', await navigator.storage.getDirectory()]];
+    for (const [path, folder] of folders) {
+      for await (const child of folder.values()) {
+        if (child.kind === 'directory') folders.push([`${path}${child.name}/`, child]);
+        else contents[path + child.name] = [...new Uint8Array(await (await child.getFile()).arrayBuffer())];
+      }
+    }
+    return contents;
+  });
+}
+
+/** The text of the visible screen, top to bottom. Recycled rows are not in that order in the page. */
+export function linesOnScreen(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll<HTMLElement>('[dir="auto"]')]
+      .filter((text) => text.checkVisibility({ opacityProperty: true }) && !text.closest('[aria-hidden="true"]'))
+      .map((text) => ({ top: text.getBoundingClientRect().top, words: text.innerText }))
+      .sort((a, b) => a.top - b.top)
+      .map(({ words }) => words),
+  );
+}

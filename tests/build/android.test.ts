@@ -1,0 +1,72 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { DOMParser } from '@xmldom/xmldom';
+import appConfig from '../../app.config';
+import app from '../../app.json';
+
+const project = mkdtempSync(join(tmpdir(), 'prebuild-'));
+const generated = (path: string) => readFileSync(join(project, 'android/app/src', path), 'utf8');
+const elements = (xml: string, name: string) =>
+  Array.from(new DOMParser().parseFromString(xml, 'text/xml').getElementsByTagName(name));
+
+function permissionsIn(xml: string, removed: boolean) {
+  return elements(xml, 'uses-permission')
+    .filter((element) => (element.getAttribute('tools:node') === 'remove') === removed)
+    .map((element) => element.getAttribute('android:name')!.replace('android.permission.', ''));
+}
+
+beforeAll(() => {
+  for (const path of ['app.json', 'app.config.js', 'package.json', 'assets', 'plugins'])
+    cpSync(path, join(project, path), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
+  const env = { ...process.env, INSPECTOR_VARIANT: 'release', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
+  const prebuild = [resolve('node_modules/expo/bin/cli'), 'prebuild', '--platform', 'android', '--no-install'];
+  // The second run shows that the plugins can be applied to their own output.
+  for (let run = 0; run < 2; run++) execFileSync(process.execPath, prebuild, { cwd: project, env, stdio: 'pipe' });
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+test('a release build asks for no permission, and removes those that libraries would add', () => {
+  const manifests = [generated('main/AndroidManifest.xml'), generated('release/AndroidManifest.xml')];
+  const removed = manifests.flatMap((xml) => permissionsIn(xml, true));
+  expect(removed).toEqual(
+    expect.arrayContaining(['INTERNET', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
+  );
+  expect(manifests.flatMap((xml) => permissionsIn(xml, false)).filter((name) => !removed.includes(name))).toEqual([]);
+});
+
+test('a debug build keeps the network for Metro', () => {
+  expect(permissionsIn(generated('main/AndroidManifest.xml'), false)).toContain('INTERNET');
+});
+
+test('nothing is backed up', () => {
+  expect(elements(generated('main/AndroidManifest.xml'), 'application')[0].getAttribute('android:allowBackup')).toBe(
+    'false',
+  );
+});
+
+test('MainActivity takes a read-only lasting grant, once, for the picker’s own request code', () => {
+  const activity = generated('main/java/app/apkpackageinspector/MainActivity.kt');
+  const picker = readFileSync(
+    'node_modules/expo-document-picker/android/src/main/java/expo/modules/documentpicker/DocumentPickerModule.kt',
+    'utf8',
+  );
+  expect(activity).toContain(`requestCode == ${/OPEN_DOCUMENT_CODE = (\d+)/.exec(picker)![1]} `);
+  expect(activity.match(/override fun onActivityResult|super\.onActivityResult|FLAG_GRANT_\w+/g)).toEqual([
+    'override fun onActivityResult',
+    'FLAG_GRANT_READ_URI_PERMISSION',
+    'super.onActivityResult',
+  ]);
+});
+
+test('the variants install side by side, and a misspelt one is refused', () => {
+  const idOf = (variant: string) => {
+    process.env.INSPECTOR_VARIANT = variant;
+    return appConfig({ config: app.expo }).android.package;
+  };
+  expect(new Set(['development', 'preview', 'release'].map(idOf)).size).toBe(3);
+  expect(() => idOf('prod')).toThrow('must be one of');
+});

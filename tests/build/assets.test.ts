@@ -1,0 +1,13 @@
+import { readFileSync } from 'node:fs';
+import sample from '../../assets/sample.json';
+import { writeSamplePackage } from '../../scripts/samplePackage';
+import { LIMITS } from '../../src/formats/limits';
+
+test('the sample is what its script makes (npm run sample)', () => {
+  expect(sample.base64).toBe(Buffer.from(writeSamplePackage()).toString('base64'));
+});
+
+test('the docs state every limit', () => {
+  const page = readFileSync('docs/limits.md', 'utf8').replace(/(?<=\d),(?=\d)/g, '');
+  for (const { text } of Object.values(LIMITS)) expect(page).toContain(text);
+});

@@ -1,0 +1,200 @@
+import { Blob, File as BrowserFile } from 'node:buffer';
+import { MessageChannel } from 'node:worker_threads';
+import { setStringAsync } from 'expo-clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
+import { AppState } from 'react-native';
+import { device as android } from '../../src/device';
+import { device as browser } from '../../src/device/index.web';
+import { MemoryDevice } from '../../src/device/memory';
+import type { Device } from '../../src/device/types';
+import { OutputPlace } from '../../src/inspect/outputPaths';
+import { PackageShelf } from '../../src/inspect/packageShelf';
+import { newJob, textOf } from '../engine';
+import { writeApk } from '../writers/apk';
+import { noise, utf8 } from '../writers/byteWriter';
+import { CLOUD_FOLDER, disk } from './fakeFileSystem';
+
+jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakeFileSystem').legacy);
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
+Object.assign(globalThis, { Blob, MessageChannel });
+
+const URI = 'content://downloads/document/msf%3A42';
+const memory = new MemoryDevice();
+const picks = (asset: object | null) =>
+  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: !asset, assets: asset && [asset] });
+
+/** Has the next pick return these bytes, or be cancelled. Returns a way to take the file away again. */
+type Offer = (bytes: Uint8Array | null) => () => void;
+
+const offerOnAndroid = (bytes: Uint8Array | null, isPipe = false) => {
+  disk.nodes.set(URI, { bytes, isPipe });
+  picks(bytes && { uri: URI, name: 'app.apk' });
+  return () => void disk.nodes.delete(URI);
+};
+
+const offerInBrowser: Offer = (bytes) => {
+  const file = bytes && new BrowserFile([bytes], 'app.apk');
+  picks(file && { file });
+  return () =>
+    void Object.assign(file!, { slice: () => ({ arrayBuffer: () => Promise.reject(new Error('NotFoundError')) }) });
+};
+
+const offerInMemory: Offer = (bytes) => {
+  memory.nextPick = bytes && memory.offer('app.apk', bytes);
+  return () => memory.originals.clear();
+};
+
+beforeEach(() => {
+  disk.reset();
+  AppState.currentState = 'active';
+});
+
+describe.each<[string, Device, Offer]>([
+  ['Android', android, offerOnAndroid],
+  ['browser', browser, offerInBrowser],
+  ['memory', memory, offerInMemory],
+])('the %s device', (_, device, offer) => {
+  const { cache } = device;
+  afterEach(() => cache.list().forEach(({ name }) => cache.remove(name)));
+
+  test('gives nothing for a cancelled pick', async () => {
+    offer(null);
+    expect(await device.pickPackage()).toBeNull();
+  });
+
+  test('copies a picked file and reads ranges of it', async () => {
+    offer(utf8('0123456789'));
+    const { uri, name } = (await device.pickPackage())!;
+    expect([name, await device.sizeOf(uri)]).toEqual(['app.apk', 10]);
+    await cache.importFile(uri, 'copy');
+    const source = cache.open('copy');
+    const ranges = await Promise.all([source.read(7, 3), source.read(1, 2), source.read(10, 0)]);
+    expect([source.size, ...ranges.map(textOf)]).toEqual([10, '789', '12', '']);
+    source.close();
+  });
+
+  test('gives the same file the same URI, and says when it is gone', async () => {
+    const takeAway = offer(utf8('x'));
+    const { uri } = (await device.pickPackage())!;
+    expect((await device.pickPackage())!.uri).toBe(uri);
+    takeAway();
+    await expect(device.sizeOf(uri)).rejects.toMatchObject({ problem: 'unavailable' });
+  });
+
+  test('writes, lists and removes cache files', async () => {
+    const writer = cache.create('spill');
+    await writer.write(utf8('..first').subarray(2));
+    await writer.write(utf8(' second'));
+    await writer.close();
+    expect(textOf(await cache.open('spill').read(0, 12))).toBe('first second');
+    expect(cache.list()).toEqual([{ name: 'spill', sizeBytes: 12, modifiedAt: expect.closeTo(Date.now(), -5) }]);
+    cache.remove('spill');
+    cache.remove('spill');
+    expect(cache.list()).toEqual([]);
+  });
+
+  test('lets queued promises run before a pause ends', async () => {
+    const order: string[] = [];
+    const paused = device.pause().then(() => order.push('pause'));
+    for (let i = 0; i < 20; i++) await Promise.resolve();
+    order.push('promises');
+    await paused;
+    expect(order).toEqual(['promises', 'pause']);
+  });
+});
+
+describe('on Android', () => {
+  const openPicked = async () => new PackageShelf(android).openFile((await android.pickPackage())!, newJob());
+  const namesOnDisk = () => [...disk.nodes.values()].flatMap((node) => node.name ?? []);
+  const extractTo = async (...paths: string[]) => {
+    const place = await OutputPlace.open((await android.pickFolder())!);
+    const made = [];
+    for (const path of paths) made.push((await place.createFile(path)).path);
+    return made;
+  };
+
+  test('the picker is filtered, and makes no copy of its own', async () => {
+    offerOnAndroid(null);
+    await android.pickPackage();
+    const type = expect.arrayContaining([
+      'application/vnd.android.package-archive',
+      'application/zip',
+      'application/octet-stream',
+    ]);
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ type, copyToCacheDirectory: false }));
+  });
+
+  test.each([false, true])(
+    'a package opens, and closing it leaves no handle or copy (from a pipe: %s)',
+    async (isPipe) => {
+      offerOnAndroid(writeApk(), isPipe);
+      const opened = await openPicked();
+      expect([opened.report.getState().packageName, disk.openHandles]).toEqual(['org.example.app', 1]);
+      opened.release();
+      expect([disk.openHandles, android.cache.list(), disk.nodes.has(URI)]).toEqual([0, [], true]);
+    },
+  );
+
+  test('a copy that runs out of room says so', async () => {
+    offerOnAndroid(writeApk(), true);
+    disk.freeBytes = 100;
+    await expect(openPicked()).rejects.toThrow('Not enough storage');
+    expect(android.cache.list()).toEqual([]);
+  });
+
+  test('a cache write that falls short without an error is noticed', async () => {
+    const writer = android.cache.create('spill');
+    disk.freeBytes = 5;
+    await writer.write(noise(9));
+    await expect(writer.close()).rejects.toMatchObject({ problem: 'full' });
+  });
+
+  test('offsets past 2 GB reach the handle whole', async () => {
+    disk.nodes.set('file:///cache/packages/big', { bytes: utf8('tail'), size: 2 ** 32 });
+    expect(textOf(await android.cache.open('big').read(2 ** 32 - 3, 3))).toBe('ail');
+  });
+
+  test('files keep their names, go into folders that exist, and overwrite nothing', async () => {
+    expect(await extractTo('res/ä b.png', 'LICENSE')).toEqual(['res/ä b.png', 'LICENSE']);
+    expect(await extractTo('RES/ä b.png')).toEqual(['res/ä b (1).png']);
+    expect(namesOnDisk()).toEqual(['res', 'ä b.png', 'LICENSE', 'ä b (1).png']);
+  });
+
+  test('with a provider whose URIs are ids, the names reported are still the true ones', async () => {
+    disk.chosenFolder = CLOUD_FOLDER;
+    await extractTo('res/a.png', 'b.txt');
+    expect(await extractTo('res/a.png', 'b.txt')).toEqual(['res (1)/a.png', 'b (1).txt']);
+    expect(namesOnDisk().slice(3)).toEqual(['res (1)', 'a.png', 'b (1).txt']);
+  });
+
+  test('a folder’s failures are told apart', async () => {
+    const folder = (await android.pickFolder())!;
+    const file = await folder.createFile('a');
+    disk.ignoresAppend = true;
+    await file.write(noise(5));
+    await file.write(noise(5));
+    await expect(file.close()).rejects.toMatchObject({ problem: 'unwritable' });
+    disk.freeBytes = 1;
+    await expect(file.write(noise(5))).rejects.toMatchObject({ problem: 'full' });
+    disk.readOnly = true;
+    await expect(folder.createFile('b')).rejects.toMatchObject({ problem: 'unwritable' });
+    disk.chosenFolder = null;
+    expect(await android.pickFolder()).toBeNull();
+  });
+
+  test('a job goes on without timers, in the background and on the way there', async () => {
+    jest.useFakeTimers();
+    const leaving = android.pause();
+    jest.mocked(AppState.addEventListener).mock.lastCall![1]('background');
+    AppState.currentState = 'background';
+    await expect(Promise.all([leaving, android.pause()])).resolves.toHaveLength(2);
+    jest.useRealTimers();
+  });
+
+  test('a clipboard that rejects the text is a plain no', async () => {
+    jest.mocked(setStringAsync).mockRejectedValue(new Error('TransactionTooLargeException'));
+    expect(await android.copyText('long')).toBe(false);
+  });
+});

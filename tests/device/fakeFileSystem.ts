@@ -1,0 +1,199 @@
+// expo-file-system 57 as its Kotlin behaves, for the calls that src/device makes. It follows FileSystemFile.kt,
+// FileSystemDirectory.kt, FileSystemFileHandle.kt and fsops/Utilities.kt, and Android's own storage provider.
+
+const CACHE = 'file:///cache/';
+export const PHONE_FOLDER = 'content://com.android.externalstorage.documents/tree/primary%3AOut/document/primary%3AOut';
+export const CLOUD_FOLDER = 'content://cloud.example/tree/1/document/1';
+
+interface Node {
+  /** Null for a folder. */
+  bytes: Uint8Array | null;
+  name?: string;
+  parent?: string;
+  /** A provider that streams, and knows no size. */
+  isPipe?: boolean;
+  /** Stands in for bytes that are too many to hold. */
+  size?: number;
+}
+
+export const disk = {
+  nodes: new Map<string, Node>(),
+  openHandles: 0,
+  freeBytes: Infinity,
+  readOnly: false,
+  ignoresAppend: false,
+  chosenFolder: null as string | null,
+  reset() {
+    Object.assign(disk, {
+      openHandles: 0,
+      freeBytes: Infinity,
+      readOnly: false,
+      ignoresAppend: false,
+      chosenFolder: PHONE_FOLDER,
+    });
+    disk.nodes = new Map([PHONE_FOLDER, CLOUD_FOLDER].map((uri) => [uri, { bytes: null }]));
+  },
+};
+
+const coded = (code: string, message: string) => Object.assign(new Error(message), { code });
+const childrenOf = (key: string) => [...disk.nodes].filter(([, node]) => node.parent === key);
+
+class Path {
+  protected readonly key: string;
+
+  constructor(...parts: (string | { uri: string })[]) {
+    this.key = parts.map((part) => (typeof part === 'string' ? part : part.uri).replace(/\/$/, '')).join('/');
+  }
+
+  get name() {
+    return decodeURIComponent(this.key).split('/').pop();
+  }
+
+  protected get node() {
+    return disk.nodes.get(this.key);
+  }
+
+  protected get isContent() {
+    return this.key.startsWith('content:');
+  }
+
+  protected createLocal(bytes: Uint8Array | null) {
+    const parent = this.key.slice(0, this.key.lastIndexOf('/'));
+    if (this.isContent) throw coded('ERR_UNABLE_TO_CREATE', 'create does not work with SAF content:// uris');
+    if (this.node) throw coded('ERR_UNABLE_TO_CREATE', 'it already exists');
+    if (`${parent}/` !== CACHE && !disk.nodes.has(parent))
+      throw new Error('java.io.IOException: No such file or directory');
+    disk.nodes.set(this.key, { bytes, parent });
+  }
+}
+
+export class File extends Path {
+  lastModified = Date.now();
+
+  get uri() {
+    return this.key;
+  }
+
+  get exists() {
+    return Boolean(this.node?.bytes);
+  }
+
+  get size() {
+    if (!this.node) return null;
+    return this.node.isPipe ? 0 : (this.node.size ?? this.node.bytes!.length);
+  }
+
+  info() {
+    return { exists: this.exists, size: this.size };
+  }
+
+  create() {
+    this.createLocal(new Uint8Array(0));
+  }
+
+  delete() {
+    if (!disk.nodes.delete(this.key)) throw coded('ERR_UNABLE_TO_DELETE', 'does not exist');
+  }
+
+  write(bytes: Uint8Array, { append = false } = {}) {
+    if (!this.exists) this.create();
+    const fitting = bytes.subarray(0, disk.freeBytes);
+    disk.freeBytes -= fitting.length;
+    const kept = append && !(this.isContent && disk.ignoresAppend) ? this.node!.bytes! : new Uint8Array(0);
+    this.node!.bytes = new Uint8Array(Buffer.concat([kept, fitting]));
+    // A local file gets one FileChannel.write, which throws only when it can write nothing.
+    if (fitting.length < bytes.length && (this.isContent || fitting.length === 0)) {
+      throw new Error('java.io.IOException: write failed: ENOSPC (No space left on device)');
+    }
+  }
+
+  async copy(target: File, streaming = false) {
+    if (!this.node) throw new Error('java.lang.SecurityException: Permission Denial');
+    if (target.exists && !streaming) throw coded('ERR_DESTINATION_ALREADY_EXISTS', 'Destination already exists');
+    const bytes = this.node.isPipe && !streaming ? new Uint8Array(0) : this.node.bytes!;
+    target.write(bytes);
+    if (target.size! < bytes.length)
+      throw new Error('java.io.IOException: write failed: ENOSPC (No space left on device)');
+  }
+
+  open(mode?: string) {
+    if (this.isContent || mode !== FileMode.ReadOnly)
+      throw new Error('Only cache files may be opened, and only to read');
+    const { node, size } = this;
+    if (!node) throw new Error('java.io.FileNotFoundException');
+    let isOpen = true;
+    disk.openHandles++;
+    return {
+      size,
+      offset: 0,
+      readBytes(length: number) {
+        if (!isOpen) throw coded('ERR_UNABLE_TO_READ_HANDLE', 'file handle is closed');
+        const start = this.offset - (size! - node.bytes!.length);
+        this.offset += length;
+        return node.bytes!.slice(start, start + length);
+      },
+      close() {
+        disk.openHandles -= Number(isOpen);
+        isOpen = false;
+      },
+    };
+  }
+}
+
+export class Directory extends Path {
+  static async pickDirectoryAsync() {
+    if (!disk.chosenFolder) throw coded('ERR_PICKER_CANCELLED', 'The file picker was cancelled by the user');
+    return new Directory(disk.chosenFolder);
+  }
+
+  get uri() {
+    return `${this.key}/`;
+  }
+
+  create({ idempotent = false } = {}) {
+    if (!this.node || !idempotent) this.createLocal(null);
+  }
+
+  list() {
+    return childrenOf(this.key).map(([uri, { bytes }]) => (bytes ? new File(uri) : new Directory(uri)));
+  }
+
+  info() {
+    return { files: childrenOf(this.key).map(([, node]) => node.name) };
+  }
+
+  createFile(name: string, mimeType: string | null) {
+    return new File(
+      this.createChild(mimeType === 'application/octet-stream' ? name : `${name}.txt`, new Uint8Array(0)),
+    );
+  }
+
+  createDirectory(name: string) {
+    return new Directory(this.createChild(name, null));
+  }
+
+  private createChild(wanted: string, bytes: Uint8Array | null) {
+    if (disk.readOnly || /^\.{0,2}$|[/\\]/.test(wanted)) throw coded('ERR_UNABLE_TO_CREATE', 'could not be created');
+    const isTaken = childrenOf(this.key).some(([, node]) => node.name!.toLowerCase() === wanted.toLowerCase());
+    const name = isTaken ? wanted.replace(/(\.[^.]*)?$/, ' (1)$1') : wanted;
+    const uri = this.key.startsWith(PHONE_FOLDER)
+      ? `${this.key}%2F${encodeURIComponent(name)}`
+      : `${CLOUD_FOLDER}${disk.nodes.size}`;
+    disk.nodes.set(uri, { bytes, name, parent: this.key });
+    return uri;
+  }
+}
+
+export const FileMode = { ReadOnly: 'r' };
+
+export const Paths = {
+  cache: new Directory(CACHE),
+  get availableDiskSpace() {
+    return disk.freeBytes;
+  },
+};
+
+export const legacy = {
+  copyAsync: ({ from, to }: { from: string; to: string }) => new File(from).copy(new File(to), true),
+  getInfoAsync: async () => ({ exists: false }),
+};

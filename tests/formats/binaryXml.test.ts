@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { androidAttribute } from '../../src/formats/androidAttributes';
+import { nameAttributeValue } from '../../src/formats/attributeValueNames';
+import { parseBinaryXml, type XmlElement } from '../../src/formats/binaryXml';
+import { formatValue } from '../../src/formats/resourceValue';
+import { patched } from '../engine';
+import { element, writeBinaryXml, type Element } from '../writers/binaryXml';
+import { utf8 } from '../writers/byteWriter';
+
+const read = ({ name, attributes, children }: XmlElement): unknown => [
+  name,
+  attributes.map((a) => [a.name, formatValue(a)]),
+  children.map(read),
+];
+const written = ({ name, attributes, children }: Element): unknown => [
+  name,
+  Object.entries(attributes).map(([key, value]) => [key.replace(':', ''), String(value)]),
+  children.map(written),
+];
+
+test('reads back whatever was written, with either kind of pool', () => {
+  const value = fc.oneof(fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' }), fc.integer(), fc.boolean());
+  const { tree } = fc.letrec<{ tree: Element }>((tie) => ({
+    tree: fc.record({
+      name: fc.constantFrom('manifest', 'activity', 'ünïcode'),
+      attributes: fc.dictionary(fc.constantFrom('name', 'label', 'exported', ':package'), value),
+      children: fc.oneof({ maxDepth: 3 }, fc.constant([]), fc.array(tie('tree'), { maxLength: 3 })),
+    }),
+  }));
+  fc.assert(
+    fc.property(tree, fc.boolean(), fc.constantFrom(20, 24), (root, asUtf8, attributeBytes) => {
+      expect(read(parseBinaryXml(writeBinaryXml(root, { utf8: asUtf8, attributeBytes })).root)).toEqual(written(root));
+    }),
+    { seed: 3, numRuns: 80 },
+  );
+});
+
+test('reads a UTF-16 string whose length takes two words', () => {
+  const label = 'é'.repeat(70_000);
+  expect(parseBinaryXml(writeBinaryXml(element('a', { label }))).root.attributes[0].text).toBe(label);
+});
+
+test('finds attributes by id when their names are blank, and is not misled by a decoy name', () => {
+  const { root } = parseBinaryXml(
+    writeBinaryXml(element('a', { ':label': 'decoy', label: 'true' }), { blankNames: true }),
+  );
+  expect(androidAttribute(root, 'label')?.text).toBe('true');
+});
+
+test('puts up with a false outer type and a false string count', () => {
+  const bytes = patched(writeBinaryXml(element('manifest')), 16, 0x7fffffff);
+  bytes[0] = 0;
+  expect(parseBinaryXml(bytes).root.name).toBe('manifest');
+});
+
+const nested = (depth: number): Element => element('a', {}, ...(depth > 1 ? [nested(depth - 1)] : []));
+const small = writeBinaryXml(element('manifest'));
+const repeated = Array.from({ length: 2000 }, () => element('a', { name: 'x'.repeat(30_000) }));
+
+test.each([
+  ['not compiled Android XML', utf8('<?xml version="1.0"?><manifest/>')],
+  ['cut short', small.subarray(0, -9)],
+  ['impossible size', patched(small, 12, 4)],
+  ['before its last element is closed', patched(small.subarray(0, -48), 4, small.length - 48)],
+  ['limit of 256 nested XML elements', writeBinaryXml(nested(257))],
+  ['characters read from a string pool', writeBinaryXml(element('a', {}, ...repeated))],
+])('says "%s"', (cause, bytes) => {
+  expect(() => parseBinaryXml(bytes)).toThrow(cause);
+});
+
+test.each([
+  [1, 0x7f010002, '@0x7f010002'],
+  [1, 0, '@null'],
+  [2, 0x01010036, '?0x01010036'],
+  [4, 0x40066666, '2.1'],
+  [4, 0x3f800000, '1.0'],
+  [5, 0x3001, '48dp'],
+  [6, 0x40000030, '50%'],
+  [0x10, 0xffffffff, '-1'],
+  [0x11, 0x20000, '0x00020000'],
+  [0x12, 1, 'true'],
+  [0x1d, 0xff336699, '#ff336699'],
+])('writes type %i with data %i as %s', (type, data, text) => {
+  expect(formatValue({ type, data, text: null })).toBe(text);
+});
+
+test.each([
+  ['launchMode', 2, 'singleTask'],
+  ['screenOrientation', 0xffffffff, 'unspecified'],
+  ['configChanges', 0x400004a0, 'keyboardHidden|orientation|screenSize|fontScale'],
+  ['windowSoftInputMode', 0x12, 'stateHidden|adjustResize'],
+  ['protectionLevel', 0x8000012, 'signature|privileged|0x08000000'],
+  ['launchMode', 99, null],
+  ['constructor', 1, null],
+])('names %s %i as %s', (attribute, data, text) => {
+  expect(nameAttributeValue(attribute, data)).toBe(text);
+});

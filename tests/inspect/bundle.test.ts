@@ -1,0 +1,197 @@
+import { sourceOf } from '../../src/formats/bytes';
+import { inspectPackage } from '../../src/inspect/inspectPackage';
+import type { PackageReport } from '../../src/inspect/model';
+import { countingSource, indexed, newJob, openInMemory, reportOf } from '../engine';
+import { writeApk, writeSplit } from '../writers/apk';
+import { element } from '../writers/binaryXml';
+import { noise } from '../writers/byteWriter';
+import { writeDex } from '../writers/dex';
+import { writeElf } from '../writers/elf';
+import { writePng } from '../writers/png';
+import { reference, writeResourceTable } from '../writers/resources';
+import { writeZip, type ZipFile } from '../writers/zip';
+
+const dex = (descriptor: string) => ({
+  path: 'classes.dex',
+  data: writeDex({ classes: [{ descriptor }] }),
+  stored: true,
+});
+const base = writeApk({
+  permissions: ['CAMERA'],
+  components: [element('activity', { name: '.Main' })],
+  files: [dex('La/Base;')],
+});
+const abiSplit = writeSplit('config.x86_64', {
+  files: [{ path: 'lib/x86_64/liba.so', data: writeElf(), stored: true, align: 16384 }],
+});
+const feature = writeSplit('maps', {
+  permissions: ['CAMERA', 'INTERNET'],
+  components: [element('activity', { name: '.Main' })],
+  files: [dex('La/Maps;')],
+});
+
+const bundleOf = (files: Record<string, ZipFile['data']>, stored = true) =>
+  writeZip(Object.entries(files).map(([path, data]) => ({ path, data, stored })));
+const rolesOf = ({ items }: PackageReport) => Object.fromEntries(items!.map((item) => [item.path, item.role]));
+const withClaims = (json: string) => reportOf(bundleOf({ 'manifest.json': json, 'base.apk': base }));
+
+test.each([true, false])('covers the base and its splits, whatever their file names (stored: %s)', async (stored) => {
+  const { opened } = await openInMemory(
+    bundleOf({ 'base.apk': abiSplit, 'z.apk': base, 'm.APK': feature, 'main.obb': 'data' }, stored),
+  );
+  const report = opened.report.getState();
+  expect(rolesOf(report)).toEqual({ 'z.apk': 'base', 'base.apk': 'split', 'm.APK': 'split', 'main.obb': 'obb' });
+  expect(report).toMatchObject({
+    kind: 'apks',
+    packageName: 'org.example.app',
+    pageSizeVerdict: 'ok',
+    partial: null,
+    warnings: [],
+  });
+  expect([report.permissions.length, report.components.length]).toEqual([2, 1]);
+  expect(report.nativeLibs).toMatchObject([{ zipAligned16k: true, inner: { entry: { path: 'base.apk' } } }]);
+  expect(report.dexFiles.map((file) => [file.inner?.entry.path, file.notLoaded])).toEqual([
+    ['z.apk', null],
+    ['m.APK', null],
+  ]);
+
+  const index = opened.dexIndex()!;
+  await indexed(index);
+  expect((await index.readClass(index.tree.definitionsOf('a.Maps')[0])).descriptor).toBe('La/Maps;');
+});
+
+test('a root manifest wins over APKs inside, and a single APK is a bundle', async () => {
+  expect(
+    (
+      await reportOf(
+        writeApk({
+          files: [
+            { path: 'manifest.json', data: '{}' },
+            { path: 'a.apk', data: base },
+          ],
+        }),
+      )
+    ).kind,
+  ).toBe('apk');
+  expect((await reportOf(bundleOf({ 'universal.apk': base }))).kind).toBe('apks');
+});
+
+test('counts only the alternative for the newest Android', async () => {
+  const older = writeApk({ sdk: { minSdkVersion: 19 }, permissions: ['READ_SMS'], files: [dex('La/Old;')] });
+  const report = await reportOf(bundleOf({ 'a.apk': older, 'c.apk': base, 'b.apk': base }));
+  expect(rolesOf(report)).toEqual({ 'a.apk': 'other', 'b.apk': 'base', 'c.apk': 'other' });
+  expect(report).toMatchObject({
+    permissions: [{ group: 'camera' }],
+    dexFiles: [{ name: 'classes.dex' }],
+    warnings: [],
+  });
+});
+
+test('warns of no base, of another package, and of an APK that cannot be read', async () => {
+  expect(await reportOf(bundleOf({ 's.apk': abiSplit }))).toMatchObject({
+    partial: 'split',
+    warnings: [expect.stringMatching(/no base APK, only s.apk/)],
+  });
+  const mixed = await reportOf(bundleOf({ 'a.apk': base, 'b.apk': writeApk({ packageName: 'org.other' }) }));
+  expect(mixed.warnings).toEqual([expect.stringContaining('b.apk (org.other)')]);
+  const broken = await reportOf(bundleOf({ 'a.apk': base, 'abi.apk': abiSplit.subarray(0, 900) }));
+  expect(broken).toMatchObject({
+    label: 'Example',
+    pageSizeVerdict: 'unknown',
+    warnings: [expect.stringMatching(/^abi.apk: .*cut short/)],
+  });
+});
+
+test('is only part of an app while a required kind of split is missing', async () => {
+  const needy = writeApk({ manifest: { requiredSplitTypes: 'base__abi,base__density' } });
+  const split = (type: string) => writeSplit(type, { manifest: { splitTypes: type } });
+  const some = { 'base.apk': needy, 'd.apk': split('base__density') };
+  expect((await reportOf(bundleOf(some))).partial).toBe('needsSplits');
+  expect((await reportOf(bundleOf({ ...some, 'a.apk': split('base__abi') }))).partial).toBeNull();
+});
+
+test('passes over the shadow files of a zip made on a Mac', async () => {
+  const report = await reportOf(bundleOf({ 'app/base.apk': base, '__MACOSX/app/._base.apk': 'attributes' }));
+  expect([rolesOf(report), report.warnings]).toEqual([{ 'app/base.apk': 'base' }, []]);
+});
+
+test('finds the icon in a density split, or where manifest.json says', async () => {
+  const table = (value: string | null) => ({
+    path: 'resources.arsc',
+    data: writeResourceTable([{ type: 'drawable', name: 'icon', value, density: 480 }]).bytes,
+  });
+  const files = {
+    'base.apk': writeApk({ application: { icon: reference(0x7f010000) }, files: [table(null)] }),
+    'dpi.apk': writeSplit('config.xxhdpi', { files: [table('res/i.png'), { path: 'res/i.png', data: writePng(2) }] }),
+  };
+  expect((await reportOf(bundleOf(files))).icon?.path).toBe('res/i.png');
+  expect(
+    (await reportOf(bundleOf({ ...files, 'manifest.json': '{"icon":"icon.png"}', 'icon.png': writePng(2) }))).icon
+      ?.path,
+  ).toBe('icon.png');
+});
+
+describe('manifest.json', () => {
+  test('is taken field by field, with a byte order mark and numbers in either form', async () => {
+    const report = await withClaims(
+      '\ufeff{\r\n"name": " Claimed ", "version_code": "021", "version_name": 2.1, "min_sdk_version": "", "target_sdk_version": null}',
+    );
+    expect(report).toMatchObject({
+      kind: 'xapk',
+      label: 'Claimed',
+      packageName: 'org.example.app',
+      versionCode: 21,
+      minSdk: 24,
+      targetSdk: 35,
+      warnings: [],
+    });
+  });
+
+  test('gives both values where it disagrees with the base', async () => {
+    const report = await withClaims('{"package_name": "org.claimed", "version_code": 99}');
+    expect(report.conflicts).toEqual([
+      { field: 'Package', claimed: 'org.claimed', actual: 'org.example.app' },
+      { field: 'Version code', claimed: '99', actual: '21' },
+    ]);
+    expect(report.warnings).toHaveLength(2);
+  });
+
+  test.each([
+    ['{"name": ', 'not valid JSON'],
+    ['[]', 'not a JSON object'],
+    ['{"version_code": "1,000"}', 'unusable "version_code"'],
+  ])('falls back to the base for %s', async (json, cause) => {
+    expect(await withClaims(json)).toMatchObject({
+      label: 'Example',
+      versionCode: 21,
+      warnings: [expect.stringContaining(cause)],
+    });
+  });
+});
+
+describe('deflated inner APKs', () => {
+  const files = {
+    'manifest.json': '{"package_name":"org.example.app"}',
+    'config.x86_64.apk': abiSplit,
+    'app.apk': base,
+  };
+
+  test('show what is known before each slow read', async () => {
+    const early: PackageReport[] = [];
+    await inspectPackage(sourceOf(bundleOf(files, false)), 'a.xapk', newJob(), ({ report }) => early.push(report));
+    expect(early[0]).toMatchObject({ complete: false, packageName: 'org.example.app', permissions: [], warnings: [] });
+    expect(early[1]).toMatchObject({ complete: false, label: 'Example', permissions: [{ group: 'camera' }] });
+  });
+
+  test('take two passes at most', async () => {
+    const big = writeSplit('config.x86_64', {
+      files: [0, 1, 2].flatMap((i) => [
+        { path: `assets/${i}`, data: noise(4_000_000, i), stored: true },
+        { path: `lib/x86_64/${2 - i}.so`, data: writeElf() },
+      ]),
+    });
+    const source = countingSource(bundleOf({ 'base.apk': base, 'abi.apk': big }, false));
+    expect((await inspectPackage(source, 'a.apks', newJob())).report.nativeLibs).toHaveLength(3);
+    expect(source.bytesRead).toBeLessThan(source.size * 2.1);
+  });
+});

@@ -1,0 +1,80 @@
+import { reportOf } from '../engine';
+import { writeApk } from '../writers/apk';
+import { writeElf, type ElfOptions } from '../writers/elf';
+import type { ZipFile } from '../writers/zip';
+
+const lib = (elf: ElfOptions, zip: Partial<ZipFile> = {}, abi = 'arm64-v8a'): ZipFile => ({
+  path: `lib/${abi}/liba.so`,
+  data: writeElf(elf),
+  ...zip,
+});
+const inspect = (...files: ZipFile[]) => reportOf(writeApk({ files }));
+
+test.each<[string, ZipFile, object]>([
+  ['16 KB, deflated', lib({}), { verdict: 'ok', minLoadAlign: 16384, zipAligned16k: null }],
+  ['4 KB', lib({ align: 4096 }), { verdict: 'not_aligned', minLoadAlign: 4096 }],
+  ['stored on a boundary', lib({}, { stored: true, align: 16384 }), { verdict: 'ok', zipAligned16k: true }],
+  [
+    'stored on a 4 KB boundary',
+    lib({}, { stored: true, align: 4096 }),
+    { verdict: 'not_aligned', zipAligned16k: false },
+  ],
+  [
+    'writable data after RELRO',
+    lib({ writable: [[0x1aa3b0, 0x1b9d00]], relro: [0x1aa3b0, 0x1ae000] }),
+    { verdict: 'not_aligned', relroSafe: false },
+  ],
+  [
+    'writable data before RELRO',
+    lib({ writable: [[0x8000, 0xc000]], relro: [0x9000, 0xc000] }),
+    { verdict: 'not_aligned', relroSafe: false },
+  ],
+  [
+    'an unaligned RELRO end alone',
+    lib({
+      writable: [
+        [0x9010, 0xa000],
+        [0xd4f8, 0xd510],
+      ],
+      relro: [0x9010, 0xa000],
+    }),
+    { verdict: 'ok' },
+  ],
+  ['32-bit', lib({ is64bit: false, align: 4096 }, {}, 'armeabi-v7a'), { verdict: 'not_required', is64bit: false }],
+  ['another 64-bit ABI', lib({ align: 4096 }, {}, 'riscv64'), { verdict: 'not_required', is64bit: true }],
+  ['not ELF', lib({}, { data: 'text' }), { verdict: 'unknown', minLoadAlign: null, fault: 'it is not an ELF file' }],
+])('a library that is %s', async (_, file, expected) => {
+  expect((await inspect(file)).nativeLibs).toMatchObject([expected]);
+});
+
+test('the overall verdict is the worst row', async () => {
+  const rows = [
+    lib({}, {}, 'x86'),
+    lib({}),
+    lib({}, { data: 'text' }, 'x86_64'),
+    lib({ align: 4096 }, { path: 'lib/x86_64/libb.so' }),
+  ];
+  const reports = await Promise.all([0, 1, 2, 3, 4].map((count) => inspect(...rows.slice(0, count))));
+  expect(reports.map((report) => report.pageSizeVerdict)).toEqual([
+    null,
+    'not_required',
+    'ok',
+    'unknown',
+    'not_aligned',
+  ]);
+});
+
+test('only lib/<abi>/*.so counts', async () => {
+  const paths = ['assets/liba.so', 'lib/liba.so', 'lib/x86_64/deep/liba.so', 'lib/x86_64/notes.txt'];
+  expect((await inspect(...paths.map((path) => lib({}, { path })))).nativeLibs).toEqual([]);
+});
+
+test('too many libraries to read is no all-clear', async () => {
+  const report = await inspect(
+    ...Array.from({ length: 5001 }, (_, i) => ({ path: `lib/x86_64/${i}.so`, data: '', stored: true })),
+  );
+  expect(report).toMatchObject({
+    pageSizeVerdict: 'unknown',
+    warnings: [expect.stringContaining('limit of 5000 native libraries')],
+  });
+});

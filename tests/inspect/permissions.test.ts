@@ -1,0 +1,64 @@
+import { HEALTH_PERMISSIONS } from '../../src/inspect/healthPermissions';
+import { classifyPermission, describePermission } from '../../src/inspect/permissions';
+import {
+  DANGEROUS_PERMISSIONS,
+  NORMAL_PERMISSIONS,
+  SPECIAL_ACCESS_PERMISSIONS,
+} from '../../src/inspect/permissionTable';
+import { reportOf } from '../engine';
+import { writeApk } from '../writers/apk';
+import { element } from '../writers/binaryXml';
+
+test.each([
+  ['INTERNET', 'network', false],
+  ['BLUETOOTH_SCAN', 'network', true],
+  ['NEARBY_WIFI_DEVICES', 'network', true],
+  ['READ_MEDIA_IMAGES', 'storage', true],
+  ['MANAGE_EXTERNAL_STORAGE', 'storage', false],
+  ['CAMERA', 'camera', true],
+  ['ACCESS_BACKGROUND_LOCATION', 'location', true],
+  ['GET_ACCOUNTS', 'contacts', true],
+  ['READ_SMS', 'phone', true],
+  ['READ_CALL_LOG', 'phone', true],
+  ['RECORD_AUDIO', 'other', true],
+  ['FOREGROUND_SERVICE_MICROPHONE', 'other', false],
+  ['health.READ_SYMPTOM_FEVER', 'other', true],
+  ['health.WRITE_DEVICE_UDI', 'other', false],
+  ['MADE_UP_CAMERA', 'other', false],
+])('%s is in %s (sensitive: %s)', (name, group, sensitive) => {
+  expect(classifyPermission(`android.permission.${name}`, null)).toMatchObject({ group, sensitive });
+});
+
+test('the table has every level of API 37', () => {
+  const tables = [DANGEROUS_PERMISSIONS, HEALTH_PERMISSIONS, SPECIAL_ACCESS_PERMISSIONS, NORMAL_PERMISSIONS];
+  expect(tables.map((table) => Object.keys(table).length)).toEqual([51, 217, 12, 105]);
+});
+
+test('special access is marked, is not sensitive, and says where it is granted', () => {
+  const name = 'android.permission.SYSTEM_ALERT_WINDOW';
+  expect(classifyPermission(name, null)).toMatchObject({ specialAccess: true, sensitive: false });
+  expect(describePermission(name, [])).toBe('Draw over other apps. You grant it in Settings.');
+});
+
+test('a name that only looks like one of Android’s is not taken for it', () => {
+  for (const name of ['CAMERA', 'evil.permission.CAMERA', 'constructor']) {
+    expect(classifyPermission(name, null)).toMatchObject({ group: 'other', sensitive: false });
+    expect(describePermission(name, [])).toContain('not known');
+  }
+});
+
+test('a repeated request is one row with the widest reach, and a declaration is no request', async () => {
+  const name = 'android.permission.READ_SMS';
+  const elements = [
+    element('uses-permission', { name, maxSdkVersion: 18 }),
+    element('uses-permission-sdk-23', { name }),
+    element('uses-permission', { name: 'a.B', maxSdkVersion: 28 }),
+    element('permission', { name: 'own.P', protectionLevel: 2 }),
+  ];
+  const report = await reportOf(writeApk({ elements }));
+  expect(report.permissions.map((p) => [p.name, p.maxSdkVersion])).toEqual([
+    [name, null],
+    ['a.B', 28],
+  ]);
+  expect(report.declaredPermissions).toEqual([{ name: 'own.P', protectionLevel: 'signature' }]);
+});
