@@ -1,0 +1,29 @@
+import type { ByteSource } from '../../src/formats/bytes';
+import { ZipArchive } from '../../src/formats/zipArchive';
+import { qualifiedName, treeRows } from '../../src/inspect/classRows';
+import { searchClasses } from '../../src/inspect/classSearch';
+import { DexIndex } from '../../src/inspect/dexIndex';
+import { buildFileTree, folderRows } from '../../src/inspect/fileTree';
+import { inspectPackage } from '../../src/inspect/inspectPackage';
+import { renderManifestXml } from '../../src/inspect/manifestXml';
+import { jobWithoutScreen, plainReport } from '../plainReport';
+
+/** The plain report with every class, and a sample of what the other screens show. */
+export async function fullReport(source: ByteSource, name: string) {
+  const plain = await plainReport(source, name, true);
+  if ('error' in plain) return plain;
+  const job = jobWithoutScreen();
+  const { directory, report } = await inspectPackage(source, name, job);
+  const index = new DexIndex(report.dexFiles, async (inflated) => inflated);
+  await index.build(new ZipArchive(source, directory, job));
+  const { tree, files } = index;
+  const rows = [...treeRows(tree, files, tree.root, { file: null, withReferenced: true, sort: 'size' })];
+  return {
+    ...plain,
+    icon: report.icon,
+    xml: report.manifest && renderManifestXml(report.manifest),
+    files: [...folderRows((await buildFileTree(directory, job)).root)].map((node) => [node.name, node.sizeBytes]),
+    packages: rows.map((row) => row.kind === 'package' && [row.label, row.totals]),
+    hits: [...searchClasses(tree, files, 'Activity', null)].map(qualifiedName),
+  };
+}

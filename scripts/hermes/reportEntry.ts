@@ -1,0 +1,4 @@
+import { serve } from './guest';
+import { fullReport } from './fullReport';
+
+serve(fullReport);
