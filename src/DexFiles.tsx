@@ -48,7 +48,7 @@ function Totals({ indexing }: { indexing: Indexing }) {
     <View>
       <Figures
         figures={[
-          { label: 'Files', value: formatCount(report.dexFiles.length) },
+          { label: report.dexFiles.length === 1 ? 'File' : 'Files', value: formatCount(report.dexFiles.length) },
           { label: 'Classes', value: formatCount(classes) },
           {
             label: 'Method refs',

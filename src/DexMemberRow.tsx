@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from './AppText';
 import type { DexClass, DexField, DexMethod } from './formats/dexClass';
 import { fieldSignature, isNative, isSynthetic, methodSignature } from './inspect/javaNames';
@@ -10,9 +11,9 @@ export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; 
   return (
     <Row
       title={
-        <AppText variant="code">
+        <AppText variant="code" tone="neutral">
           {before}
-          <AppText variant="inherit" tone="accent">
+          <AppText variant="code" tone="accent" style={styles.name}>
             {name}
           </AppText>
           {after}
@@ -24,3 +25,7 @@ export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  name: { fontSize: 14 },
+});

@@ -19,7 +19,7 @@ function explain(verdict: PageSizeVerdict, libs: NativeLib[]): string {
     case 'ok':
       return 'Every 64-bit library passes. No check of the file can rule out code that assumes 4 KB pages.';
     case 'not_aligned':
-      return `${formatCount(failing)} of ${countOf(assessed.length, '64-bit library', '64-bit libraries')} would fail on a device with 16 KB pages.`;
+      return `${countOf(failing, 'library', 'libraries')} of the ${formatCount(assessed.length)} checked would fail on a device with 16 KB pages.`;
     case 'unknown':
       return 'Some of the package could not be read, so it is not known whether it works with 16 KB pages.';
     case 'not_required':

@@ -13,6 +13,8 @@ interface Check {
   passed: boolean | null;
   result: string;
   remedy?: string;
+  /** What to type for the remedy. */
+  flag?: string;
 }
 
 const describeAlignment = (bytes: number) =>
@@ -25,8 +27,8 @@ function loadCheck({ minLoadAlign }: NativeLib): Check {
   return {
     passed: false,
     result: `${result}, not 16 KB.`,
-    remedy:
-      'Build with NDK r28 or later, or link with -Wl,-z,max-page-size=16384. For a prebuilt library, get a newer version.',
+    remedy: 'If it is prebuilt, get a newer version. Otherwise build with NDK r28 or later, or link with:',
+    flag: '-Wl,-z,max-page-size=16384',
   };
 }
 
@@ -37,7 +39,8 @@ function zipCheck({ zipAligned16k, stored }: NativeLib): Check {
   return {
     passed: false,
     result: 'Stored uncompressed, but not on a 16 KB boundary in the APK.',
-    remedy: 'Package with Android Gradle Plugin 8.5.1 or later, or run zipalign -P 16 before signing.',
+    remedy: 'Package with Android Gradle Plugin 8.5.1 or later, or before signing run:',
+    flag: 'zipalign -P 16 4 in.apk out.apk',
   };
 }
 
@@ -47,11 +50,12 @@ function relroCheck({ relroSafe }: NativeLib): Check {
   return {
     passed: false,
     result: 'RELRO shares a 16 KB page with writable data.',
-    remedy: 'Link again with a current NDK, or add -Wl,-z,common-page-size=16384.',
+    remedy: 'Link again with a current NDK, or add:',
+    flag: '-Wl,-z,common-page-size=16384',
   };
 }
 
-function CheckLine({ passed, result, remedy }: Check) {
+function CheckLine({ passed, result, remedy, flag }: Check) {
   const { tones } = useAppTheme();
   const [icon, tone] =
     passed === null
@@ -68,9 +72,10 @@ function CheckLine({ passed, result, remedy }: Check) {
         <AppText variant="detail" tone={passed === false ? 'bad' : undefined}>
           {result}
         </AppText>
-        {remedy && (
-          <AppText variant="detail" selectable>
-            {remedy}
+        {remedy && <AppText variant="detail">{remedy}</AppText>}
+        {flag && (
+          <AppText variant="code" selectable>
+            {flag}
           </AppText>
         )}
       </View>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Pill, type PillSpec } from './Pill';
-import { TARGET, themedStyles, useAppTheme, type Tone } from './Theme';
+import { themedStyles, useAppTheme, type Tone } from './Theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Pick<TouchableProps, 'onPress' | 'onLongPress' | 'accessibilityHint'> {
@@ -84,7 +84,7 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: TARGET,
+
     paddingHorizontal: 10,
     paddingVertical: 7,
   },

@@ -12,6 +12,14 @@ export interface ByteSource {
 
 export const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
+/** Typed arrays of wider numbers need an aligned start, which a range of a larger buffer may lack. */
+export const aligned = (bytes: Uint8Array): Uint8Array => (bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes));
+
+export function halvesOf(bytes: Uint8Array): Uint16Array {
+  const { buffer, byteOffset } = aligned(bytes);
+  return new Uint16Array(buffer, byteOffset, bytes.length >>> 1);
+}
+
 export const sourceOf = (bytes: Uint8Array): ByteSource => ({
   size: bytes.length,
   read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),

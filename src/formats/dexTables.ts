@@ -1,4 +1,4 @@
-import { checkRange, fromCodeUnits } from './bytes';
+import { aligned, checkRange, fromCodeUnits, halvesOf } from './bytes';
 import { DEX_ITEM_BYTES, type DexHeader, type DexTableName } from './dexHeader';
 import { FormatError } from './errors';
 
@@ -32,9 +32,9 @@ export class DexTables {
     bytes: Uint8Array,
     readonly header: DexHeader,
   ) {
-    this.bytes = bytes.byteOffset % 4 === 0 ? bytes : new Uint8Array(bytes);
+    this.bytes = aligned(bytes);
     this.words = new Uint32Array(this.bytes.buffer, this.bytes.byteOffset, bytes.length >>> 2);
-    this.halves = new Uint16Array(this.bytes.buffer, this.bytes.byteOffset, bytes.length >>> 1);
+    this.halves = halvesOf(this.bytes);
   }
 
   itemOffset(table: DexTableName, index: number): number {

@@ -6,8 +6,9 @@ import type { Job } from './job';
 const MAX_DEFLATE_RATIO = 1032;
 // A push cannot be interrupted, and 512 bytes of deflated zeros already make half a megabyte.
 const PUSH_BYTES = 512;
-// Near the end of a read, a smaller push inflates less that nobody asked for.
-const LAST_PUSH_BYTES = 192;
+// For the end of a read, where the rest is not wanted, and for data that has just expanded this much.
+const SMALL_PUSH_BYTES = 192;
+const LARGE_OUTPUT_BYTES = 64 * 1024;
 const MIN_INPUT_BYTES = 1024;
 const MAX_INPUT_BYTES = 256 * 1024;
 // A stored block gives nothing until all its 64 KB are in. Longer silence means that the stream has ended.
@@ -55,7 +56,8 @@ export class InflatingSource implements ByteSource {
       const missing = offset + length - this.produced;
       if (this.consumed === this.inputStart + this.input.length) await this.readInput(missing);
       if (this.job.due) await this.job.checkpoint();
-      const chunk = this.push(missing < PUSH_BYTES ? LAST_PUSH_BYTES : PUSH_BYTES);
+      const goSlowly = missing < PUSH_BYTES || this.output.length > LARGE_OUTPUT_BYTES;
+ const chunk = this.push(goSlowly ? SMALL_PUSH_BYTES : PUSH_BYTES);
       if (chunk.length > 0) {
         copyOverlap(chunk, this.produced);
         this.keep(chunk);

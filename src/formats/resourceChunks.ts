@@ -1,5 +1,5 @@
 import { strFromU8 } from 'fflate';
-import { checkRange, fromCodeUnits, viewOf } from './bytes';
+import { checkRange, fromCodeUnits, halvesOf, viewOf } from './bytes';
 import { FormatError } from './errors';
 import { enforce } from './limits';
 
@@ -44,6 +44,7 @@ export class StringPool {
   private readonly utf8: boolean;
   private readonly stringsStart: number;
   private readonly decoded = new Map<number, string>();
+  private units: Uint16Array | undefined;
   private charactersRead = 0;
 
   constructor(
@@ -82,14 +83,11 @@ export class StringPool {
   }
 
   private decodeUtf16(start: number): string {
-    let at = start + 2;
-    let length = this.view.getUint16(start, true);
-    if (length & 0x8000) {
-      length = (length & 0x7fff) * 0x10000 + this.view.getUint16(at, true);
-      at += 2;
-    }
-    checkRange(at, length * 2, this.chunk.end);
-    // The copy is aligned, whatever the string's offset.
-    return fromCodeUnits(new Uint16Array(new Uint8Array(this.bytes.subarray(at, at + length * 2)).buffer));
+    const units = (this.units ??= halvesOf(this.bytes));
+    let at = Math.floor(start / 2);
+    let length = units[at++];
+    if (length & 0x8000) length = (length & 0x7fff) * 0x10000 + units[at++];
+    checkRange(at * 2, length * 2, this.chunk.end);
+    return fromCodeUnits(units.subarray(at, at + length));
   }
 }

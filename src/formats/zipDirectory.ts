@@ -27,12 +27,13 @@ export interface ZipEntry {
   headerOffset: number;
 }
 
-/** A cheap stand-in for a name. Two names can share one, so a match is always confirmed. */
+/** A cheap stand-in for a name, from the places where paths differ most. Two names can share one. */
 function fingerprint(view: DataView, start: number, length: number): number {
   if (length < 8) return length;
   const end = start + length;
-  const middle = view.getInt32(start + (length >> 1) - 2) ^ (view.getInt32(start + (length >> 2)) << 3);
-  return ((view.getInt32(end - 4) * 31 + view.getInt32(end - 8) * 1021 + middle * 7 + length) | 0) >> 1;
+  const tail = view.getInt32(end - 4) * 31 + view.getInt32(end - 8) * 1021;
+  const middle = length < 16 ? view.getInt32(start) : view.getInt32(end - 12) * 8191 + view.getInt32(end - 16) * 127;
+  return (tail + middle + view.getInt32(start + (length >> 2)) * 7 + length) >> 1;
 }
 
 /** A zip's central directory. It stays as bytes, and a name becomes text only when it is asked for. */
@@ -41,12 +42,10 @@ export class ZipDirectory {
   readonly fileCount: number;
   /** Entries that are marked as encrypted, or use a method other than stored and deflated. */
   readonly irregular: number[] = [];
-  readonly duplicatePaths = new Set<string>();
   private readonly view: DataView;
   private readonly records: number[] = [];
-  private readonly byFingerprint = new Map<number, number>();
-  /** Only entries that share a fingerprint. */
-  private readonly byPath = new Map<string, number>();
+  /** Each name's first byte and length in one number, which `indexOf` finds without a loop of ours. */
+  private readonly nameKeys: number[] = [];
 
   static async read(source: ByteSource, job: Job): Promise<ZipDirectory> {
     const { offset, size } = await locateDirectory(source);
@@ -57,19 +56,19 @@ export class ZipDirectory {
     private readonly bytes: Uint8Array,
     archiveBytes: number,
   ) {
-    const { records, byFingerprint } = this;
+    const { records, nameKeys } = this;
     const view = (this.view = viewOf(bytes));
-    const sharing = new Set<number>();
+    const size = bytes.length;
     let folders = 0;
     let deflatedBytes = 0;
     // The end record's count wraps at 65,536, so the records themselves are counted.
-    for (let at = 0, last = bytes.length - RECORD_BYTES; at <= last;) {
-      const nameStart = at + RECORD_BYTES;
-      const nameLength = view.getUint16(at + 28, true);
-      if (view.getInt32(at, true) !== CENTRAL_SIGNATURE || nameStart + nameLength > bytes.length) {
-        throw new FormatError(MISSING_DIRECTORY);
-      }
-      const index = records.push(at) - 1;
+    for (let at = 0, index = 0; at + RECORD_BYTES <= size; index++) {
+      const nameAndExtra = view.getInt32(at + 28, true);
+      const nameLength = nameAndExtra & 0xffff;
+      const nameEnd = at + RECORD_BYTES + nameLength;
+      if (view.getInt32(at, true) !== CENTRAL_SIGNATURE || nameEnd > size) throw new FormatError(MISSING_DIRECTORY);
+      records[index] = at;
+      nameKeys[index] = (nameLength << 8) | bytes[at + RECORD_BYTES];
       const flagsAndMethod = view.getInt32(at + 8, true);
       const method = flagsAndMethod >>> 16;
       if (flagsAndMethod & ENCRYPTED_FLAG || (method !== STORED && method !== DEFLATED)) this.irregular.push(index);
@@ -77,24 +76,12 @@ export class ZipDirectory {
         const compressedBytes = view.getUint32(at + 20, true);
         if (compressedBytes < archiveBytes) deflatedBytes += compressedBytes;
       }
-      if (bytes[nameStart + nameLength - 1] === SLASH) folders++;
-
-      const print = fingerprint(view, nameStart, nameLength);
-      const first = byFingerprint.get(print);
-      if (first === undefined) byFingerprint.set(print, index);
-      else sharing.add(first).add(index);
-
-      const extraAndComment = view.getInt32(at + 30, true);
-      at = nameStart + nameLength + (extraAndComment & 0xffff) + (extraAndComment >>> 16);
+      if (bytes[nameEnd - 1] === SLASH) folders++;
+      at = nameEnd + (nameAndExtra >>> 16) + view.getUint16(at + 32, true);
     }
     enforce('entries', records.length);
     if (deflatedBytes > 4 * archiveBytes) throw new FormatError('its entries overlap, as in a zip bomb');
     this.fileCount = records.length - folders;
-    for (const index of sharing) {
-      const path = this.pathOf(index);
-      if (this.byPath.has(path)) this.duplicatePaths.add(path);
-      else this.byPath.set(path, index);
-    }
   }
 
   get count(): number {
@@ -104,25 +91,42 @@ export class ZipDirectory {
   /** The first entry with this path. */
   find(path: string): ZipEntry | undefined {
     const name = strToU8(path);
-    const index = this.byPath.get(path) ?? this.byFingerprint.get(fingerprint(viewOf(name), 0, name.length));
-    const entry = index === undefined ? undefined : this.entry(index);
-    return entry?.path === path ? entry : undefined;
+    const key = (name.length << 8) | name[0];
+    for (let index = -1; (index = this.nameKeys.indexOf(key, index + 1)) !== -1;) {
+      if (this.nameBeginsWith(index, name)) return this.entry(index);
+    }
+    return undefined;
   }
 
-  /** `prefix` is ASCII. Other names are passed over without being decoded. */
   startingWith(prefix: string): ZipEntry[] {
-    const { bytes, records } = this;
+    const { nameKeys } = this;
     const wanted = strToU8(prefix);
     const first = wanted[0];
     const found: ZipEntry[] = [];
-    for (let index = 0; index < records.length; index++) {
-      const nameStart = records[index] + RECORD_BYTES;
-      if (bytes[nameStart] !== first) continue;
-      let matched = 1;
-      while (matched < wanted.length && bytes[nameStart + matched] === wanted[matched]) matched++;
-      if (matched === wanted.length) found.push(this.entry(index));
+    for (let index = 0; index < nameKeys.length; index++) {
+      if ((nameKeys[index] & 0xff) === first && this.nameBeginsWith(index, wanted)) found.push(this.entry(index));
     }
     return found;
+  }
+
+  /** Only names that share a fingerprint are decoded. */
+  duplicatePaths(): string[] {
+    const { view, records, nameKeys } = this;
+    const firstWith = new Map<number, number>();
+    const sharing = new Set<number>();
+    for (let index = 0; index < records.length; index++) {
+      const print = fingerprint(view, records[index] + RECORD_BYTES, nameKeys[index] >> 8);
+      const first = firstWith.get(print);
+      if (first === undefined) firstWith.set(print, index);
+      else sharing.add(first).add(index);
+    }
+    const seen = new Set<string>();
+    const repeated = new Set<string>();
+    for (const index of sharing) {
+      const path = this.pathOf(index);
+      (seen.has(path) ? repeated : seen).add(path);
+    }
+    return [...repeated];
   }
 
   async allEntries(job: Job): Promise<ZipEntry[]> {
@@ -151,6 +155,14 @@ export class ZipDirectory {
     };
     if (Math.max(entry.sizeBytes, entry.compressedBytes, entry.headerOffset) === IN_ZIP64) this.applyZip64(entry, at);
     return entry;
+  }
+
+  /** Compares from the end, where paths differ soonest. */
+  private nameBeginsWith(index: number, wanted: Uint8Array): boolean {
+    const nameStart = this.records[index] + RECORD_BYTES;
+    let at = wanted.length - 1;
+    while (at >= 0 && this.bytes[nameStart + at] === wanted[at]) at--;
+    return at < 0 && wanted.length <= this.nameKeys[index] >> 8;
   }
 
   private pathOf(index: number): string {

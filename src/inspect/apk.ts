@@ -33,8 +33,9 @@ const hasReference = (element: XmlElement): boolean =>
   element.attributes.some(isReference) || element.children.some(hasReference);
 
 export function warnOfIrregularZip(directory: ZipDirectory, warnings: Warnings): void {
-  if (directory.duplicatePaths.size > 0) {
-    warnings.add(`Android rejects an archive with duplicate names: ${nameSome([...directory.duplicatePaths])}.`);
+  const duplicates = directory.duplicatePaths();
+  if (duplicates.length > 0) {
+    warnings.add(`Android rejects an archive with duplicate names: ${nameSome(duplicates)}.`);
   }
   if (directory.irregular.length > 0) {
     const paths = directory.irregular.map((index) => directory.entry(index).path);

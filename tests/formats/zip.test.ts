@@ -32,7 +32,7 @@ test('reads back whatever was written, in every form of zip', () => {
       async (files, form) => {
         const archive = await archiveOf(writeZip(files, form));
         expect(archive.directory.fileCount).toBe(files.length);
-        expect(archive.directory.duplicatePaths.size).toBe(0);
+        expect(archive.directory.duplicatePaths()).toEqual([]);
         for (const { path, data, align } of files) {
           expect((await contentsOf(archive, path)).equals(data)).toBe(true);
           expect((await archive.open(archive.directory.find(path)!)).dataOffset % align).toBe(0);
@@ -84,7 +84,7 @@ test.each([false, true])('reads an entry beyond 2 GB (ZIP64: %s)', async (zip64)
 test('finds duplicate names, and only those', async () => {
   const paths = ['res/drawable-hdpi-v4/same_name.png', 'res/drawable-mdpi-v4/same_name.png', 'a', 'A', 'b', 'a'];
   const { directory } = await archiveOf(writeZip(paths.map((path) => ({ path, data: path }))));
-  expect([...directory.duplicatePaths]).toEqual(['a']);
+  expect(directory.duplicatePaths()).toEqual(['a']);
   expect(paths.map((path) => directory.find(path)?.index)).toEqual([0, 1, 2, 3, 4, 2]);
 });
 
