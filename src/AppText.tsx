@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { visibleText } from './inspect/text';
-import { MONOSPACE, themedStyles, useAppTheme, type Tone } from './Theme';
+import { MONOSPACE, themedStyles, type Tone } from './Theme';
 
 // No real name is this long, and laying out a megabyte of text would freeze the screen.
 const MAX_SHOWN = 4096;
@@ -17,15 +17,17 @@ interface Props extends TextProps {
 /** All of the app's text goes through here, so nothing from a package can hide or reorder a character. */
 export function AppText({ variant = 'body', tone, style, children, ...rest }: Props) {
   const styles = useStyles();
-  const { tones } = useAppTheme();
+
   return (
-    <Text {...rest} style={[styles[variant], tone && { color: tones[tone] }, style]}>
-      {Children.map(children, (child) => (typeof child === 'string' ? shown(child) : child))}
+    <Text {...rest} style={[styles[variant], tone && styles[tone], style]}>
+      {typeof children === 'string'
+        ? shown(children)
+        : Children.map(children, (child) => (typeof child === 'string' ? shown(child) : child))}
     </Text>
   );
 }
 
-const useStyles = themedStyles(({ colors, fonts }) => {
+const useStyles = themedStyles(({ colors, fonts, tones }) => {
   // In a browser, a long word would otherwise widen its row in place of wrapping.
   const text = { minWidth: 0, color: colors.onSurface, fontFamily: fonts.default.fontFamily };
   return {
@@ -35,5 +37,10 @@ const useStyles = themedStyles(({ colors, fonts }) => {
     detail: { ...text, fontSize: 13, lineHeight: 18, color: colors.onSurfaceVariant },
     code: { ...text, fontSize: 12, lineHeight: 18, fontFamily: MONOSPACE, fontVariant: ['no-contextual'] },
     inherit: {},
+    accent: { color: tones.accent },
+    good: { color: tones.good },
+    bad: { color: tones.bad },
+    caution: { color: tones.caution },
+    neutral: { color: tones.neutral },
   };
 });

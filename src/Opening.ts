@@ -14,7 +14,7 @@ import { useSaved, type RecentFile } from './Store';
 
 const SAMPLE: PickedFile = { uri: 'sample:', name: sample.name };
 // A dialog for quicker work would only flash.
-const SLOW_AFTER_MS = 250;
+const SLOW_AFTER_MS = 400;
 
 interface OpeningState {
   slow: { name: string; progress: number | null; cancel: () => void } | null;

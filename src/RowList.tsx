@@ -7,8 +7,12 @@ import { formatCount } from './inspect/text';
 import { SectionTitle } from './SectionTitle';
 import { useIsWide } from './Theme';
 
+// A screen opens with these, and the rest follow while it slides in.
+const FIRST_FRAME = 4;
 const FIRST_PAGE = 100;
 const LARGEST_PAGE = 1000;
+// By default the first rows are drawn two at a time, with a layout after each.
+const ALL_AT_ONCE = { initialDrawBatchSize: FIRST_FRAME };
 const KEEP_POSITION = { disabled: true };
 
 /** A title among a list's rows. */
@@ -42,7 +46,9 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
   const [grown, setGrown] = useState({ on: startOverOn, limit: FIRST_PAGE });
   const limit = grown.on === startOverOn ? grown.limit : FIRST_PAGE;
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startOverOn]);
-  const data = useMemo(() => LazyList.of(rows).first(limit), [rows, limit]);
+  const [isOpen, setOpen] = useState(false);
+  const drawn = isOpen ? limit : FIRST_FRAME;
+  const data = useMemo(() => LazyList.of(rows).first(drawn), [rows, drawn]);
 
   if (data.length === 0) {
     return (
@@ -69,6 +75,9 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
         data.length === limit && setGrown({ on: startOverOn, limit: limit + Math.min(limit, LARGEST_PAGE) })
       }
       onEndReachedThreshold={3}
+      onLoad={() => setOpen(true)}
+      overrideProps={ALL_AT_ONCE}
+      drawDistance={250}
       maintainVisibleContentPosition={KEEP_POSITION}
       ListHeaderComponent={header}
       contentContainerStyle={{ padding: 2, paddingBottom: bottom + 16 }}

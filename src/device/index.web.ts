@@ -1,7 +1,9 @@
-import { StorageError, type Cache } from '../inspect/storage';
+import { StorageError, type Cache, type CachedSource } from '../inspect/storage';
 import { pickBrowserFolder } from './browserFolder';
 import { commonDevice, pickDocument } from './common';
 import type { Device } from './types';
+
+const READ_AHEAD_BYTES = 128 * 1024;
 
 // A page can read a picked file only until it is reloaded.
 const picked = new Map<string, Blob>();
@@ -10,6 +12,25 @@ const cached = new Map<string, { blob: Blob; modifiedAt: number }>();
 
 const readBlob = async (blob: Blob, offset: number, length: number) =>
   new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
+
+/** A blob takes as long to give 30 bytes as 128 KB, so a short read also takes in what follows it. */
+function sourceOfBlob(blob: Blob): CachedSource {
+  let ahead = { start: 0, end: 0, bytes: Promise.resolve(new Uint8Array(0)) };
+  return {
+    size: blob.size,
+    async read(offset, length) {
+      if (length >= READ_AHEAD_BYTES) return readBlob(blob, offset, length);
+      if (offset < ahead.start || offset + length > ahead.end) {
+        // Near the end, what comes before is the zip's directory.
+        const start = Math.max(0, Math.min(offset, blob.size - READ_AHEAD_BYTES));
+        ahead = { start, end: start + READ_AHEAD_BYTES, bytes: readBlob(blob, start, READ_AHEAD_BYTES) };
+      }
+      const { start, bytes } = ahead;
+      return (await bytes).subarray(offset - start, offset - start + length);
+    },
+    close() {},
+  };
+}
 
 function pickedFile(uri: string): Blob {
   const file = picked.get(uri);
@@ -32,7 +53,7 @@ const cache: Cache = {
   open(name) {
     const blob = cached.get(name)?.blob;
     if (!blob) throw new StorageError('unavailable');
-    return { size: blob.size, read: (offset, length) => readBlob(blob, offset, length), close() {} };
+    return sourceOfBlob(blob);
   },
   list: () => [...cached].map(([name, { blob, modifiedAt }]) => ({ name, sizeBytes: blob.size, modifiedAt })),
   remove: (name) => void cached.delete(name),

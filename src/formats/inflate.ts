@@ -57,7 +57,7 @@ export class InflatingSource implements ByteSource {
       if (this.consumed === this.inputStart + this.input.length) await this.readInput(missing);
       if (this.job.due) await this.job.checkpoint();
       const goSlowly = missing < PUSH_BYTES || this.output.length > LARGE_OUTPUT_BYTES;
- const chunk = this.push(goSlowly ? SMALL_PUSH_BYTES : PUSH_BYTES);
+      const chunk = this.push(goSlowly ? SMALL_PUSH_BYTES : PUSH_BYTES);
       if (chunk.length > 0) {
         copyOverlap(chunk, this.produced);
         this.keep(chunk);
