@@ -1,4 +1,4 @@
-// npm run screenshots [-- FOLDER [WIDTH]]   Without a folder, only the README's pictures are made.
+// npm run screenshots [-- FOLDER [WIDTH [TEXT_SCALE]]]   Without a folder, only the README's pictures are made.
 import { chromium } from '@playwright/test';
 import { AppDriver, PHONE } from '../tests/browser/appDriver';
 import { launchOptions } from '../tests/browser/chromium';
@@ -15,13 +15,15 @@ const IN_README = [
 ];
 const SETTLE_MS = 350;
 
-async function main(folder?: string, width = PHONE.viewport.width) {
+async function main(folder?: string, width = PHONE.viewport.width, textScale = 1) {
   const server = await serveBuild();
   const browser = await chromium.launch(launchOptions());
   for (const colorScheme of ['light', 'dark'] as const) {
     const page = await browser.newPage({ viewport: { ...PHONE.viewport, width }, deviceScaleFactor: 2, colorScheme });
     await page.goto(server.origin);
-    await tourSample(new AppDriver(page), async (screen) => {
+    const app = new AppDriver(page);
+    await app.scaleText(textScale);
+    await tourSample(app, async (screen) => {
       const name = `${screen}-${colorScheme}`;
       if (!folder && !IN_README.includes(name)) return;
       await page.waitForTimeout(SETTLE_MS);
@@ -32,5 +34,5 @@ async function main(folder?: string, width = PHONE.viewport.width) {
   server.stop();
 }
 
-const [folder, width] = process.argv.slice(2);
-void main(folder, width ? Number(width) : undefined);
+const [folder, ...numbers] = process.argv.slice(2);
+void main(folder, ...numbers.map(Number));

@@ -56,7 +56,7 @@ export async function plainReport(source: ByteSource, fileName: string, withClas
   const job = jobWithoutScreen();
   try {
     const { directory, report } = await inspectPackage(source, fileName, job);
-    const { manifest, icon, nativeLibs, dexFiles, items, ...fields } = report;
+    const { declared, manifest, icon, nativeLibs, dexFiles, items, ...fields } = report;
     const deep = withClasses ? await describeDexFiles(new ZipArchive(source, directory, job), dexFiles) : [];
     return {
       ...fields,

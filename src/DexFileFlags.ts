@@ -11,7 +11,7 @@ export interface DexFileFlag extends PillSpec {
 
 export function flagsOf(file: DexFile, report: PackageReport, result: DexResult | undefined): DexFileFlag[] {
   const fault = file.fault ?? result?.fault;
-  const tooNew = versionProblem(file, report);
+  const tooNew = versionProblem(file, report.declared);
   const flags: DexFileFlag[] = [];
   if (fault && file.headers.length === 0)
     flags.push({ text: 'Unknown', tone: 'caution', explanation: `Bad header: ${fault}.` });

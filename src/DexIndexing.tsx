@@ -27,8 +27,7 @@ export const RENAMED_HINT = 'Many names here look obfuscated, so a class may hav
 export function useIndexing(): Indexing {
   const { opened, report } = usePackage();
   const index = opened.dexIndex();
-  // The code goes by the APK’s own name, whatever a bundle claims.
-  const codePackage = report.conflicts.find(({ field }) => field === 'Package')?.actual ?? report.packageName;
+  const { packageName } = report.declared;
   const results = useSyncExternalStore(
     index?.state.subscribe ?? noUpdates,
     () => index?.state.getState().results ?? NO_RESULTS,
@@ -38,9 +37,9 @@ export function useIndexing(): Indexing {
       index,
       results,
       complete: results.size === index?.files.length,
-      ownPath: index && ownPackagePath(index.tree, codePackage),
+      ownPath: index && ownPackagePath(index.tree, packageName),
     }),
-    [index, results, codePackage],
+    [index, results, packageName],
   );
 }
 

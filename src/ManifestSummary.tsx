@@ -16,7 +16,7 @@ const TYPE_TITLES: Record<ComponentType, string> = {
 };
 
 function exportPill(component: Component, report: PackageReport): PillSpec {
-  const { exported, why } = effectiveExport(component, report);
+  const { exported, why } = effectiveExport(component, report.declared);
   if (exported === null) return { text: 'export not declared', tone: 'neutral' };
   const text = exported ? 'exported' : 'not exported';
   return { text: why ? `${text} (${why})` : text, tone: exported ? 'caution' : 'neutral' };

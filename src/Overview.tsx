@@ -43,7 +43,7 @@ function cardsOf(report: PackageReport): Card[] {
     complete ? { value: formatCount(count), ...note } : { value: `${count > 0 ? formatCount(count) : ''}…` };
   const fromManifest = (count: number, note: Partial<Figure>) =>
     report.manifestFault && count === 0 ? { value: 'Unknown', tone: 'caution' as const } : counted(count, note);
-  const exported = components.filter((component) => effectiveExport(component, report).exported).length;
+  const exported = components.filter((component) => effectiveExport(component, report.declared).exported).length;
   const classes = sumOf(dexFiles, (file) => file.classCount ?? 0);
   const abis = abisOf(report).length;
   const cards: Card[] = [

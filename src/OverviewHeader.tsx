@@ -38,12 +38,8 @@ export function OverviewHeader() {
         </View>
       </Touchable>
       {partial && <Callout caution text={partial} />}
-      {report.conflicts.map(({ field, claimed, actual }) => (
-        <Callout
-          key={field}
-          caution
-          text={`${field}: manifest.json says ${claimed}, but the APK inside says ${actual}.`}
-        />
+      {report.conflicts.map(({ text, isWarning }) => (
+        <Callout key={text} caution={isWarning} text={text} />
       ))}
       <Facts
         facts={[

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Home } from './Home';
 import { Icon, type IconName } from './Icon';
@@ -15,12 +16,13 @@ const tab = (label: string, icon: IconName) => ({
 export function Tabs() {
   const { colors, fonts } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarStyle: { height: 60 + bottom, borderTopWidth: 0 },
+        tabBarStyle: { height: 42 + 18 * fontScale + bottom, borderTopWidth: 0 },
         tabBarLabelStyle: { fontSize: 13, fontFamily: fonts.default.fontFamily },
       }}
     >

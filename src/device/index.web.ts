@@ -3,7 +3,7 @@ import { pickBrowserFolder } from './browserFolder';
 import { commonDevice, pickDocument } from './common';
 import type { Device } from './types';
 
-const READ_AHEAD_BYTES = 128 * 1024;
+const READ_AHEAD_BYTES = 32 * 1024;
 
 // A page can read a picked file only until it is reloaded.
 const picked = new Map<string, Blob>();
@@ -13,7 +13,7 @@ const cached = new Map<string, { blob: Blob; modifiedAt: number }>();
 const readBlob = async (blob: Blob, offset: number, length: number) =>
   new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer());
 
-/** A blob takes as long to give 30 bytes as 128 KB, so a short read also takes in what follows it. */
+/** A blob takes as long to give 30 bytes as 32 KB, so a short read also takes in what follows it. */
 function sourceOfBlob(blob: Blob): CachedSource {
   let ahead = { start: 0, end: 0, bytes: Promise.resolve(new Uint8Array(0)) };
   return {

@@ -9,7 +9,7 @@ const FIRST_CONTAINER_VERSION = '041';
 /** The id tables in the header's order, with the size of one item. */
 export const DEX_ITEM_BYTES = { strings: 4, types: 4, prototypes: 12, fields: 8, methods: 8, classes: 32 };
 export type DexTableName = keyof typeof DEX_ITEM_BYTES;
-export const DEX_TABLE_NAMES = Object.keys(DEX_ITEM_BYTES) as DexTableName[];
+const DEX_TABLE_NAMES = Object.keys(DEX_ITEM_BYTES) as DexTableName[];
 
 export interface DexTable {
   count: number;
@@ -65,13 +65,20 @@ function parseHeader(bytes: Uint8Array, start: number): DexHeader {
   };
 }
 
-/** Why the tables of a readable header cannot be followed in a file of this size, or null. */
-export function dexLayoutFault(header: DexHeader, fileBytes: number): string | null {
-  if (header.end > fileBytes) return 'it is shorter than its header says';
-  if (header.end < header.start + HEADER_BYTES) return 'its header gives an impossible file size';
-  const misplaced = DEX_TABLE_NAMES.find((name) => {
-    const { count, offset } = header[name];
-    return count > 0 && (offset % 4 !== 0 || offset + count * DEX_ITEM_BYTES[name] > fileBytes);
-  });
-  return misplaced ? `its table of ${misplaced} does not fit in the file` : null;
+/** Why the tables of readable headers cannot be followed in a file of this size, or null. */
+export function dexLayoutFault(headers: DexHeader[], fileBytes: number): string | null {
+  let ownTableBytes = 0;
+  for (const header of headers) {
+    if (header.end > fileBytes) return 'it is shorter than its header says';
+    if (header.end < header.start + HEADER_BYTES) return 'its header gives an impossible file size';
+    for (const name of DEX_TABLE_NAMES) {
+      const { count, offset } = header[name];
+      const bytes = count * DEX_ITEM_BYTES[name];
+      if (count > 0 && (offset % 4 !== 0 || offset + bytes > fileBytes))
+        return `its table of ${name} does not fit in the file`;
+      // The DEX files of a container share their strings, and nothing else.
+      if (name !== 'strings') ownTableBytes += bytes;
+    }
+  }
+  return ownTableBytes > fileBytes ? 'its tables overlap' : null;
 }

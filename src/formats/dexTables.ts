@@ -1,6 +1,7 @@
 import { aligned, checkRange, fromCodeUnits, halvesOf } from './bytes';
 import { DEX_ITEM_BYTES, type DexHeader, type DexTableName } from './dexHeader';
 import { FormatError } from './errors';
+import { LIMITS } from './limits';
 
 export const NO_INDEX = 0xffffffff;
 export const MAX_ULEB_BYTES = 5;
@@ -65,9 +66,10 @@ export class DexTables {
     return this.readUlebs(1)[0];
   }
 
+  /** Only names are read, so a string is cut just past their limit, which its reader can then enforce. */
   string(index: number): string {
     const { bytes } = this;
-    const length = this.stringLength(index);
+    const length = Math.min(this.stringLength(index), LIMITS.nameLength.max + 1);
     let at = this.position;
     checkRange(at, length + 1, bytes.length);
     // One byte for each unit means that it is all ASCII.

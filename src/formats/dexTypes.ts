@@ -15,6 +15,7 @@ export interface DexTypes {
   references: Uint32Array;
   definedMethods: number;
   definedFields: number;
+  nameCharacters: number;
 }
 
 // Looking at the clock costs as much as reading a small class.
@@ -22,7 +23,7 @@ const BATCH = 128;
 
 export async function readDexTypes(dex: DexTables, job: Job): Promise<DexTypes> {
   const { types, classes, methods } = dex.header;
-  enforce('indexedTypes', types.count);
+
   const found: DexTypes = {
     descriptors: [],
     classDefs: new Int32Array(types.count).fill(-1),
@@ -31,6 +32,7 @@ export async function readDexTypes(dex: DexTables, job: Job): Promise<DexTypes> 
     references: new Uint32Array(types.count),
     definedMethods: 0,
     definedFields: 0,
+    nameCharacters: 0,
   };
   const inBatches = async (count: number, batch: number, run: (from: number, to: number) => void) => {
     for (let from = 0; from < count; from += batch) {
@@ -38,15 +40,15 @@ export async function readDexTypes(dex: DexTables, job: Job): Promise<DexTypes> 
       if (job.due) await job.checkpoint();
     }
   };
-  let nameCharacters = 0;
+
   await inBatches(types.count, BATCH, (from, to) => {
     for (let type = from; type < to; type++) {
       const descriptor = dex.string(dex.words[types.offset / 4 + type]);
       enforce('nameLength', descriptor.length);
-      nameCharacters += descriptor.length;
+      found.nameCharacters += descriptor.length;
       found.descriptors.push(descriptor);
     }
-    if (nameCharacters > dex.bytes.length) throw new FormatError('its type names overlap');
+    if (found.nameCharacters > dex.bytes.length) throw new FormatError('its type names overlap');
   });
   await inBatches(classes.count, BATCH, (from, to) => {
     for (let classDef = from; classDef < to; classDef++) countClass(dex, classDef, found);

@@ -41,6 +41,7 @@ export async function readElfHeaders(source: ByteSource): Promise<ElfHeaders> {
   if (count > 0 && header.getUint16(layout.stride, littleEndian) !== layout.bytes) {
     throw new FormatError('its program headers have the wrong size');
   }
+  enforce('programHeaders', count);
   enforce('programHeaderOffset', offset);
   const table = viewOf(await readRange(source, offset, count * layout.bytes));
   const segments: ElfSegment[] = [];

@@ -31,7 +31,7 @@ export function childChunks(view: DataView, parent: Chunk): Chunk[] {
   // Some tools pad the end with zeros.
   while (at + CHUNK_HEADER_BYTES <= parent.end && view.getUint32(at + 4, true) !== 0) {
     const chunk = chunkAt(view, at, parent.end);
-    chunks.push(chunk);
+    enforce('chunks', chunks.push(chunk));
     at = chunk.end;
   }
   return chunks;

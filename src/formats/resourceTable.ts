@@ -12,6 +12,7 @@ const SHORT_INDEX = 0x02;
 const MAP_ENTRY = 0x01;
 const COMPACT_ENTRY = 0x08;
 const CONFIG = 20;
+const CONFIG_BYTES = 64;
 const ENGLISH = 0x6e65;
 
 /** What one configuration holds for a resource. */
@@ -31,6 +32,8 @@ export class ResourceTable {
   private readonly strings: StringPool | undefined;
   /** By the upper half of a resource id, which is its package and type. */
   private readonly types = new Map<number, ResourceType>();
+  private readonly namePools = new Map<number, StringPool>();
+  private configsSearched = 0;
 
   constructor(private readonly bytes: Uint8Array) {
     const view = (this.view = viewOf(bytes));
@@ -66,8 +69,12 @@ export class ResourceTable {
     const entry = this.defaultEntry(id);
     const owner = this.types.get(id >>> 16)?.owner;
     if (entry === null || !owner) return null;
-    const poolAt = (field: number) =>
-      new StringPool(this.bytes, chunkAt(view, owner.start + view.getUint32(owner.start + field, true), owner.end));
+    const poolAt = (field: number) => {
+      const start = owner.start + view.getUint32(owner.start + field, true);
+      const pool = this.namePools.get(start) ?? new StringPool(this.bytes, chunkAt(view, start, owner.end));
+      this.namePools.set(start, pool);
+      return pool;
+    };
     const typeIdOffset = owner.body - owner.start >= 288 ? view.getUint32(owner.start + 284, true) : 0;
     const compact = view.getUint16(entry + 2, true) & COMPACT_ENTRY;
     const type = poolAt(268).get(((id >>> 16) & 0xff) - 1 - typeIdOffset);
@@ -93,7 +100,10 @@ export class ResourceTable {
     for (const config of this.types.get(id >>> 16)?.configs ?? []) {
       const entry = this.entryIn(config, id);
       if (entry === null) continue;
-      const qualifiers = this.bytes.subarray(config.start + CONFIG + 4, config.body);
+      const qualifiers = this.bytes.subarray(
+        config.start + CONFIG + 4,
+        Math.min(config.body, config.start + CONFIG + CONFIG_BYTES),
+      );
       if (qualifiers.every((byte) => byte === 0)) return entry;
       const language = this.view.getUint16(config.start + CONFIG + 8, true);
       const rank = language === 0 ? 2 : Number(language === ENGLISH);
@@ -103,6 +113,7 @@ export class ResourceTable {
   }
 
   private entryIn(config: Chunk, id: number): number | null {
+    enforce('configsSearched', ++this.configsSearched);
     const offset = this.indexedOffset(config, id & 0xffff);
     if (offset === null) return null;
     const entry = config.start + this.view.getUint32(config.start + 16, true) + offset;

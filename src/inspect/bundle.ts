@@ -138,6 +138,7 @@ function composeReport(bundle: Bundle, complete: boolean): PackageReport {
     ...lead,
     ...claims.fields,
     ...shell,
+    declared: lead,
     apkBytes: sumOf(counted, (part) => part.entry.sizeBytes),
     permissions: mergePermissions(counted.flatMap((part) => part.details.permissions)),
     declaredPermissions: onceEach(
@@ -168,7 +169,7 @@ function composeReport(bundle: Bundle, complete: boolean): PackageReport {
     conflicts,
     warnings: [
       ...bundle.warnings.list,
-      ...conflicts.map((c) => `${c.field} is ${c.claimed} in ${XAPK_MANIFEST_PATH}, but ${c.actual} in the base APK.`),
+      ...conflicts.filter((conflict) => conflict.isWarning).map((conflict) => conflict.text),
       ...(complete && !base
         ? [`The bundle has no base APK${splits.length > 0 ? `, only ${named(splits)}` : ''}.`]
         : []),

@@ -1,6 +1,6 @@
 import type { DexTypes } from '../formats/dexTypes';
 import type { Job } from '../formats/job';
-import { enforce } from '../formats/limits';
+import { enforce, LIMITS } from '../formats/limits';
 import { binaryName, looksRenamed, splitName } from './javaNames';
 
 export interface Totals {
@@ -111,7 +111,8 @@ export class ClassTree {
     const records: number[] = [];
     let record = node?.byName.get(simpleName) ?? NONE;
     for (; record !== NONE && this.cell(record, Column.classDef) !== NONE; record = this.cell(record, Column.twin)) {
-      records.push(record);
+      // Only a hostile file defines a class more often than there can be files.
+      if (records.push(record) === LIMITS.dexFiles.max) break;
     }
     return records;
   }

@@ -44,7 +44,7 @@ export async function readDexFile(
   let fault: string | null;
   try {
     headers = await readDexHeaders((await archive.open(entry)).data);
-    fault = headers.map((header) => dexLayoutFault(header, entry.sizeBytes)).find(Boolean) ?? null;
+    fault = dexLayoutFault(headers, entry.sizeBytes);
     if (fault) warnings.add(`${entry.path} is damaged: ${fault}.`);
   } catch (error) {
     fault = warnings.failed(entry.path, error);

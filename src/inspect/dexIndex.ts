@@ -8,9 +8,11 @@ import { DexTables } from '../formats/dexTables';
 import { readDexTypes, type DexTypes } from '../formats/dexTypes';
 import { Cancelled, causeOf, FormatError } from '../formats/errors';
 import type { Job } from '../formats/job';
+import { enforce } from '../formats/limits';
 import { PagedBytes } from '../formats/pagedBytes';
 import type { ZipArchive } from '../formats/zipArchive';
 import { ClassTree, Column } from './classTree';
+import { totalCount } from './dexFiles';
 import { sumOf } from './lists';
 import type { DexFile, InnerApk } from './model';
 
@@ -42,6 +44,7 @@ export class DexIndex {
   readonly state = createStore<IndexState>(() => ({ results: new Map(), progress: 0 }));
   private readonly waiting: DexFile[];
   private readonly sources = new Map<DexFile, ByteSource | Error>();
+  private nameCharacters = 0;
   private lastRead: { file: DexFile; pages: PagedBytes } | undefined;
   private lastInner: { inner: InnerApk; archive: ZipArchive } | undefined;
 
@@ -124,7 +127,14 @@ export class DexIndex {
 
     const container = file.headers.map((header) => new DexTables(bytes, header));
     const parts: DexTypes[] = [];
-    for (const dex of container) parts.push(await readDexTypes(dex, job));
+    enforce('indexedTypes', totalCount(file.headers, 'types'));
+    let { nameCharacters } = this;
+    for (const dex of container) {
+      const types = await readDexTypes(dex, job);
+      enforce('indexedCharacters', (nameCharacters += types.nameCharacters));
+      parts.push(types);
+    }
+    this.nameCharacters = nameCharacters;
     const summary = {
       definedMethods: sumOf(parts, (part) => part.definedMethods),
       definedFields: sumOf(parts, (part) => part.definedFields),

@@ -1,10 +1,10 @@
 import type { Job } from '../formats/job';
-import { enforce } from '../formats/limits';
+import { enforce, LIMITS } from '../formats/limits';
 import type { ZipDirectory, ZipEntry } from '../formats/zipDirectory';
 import { inOrder } from './lists';
 
 // What lies deeper keeps its slashes in its name.
-const MAX_DEPTH = 64;
+const MAX_DEPTH = LIMITS.pathDepth.max;
 const BATCH = 512;
 
 /** A file or a folder. The files under a folder are `from` up to `to` in the tree's list. */

@@ -51,6 +51,7 @@ export async function inspectPackage(
     const report: PackageReport = {
       ...details,
       ...shell,
+      declared: details,
       apkBytes: source.size,
       manifest,
       manifestFault,

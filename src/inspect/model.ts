@@ -127,12 +127,13 @@ export interface BundleItem {
 
 /** A field on which an XAPK's manifest.json and its base APK disagree. */
 export interface Conflict {
-  field: string;
-  claimed: string;
-  actual: string;
+  text: string;
+  isWarning: boolean;
 }
 
 export interface PackageReport extends AppDetails {
+  /** What the APK itself declares, whatever an XAPK claims. This is what Android goes by. */
+  declared: AppDetails;
   kind: PackageKind;
   sizeBytes: number;
   /** The APK's size, or the total of a bundle's base and splits. */

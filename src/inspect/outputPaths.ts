@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { enforce } from '../formats/limits';
 import type { OutputFile, OutputFolder } from './storage';
 import { replaceHidden } from './text';
 
@@ -16,7 +17,7 @@ function splitExtension(name: string): [stem: string, extension: string] {
 
 /** A name that Android's storage takes as it is, and that cannot pass for another. */
 function storableName(segment: string): string {
-  const name = replaceHidden(segment, () => '_').replace(/["*:<>?\\|]|[. ]$/g, '_');
+  const name = replaceHidden(segment, () => '_').replace(/["*:<>?\\|\ufffd]|[. ]$/g, '_');
   if (strToU8(name).length <= MAX_NAME_BYTES) return name;
   const [stem, extension] = splitExtension(name);
   const characters = Array.from(stem).slice(0, MAX_NAME_BYTES);
@@ -55,6 +56,7 @@ export class OutputPlace {
       .filter((segment) => segment !== '' && segment !== '.')
       .map(storableName);
     const fileName = names.pop() ?? '_';
+    enforce('pathDepth', names.length);
     let place: OutputPlace | undefined;
     for (const name of names) place = await (place ?? this).enter(name);
     place ??= this;

@@ -44,7 +44,13 @@ export class PackageCache {
   close(): void {
     this.closed = true;
     for (const handle of this.handles.splice(0)) handle.close();
-    for (const name of this.names.splice(0)) this.cache.remove(name);
+    for (const name of this.names.splice(0)) {
+      try {
+        this.cache.remove(name);
+      } catch {
+        // It is left for Clear cache, or for the sweep at the next start.
+      }
+    }
   }
 
   private nextName(): string {

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import { FormatError } from '../formats/errors';
 import type { AppDetails, Conflict } from './model';
 
@@ -13,7 +12,7 @@ export const NO_CLAIMS: XapkClaims = { fields: {}, iconPath: null };
 function parseObject(bytes: Uint8Array): Record<string, unknown> {
   let json: unknown;
   try {
-    json = JSON.parse(strFromU8(bytes));
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
     throw new FormatError('it is not valid JSON in UTF-8');
   }
@@ -52,17 +51,20 @@ export function parseXapkManifest(bytes: Uint8Array, skip: (key: string) => void
   };
 }
 
+/** Packers often write a translated name, or levels of their own, so those are shown but not warned of. */
 const COMPARED = [
-  ['packageName', 'Package'],
-  ['versionName', 'Version name'],
-  ['versionCodeText', 'Version code'],
-  ['minSdk', 'Min SDK'],
-  ['targetSdk', 'Target SDK'],
+  ['packageName', 'Package', true],
+  ['versionName', 'Version name', true],
+  ['versionCodeText', 'Version code', true],
+  ['label', 'Name', false],
+  ['minSdk', 'Min SDK', false],
+  ['targetSdk', 'Target SDK', false],
 ] as const;
 
 export function findConflicts({ fields }: XapkClaims, base: AppDetails): Conflict[] {
-  return COMPARED.flatMap(([key, field]) => {
+  return COMPARED.flatMap(([key, field, isWarning]) => {
     const [claimed, actual] = [fields[key], base[key]].map((value) => String(value ?? '').trim());
-    return claimed && actual && claimed !== actual ? [{ field, claimed, actual }] : [];
+    if (!claimed || !actual || claimed === actual) return [];
+    return [{ text: `${field}: manifest.json says ${claimed}, but the APK inside says ${actual}.`, isWarning }];
   });
 }

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { tourSample } from './tour';
@@ -30,14 +30,20 @@ function layoutFaults(page: Page): Promise<string[]> {
   });
 }
 
-for (const [colorScheme, width] of [
-  ['light', 320],
-  ['dark', 390],
-  ['light', 840],
-] as const) {
-  test(`every screen has named, large and readable controls: ${colorScheme}, ${width} dp`, async ({ app, page }) => {
+const SETUPS = [
+  { colorScheme: 'light', width: 320, textScale: 1 },
+  { colorScheme: 'dark', width: 390, textScale: 1.5 },
+  { colorScheme: 'light', width: 840, textScale: 1 },
+] as const;
+
+for (const { colorScheme, width, textScale } of SETUPS) {
+  test(`every screen has named, large and readable controls: ${colorScheme}, ${width} dp, text at ${textScale}`, async ({
+    app,
+    page,
+  }) => {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height: 800 });
+    await app.scaleText(textScale);
     const faults: string[] = [];
     await tourSample(app, async (screen) => {
       await page.waitForTimeout(FADE_MS);

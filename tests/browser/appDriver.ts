@@ -50,6 +50,11 @@ export class AppDriver {
     await this.text(/^Indexing classes/).waitFor({ state: 'hidden' });
   }
 
+  /** Stands in for the phone's text size setting, which a page does not have. */
+  async scaleText(scale: number): Promise<void> {
+    await this.page.addStyleTag({ content: `div[dir="auto"], h1, input { zoom: ${scale} }` });
+  }
+
   /** Has the folder picker return the page's private file system, whose handles are real ones. */
   async usePrivateFolder(): Promise<void> {
     await this.page.evaluate('window.showDirectoryPicker = () => navigator.storage.getDirectory(); undefined');

@@ -7,6 +7,7 @@ export { expect };
 /** The app, freshly loaded. A request to another origin, or an error in the page, fails the test. */
 export const test = base.extend<{ app: AppDriver }, { origin: string }>({
   origin: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await serveBuild();
       await provide(server.origin);

@@ -3,7 +3,7 @@ import { MessageChannel } from 'node:worker_threads';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { AppState } from 'react-native';
-import { device as android } from '../../src/device';
+import { device as android } from '../../src/device/index.ts';
 import { device as browser } from '../../src/device/index.web';
 import { MemoryDevice } from '../../src/device/memory';
 import type { Device } from '../../src/device/types';

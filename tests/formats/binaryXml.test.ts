@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { androidAttribute } from '../../src/formats/androidAttributes';
 import { nameAttributeValue } from '../../src/formats/attributeValueNames';
 import { parseBinaryXml, type XmlElement } from '../../src/formats/binaryXml';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { readDexClass } from '../../src/formats/dexClass';
 import { dexLayoutFault, readDexHeaders } from '../../src/formats/dexHeader';
@@ -124,7 +124,8 @@ test.each([
 
 test('notices tables that do not fit before anything is allocated for them', async () => {
   const bytes = writeDex(ONE_CLASS);
-  const faultOf = async (damaged: Uint8Array) => dexLayoutFault((await tablesOf(damaged))[0].header, damaged.length);
+  const faultOf = async (damaged: Uint8Array) =>
+    dexLayoutFault(await readDexHeaders(sourceOf(damaged)), damaged.length);
   expect(await faultOf(bytes)).toBeNull();
   expect(await faultOf(bytes.subarray(0, -4))).toBe('it is shorter than its header says');
   expect(await faultOf(patched(bytes, 0x40, 0xffffffff))).toBe('its table of types does not fit in the file');

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { readElfHeaders } from '../../src/formats/elf';
 import { patched } from '../engine';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ResourceTable } from '../../src/formats/resourceTable';
 import { noise } from '../writers/byteWriter';
 import { reference, writeResourceTable, type IndexForm, type Resource } from '../writers/resources';

@@ -1,5 +1,5 @@
 import { deflateSync, zipSync } from 'fflate';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { Cancelled } from '../../src/formats/errors';
 import { InflatingSource } from '../../src/formats/inflate';

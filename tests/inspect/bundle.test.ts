@@ -33,7 +33,7 @@ const feature = writeSplit('maps', {
 const bundleOf = (files: Record<string, ZipFile['data']>, stored = true) =>
   writeZip(Object.entries(files).map(([path, data]) => ({ path, data, stored })));
 const rolesOf = ({ items }: PackageReport) => Object.fromEntries(items!.map((item) => [item.path, item.role]));
-const withClaims = (json: string) => reportOf(bundleOf({ 'manifest.json': json, 'base.apk': base }));
+const withClaims = (json: ZipFile['data']) => reportOf(bundleOf({ 'manifest.json': json, 'base.apk': base }));
 
 test.each([true, false])('covers the base and its splits, whatever their file names (stored: %s)', async (stored) => {
   const { opened } = await openInMemory(
@@ -148,17 +148,23 @@ describe('manifest.json', () => {
   });
 
   test('gives both values where it disagrees with the base', async () => {
-    const report = await withClaims('{"package_name": "org.claimed", "version_code": 99}');
-    expect(report.conflicts).toEqual([
-      { field: 'Package', claimed: 'org.claimed', actual: 'org.example.app' },
-      { field: 'Version code', claimed: '99', actual: '21' },
+    const report = await withClaims('{"package_name": "org.claimed", "version_code": 99, "min_sdk_version": 30}');
+    expect(report.conflicts.map((conflict) => conflict.text)).toEqual([
+      'Package: manifest.json says org.claimed, but the APK inside says org.example.app.',
+      'Version code: manifest.json says 99, but the APK inside says 21.',
+      'Min SDK: manifest.json says 30, but the APK inside says 24.',
     ]);
-    expect(report.warnings).toHaveLength(2);
+    expect(report).toMatchObject({
+      minSdk: 30,
+      declared: { minSdk: 24 },
+      warnings: [expect.stringMatching(/^Package/), expect.stringMatching(/^Version code/)],
+    });
   });
 
   test.each([
     ['{"name": ', 'not valid JSON'],
     ['[]', 'not a JSON object'],
+    [Buffer.from('{"name": "Größe"}', 'latin1'), 'in UTF-8'],
     ['{"version_code": "1,000"}', 'unusable "version_code"'],
   ])('falls back to the base for %s', async (json, cause) => {
     expect(await withClaims(json)).toMatchObject({

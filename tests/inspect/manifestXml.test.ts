@@ -1,5 +1,5 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { MAX_XML_CHARACTERS, renderManifestXml } from '../../src/inspect/manifestXml';
 import { reportOf } from '../engine';
 import { writeApk, type ApkSpec } from '../writers/apk';

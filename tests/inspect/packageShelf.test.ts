@@ -49,6 +49,15 @@ test('cache files go after 24 hours and on Clear cache, except those of an open 
   expect([...device.cached.keys()]).toEqual([`${opened.id}.0`]);
 });
 
+test('a copy that cannot be removed does not keep its package open', async () => {
+  const { device, shelf, opened } = await openInMemory(apk);
+  jest.spyOn(device.cache, 'remove').mockImplementationOnce(() => {
+    throw new Error('busy');
+  });
+  opened.release();
+  expect([shelf.get(opened.id), shelf.clearCache()]).toEqual([undefined, apk.length]);
+});
+
 test('leftovers make way for a new copy', async () => {
   const device = Object.assign(new MemoryDevice(), { cacheCapacity: apk.length });
   device.cached.set('leftover', { bytes: noise(9), modifiedAt: Date.now() });

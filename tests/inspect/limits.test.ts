@@ -1,0 +1,70 @@
+// Small files that are built to take much time or memory. Random damage does not come upon these.
+import { ResourceTable } from '../../src/formats/resourceTable';
+import { Extractor } from '../../src/inspect/extraction';
+import { indexed, openInMemory, patched, reportOf } from '../engine';
+import { writeApk } from '../writers/apk';
+import { element } from '../writers/binaryXml';
+import { ByteWriter } from '../writers/byteWriter';
+import { writeDex, writeDexContainer } from '../writers/dex';
+import { writeElf } from '../writers/elf';
+import { chunk, reference, writeResourceTable } from '../writers/resources';
+
+const apkWith = (path: string, data: Uint8Array) => writeApk({ files: [{ path, data }] });
+
+async function dexFaultOf(data: Uint8Array) {
+  const index = (await openInMemory(apkWith('classes.dex', data))).opened.dexIndex()!;
+  await indexed(index);
+  return [...index.state.getState().results.values()][0].fault;
+}
+
+test('a table of endless empty chunks', () => {
+  const empty = Buffer.alloc(8 * 500_001, chunk(9, new ByteWriter()));
+  expect(() => new ResourceTable(chunk(2, new ByteWriter().u32(0), empty))).toThrow('limit of 500000 chunks');
+});
+
+test('many references into a type with many configurations', async () => {
+  const table = writeResourceTable(
+    Array.from({ length: 3000 }, (_, i) => ({ type: 'bool', name: 'a', value: true, density: i + 1 })),
+  );
+  const components = Array.from({ length: 2000 }, () =>
+    element('activity', { name: 'A', exported: reference(0x7f010001) }),
+  );
+  const report = await reportOf(writeApk({ components, files: [{ path: 'resources.arsc', data: table.bytes }] }));
+  expect([report.components.length, report.warnings]).toEqual([
+    2000,
+    [expect.stringContaining('configurations searched')],
+  ]);
+});
+
+test('a library with 65,535 program headers', async () => {
+  const { nativeLibs } = await reportOf(
+    apkWith('lib/x86_64/a.so', patched(writeElf({ sizeBytes: 4_000_000 }), 0x38, 0xffff)),
+  );
+  expect(nativeLibs[0].fault).toContain('limit of 2000 ELF program headers');
+});
+
+test('a container whose DEX files each claim the whole file as a table', async () => {
+  const bytes = writeDexContainer(Array(9).fill({ classes: [] }));
+  const view = new DataView(bytes.buffer);
+  for (let start = 0; start < bytes.length; start += bytes.length / 9)
+    view.setUint32(start + 0x40, bytes.length / 4, true);
+  expect(await dexFaultOf(bytes)).toBe('its tables overlap');
+});
+
+test.each([
+  ['characters in a name', `L${'a'.repeat(100_000)};`],
+  ['levels of packages', `L${'a/'.repeat(500)}B;`],
+])('a class past the limit of %s', async (limit, descriptor) => {
+  expect(await dexFaultOf(writeDex({ classes: [{ descriptor }] }))).toContain(limit);
+});
+
+test('a path thousands of folders deep is listed, and is not extracted', async () => {
+  const { opened, device } = await openInMemory(apkWith(`${'a/'.repeat(20_000)}b`, Uint8Array.of(1)));
+  const { files } = await opened.fileTree();
+  const job = await new Extractor().run(opened, files, (await device.pickFolder())!);
+  expect([job.done, job.errors, device.written.size]).toEqual([
+    1,
+    [expect.stringContaining('limit of 64 levels of folders')],
+    1,
+  ]);
+});
