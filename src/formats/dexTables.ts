@@ -17,7 +17,7 @@ export interface ClassData {
   directMethods: number;
   methods: number;
   /** Index step and flags for each field, then index step, flags and code offset for each method. */
-  values: Uint32Array;
+  values: number[];
 }
 
 /** Reads the tables of one DEX from its bytes. Check the header with `dexLayoutFault` first. */
@@ -26,14 +26,16 @@ export class DexTables {
   /** The same bytes as aligned numbers: without a JIT, indexing is four times faster than DataView. */
   readonly words: Uint32Array;
   readonly halves: Uint16Array;
+  private readonly size: number;
   private position = 0;
-  private values = new Uint32Array(256);
+  private readonly values: number[] = [];
 
   constructor(
     bytes: Uint8Array,
     readonly header: DexHeader,
   ) {
     this.bytes = aligned(bytes);
+    this.size = bytes.length;
     this.words = new Uint32Array(this.bytes.buffer, this.bytes.byteOffset, bytes.length >>> 2);
     this.halves = halvesOf(this.bytes);
   }
@@ -71,9 +73,9 @@ export class DexTables {
     const { bytes } = this;
     const length = Math.min(this.stringLength(index), LIMITS.nameLength.max + 1);
     let at = this.position;
-    checkRange(at, length + 1, bytes.length);
     // One byte for each unit means that it is all ASCII.
     if (bytes[at + length] === 0) return fromCodeUnits(bytes.subarray(at, at + length));
+    checkRange(at, length + 1, this.size);
 
     // Modified UTF-8 encodes each surrogate alone, so TextDecoder would get it wrong.
     const units = new Uint16Array(length);
@@ -111,30 +113,32 @@ export class DexTables {
 
   /** The length of a method's instructions, from the header before them. The instructions are never read. */
   codeBytes(codeOffset: number): number {
-    const length = this.wordAt(codeOffset + 12) * 2;
-    if (codeOffset + length > this.bytes.length) throw new FormatError('a method is longer than the file');
+    const length = this.words[(codeOffset >>> 2) + 3] * 2;
+    // Past the end, the length is not a number and the comparison fails too.
+    if (codeOffset & 3 || !(codeOffset + length <= this.size))
+      throw new FormatError('a method does not fit in the file');
     return length;
   }
 
-  private readUlebs(count: number): Uint32Array {
-    if (count > this.values.length) this.values = new Uint32Array(count * 2);
+  /** Unrolled, since an index spends most of its time here. */
+  private readUlebs(count: number): number[] {
     const { bytes, values } = this;
     let at = this.position;
     for (let i = 0; i < count; i++) {
       let value = bytes[at++];
       if (value > 0x7f) {
-        let byte;
-        let shift = 7;
-        value &= 0x7f;
-        do {
-          byte = bytes[at++];
-          value |= (byte & 0x7f) << shift;
-          shift += 7;
-        } while (byte > 0x7f && shift < 35);
+        value = (value & 0x7f) | (bytes[at++] << 7);
+        if (value > 0x3fff) {
+          value = (value & 0x3fff) | (bytes[at++] << 14);
+          if (value > 0x1fffff) {
+            value = (value & 0x1fffff) | (bytes[at++] << 21);
+            if (value > 0xfffffff) value = ((value & 0xfffffff) | (bytes[at++] << 28)) >>> 0;
+          }
+        }
       }
       values[i] = value;
     }
-    if (at > bytes.length) throw new FormatError('it is cut short');
+    if (at > this.size) throw new FormatError('it is cut short');
     this.position = at;
     return values;
   }

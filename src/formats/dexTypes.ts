@@ -42,12 +42,15 @@ export async function readDexTypes(dex: DexTables, job: Job): Promise<DexTypes> 
   };
 
   await inBatches(types.count, BATCH, (from, to) => {
+    const { descriptors } = found;
+    const first = types.offset >>> 2;
+    let longest = 0;
     for (let type = from; type < to; type++) {
-      const descriptor = dex.string(dex.words[types.offset / 4 + type]);
-      enforce('nameLength', descriptor.length);
-      found.nameCharacters += descriptor.length;
-      found.descriptors.push(descriptor);
+      const { length } = (descriptors[type] = dex.string(dex.words[first + type]));
+      if (length > longest) longest = length;
+      found.nameCharacters += length;
     }
+    enforce('nameLength', longest);
     if (found.nameCharacters > dex.bytes.length) throw new FormatError('its type names overlap');
   });
   await inBatches(classes.count, BATCH, (from, to) => {
@@ -59,7 +62,7 @@ export async function readDexTypes(dex: DexTables, job: Job): Promise<DexTypes> 
 
 function countClass(dex: DexTables, classDef: number, found: DexTypes): void {
   const { header, words } = dex;
-  const at = (header.classes.offset + classDef * DEX_ITEM_BYTES.classes) / 4;
+  const at = (header.classes.offset + classDef * DEX_ITEM_BYTES.classes) >>> 2;
   const type = words[at + ClassDef.type];
   if (found.classDefs[type] !== -1) throw new FormatError('a class is defined twice, or has no type');
   const { fields, methods, values } = dex.classData(words[at + ClassDef.data]);
@@ -80,8 +83,8 @@ function countClass(dex: DexTables, classDef: number, found: DexTypes): void {
 }
 
 function countReferences({ header, halves }: DexTables, from: number, to: number, references: Uint32Array): void {
-  const stride = DEX_ITEM_BYTES.methods / 2;
-  const first = header.methods.offset / 2;
+  const stride = DEX_ITEM_BYTES.methods >>> 1;
+  const first = header.methods.offset >>> 1;
   const typeCount = references.length;
   for (let at = first + from * stride, end = first + to * stride; at < end; at += stride) {
     const type = halves[at];

@@ -122,30 +122,34 @@ export class ClassTree {
     const { descriptors, classDefs, references } = types;
     enforce('indexedTypes', this.names.length + descriptors.length);
     this.reserve(descriptors.length);
-    const batches = new Map<string, Batch>();
-    const flush = (batch: Batch) => this.addBatch(batch, types, file, part);
+    const definitions = new Map<string, Batch>();
+    const mentions = new Map<string, Batch>();
 
     for (let type = 0; type < descriptors.length; type++) {
+      if (type % BATCH === 0 && job.due) await job.checkpoint();
       let descriptor = descriptors[type];
+      const defined = classDefs[type] !== NONE;
       if (descriptor[0] !== 'L') {
         // An array is listed only where a method such as clone() is called on it.
-        if (references[type] === 0 && classDefs[type] === NONE) continue;
+        if (references[type] === 0 && !defined) continue;
         descriptor = `L${binaryName(descriptor).replace(/\./g, '/')};`;
       }
       const nameStart = descriptor.lastIndexOf('/') + 1 || 1;
       const folder = descriptor.slice(0, nameStart);
+      const batches = defined ? definitions : mentions;
       let batch = batches.get(folder);
-      if (!batch)
-        batches.set(folder, (batch = { path: folder.slice(1, -1).replace(/\//g, '.'), types: [], names: [] }));
+      if (!batch) {
+        batch = { path: folder.slice(1, -1).replace(/\//g, '.'), defined, types: [], names: [] };
+        batches.set(folder, batch);
+      }
       batch.types.push(type);
       if (batch.names.push(descriptor.slice(nameStart, -1)) === BATCH) {
         batches.delete(folder);
-        flush(batch);
+        this.addBatch(batch, types, file, part);
       }
-      if (type % BATCH === 0 && job.due) await job.checkpoint();
     }
-    for (const batch of batches.values()) {
-      flush(batch);
+    for (const batch of [...definitions.values(), ...mentions.values()]) {
+      this.addBatch(batch, types, file, part);
       if (job.due) await job.checkpoint();
     }
   }
@@ -176,36 +180,34 @@ export class ClassTree {
   private addBatch(batch: Batch, types: DexTypes, file: number, part: number): void {
     const node = this.ensurePackage(batch.path);
     const { table, names } = this;
+    const { classDefs, methods, codeBytes, references } = types;
+    const { byName } = node;
     const totals = noTotals();
     const firstRecord = names.length;
-    // Definitions go first, which gives their name block consecutive records.
-    for (const defining of [true, false]) {
-      for (let i = 0; i < batch.types.length; i++) {
-        const type = batch.types[i];
-        const classDef = types.classDefs[type];
-        if ((classDef !== NONE) !== defining) continue;
-        const record = names.push(batch.names[i]) - 1;
-        const at = record * RECORD_WIDTH;
-        table[at + Column.node] = node.id;
-        table[at + Column.file] = file;
-        table[at + Column.part] = part;
-        table[at + Column.classDef] = classDef;
-        table[at + Column.twin] = NONE;
-        totals.methods += table[at + Column.methods] = types.methods[type];
-        totals.codeBytes += table[at + Column.codeBytes] = types.codeBytes[type] & 0x7fffffff;
-        totals.references += table[at + Column.references] = table[at + Column.allReferences] = types.references[type];
-        (defining ? node.defined : node.referenced).push(record);
-        const known = node.byName.get(batch.names[i]);
-        if (known === undefined) node.byName.set(batch.names[i], record);
-        else this.join(node, known, record);
-        if (defining && looksRenamed(batch.names[i])) this.renamedClasses++;
-      }
-      if (defining) totals.classes = names.length - firstRecord;
+    for (let i = 0; i < batch.types.length; i++) {
+      const type = batch.types[i];
+      const name = batch.names[i];
+      const record = firstRecord + i;
+      const at = record * RECORD_WIDTH;
+      names[record] = name;
+      table[at + Column.node] = node.id;
+      table[at + Column.file] = file;
+      table[at + Column.part] = part;
+      table[at + Column.classDef] = classDefs[type];
+      table[at + Column.twin] = NONE;
+      totals.methods += table[at + Column.methods] = methods[type];
+      totals.codeBytes += table[at + Column.codeBytes] = codeBytes[type] & 0x7fffffff;
+      totals.references += table[at + Column.references] = table[at + Column.allReferences] = references[type];
+      (batch.defined ? node.defined : node.referenced).push(record);
+      const known = byName.get(name);
+      if (known === undefined) byName.set(name, record);
+      else this.join(node, known, record);
     }
     totals.types = batch.types.length;
-    if (totals.classes > 0) {
-      const defined = names.slice(firstRecord, firstRecord + totals.classes);
-      this.nameBlocks.push({ node, firstRecord, text: searchable(`/${defined.join('/')}/`) });
+    if (batch.defined) {
+      totals.classes = totals.types;
+      this.renamedClasses += batch.names.filter(looksRenamed).length;
+      this.nameBlocks.push({ node, firstRecord, text: searchable(`/${batch.names.join('/')}/`) });
     }
     for (let above: PackageNode | null = node; above; above = above.parent) {
       addTotals(above.totals, totals);
@@ -234,9 +236,10 @@ export class ClassTree {
   }
 }
 
-/** Types of one package, waiting to be added together. */
+/** Types of one package, all defined or all only referenced, waiting to be added together. */
 interface Batch {
   path: string;
+  defined: boolean;
   types: number[];
   names: string[];
 }
