@@ -11,7 +11,7 @@ const NO_ITEMS: BundleItem[] = [];
 export function BundleContents({ navigation }: ScreenProps<'BundleContents'>) {
   const { opened, report, packageId } = usePackage();
 
-  function renderItem({ path, entry, role, splitName, sizeBytes, note }: BundleItem) {
+  function renderItem({ path, entry, role, splitName, sizeBytes, note, waiting }: BundleItem) {
     const isObb = role === 'obb';
     return (
       <Row
@@ -20,9 +20,9 @@ export function BundleContents({ navigation }: ScreenProps<'BundleContents'>) {
         tone="accent"
         value={formatSize(sizeBytes)}
         details={[splitName && `Split name: ${splitName}`, note, isObb && 'Expansion data. Tap to extract it.']}
-        pills={[{ text: isObb ? 'OBB' : role, tone: role === 'base' ? 'accent' : 'neutral' }]}
+        pills={[!waiting && { text: isObb ? 'OBB' : role, tone: role === 'base' ? 'accent' : 'neutral' }]}
         onPress={() =>
-          isObb ? navigation.push('Extract', { packageId, entries: [entry.index] }) : openInnerApk(opened, entry)
+          isObb ? navigation.navigate('Extract', { packageId, entries: [entry.index] }) : openInnerApk(opened, entry)
         }
       />
     );

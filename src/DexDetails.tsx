@@ -144,7 +144,7 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
             icon="apartment"
             tone="accent"
             title="Packages in this file"
-            onPress={() => navigation.push('DexPackages', { packageId, fileId: file.id })}
+            onPress={() => navigation.navigate('DexPackages', { packageId, fileId: file.id })}
           />
         )}
         {headers.length > 0 && (

@@ -72,7 +72,7 @@ function Totals({ indexing }: { indexing: Indexing }) {
           'Which libraries are in here, and what takes the space.',
           indexing.complete && describeBuild(indexing),
         ]}
-        onPress={() => navigation.push('DexPackages', { packageId })}
+        onPress={() => navigation.navigate('DexPackages', { packageId })}
       />
       <SectionTitle title="Files" hint={LIMIT_HINT} />
     </View>
@@ -102,7 +102,7 @@ function DexFileRow({ file, result }: { file: DexFile; result: DexResult | undef
         methodCount !== null && `${countOf(methodCount, 'method ref')}${defined} · ${share}`,
       ]}
       pills={flags}
-      onPress={() => navigation.push('DexDetails', { packageId, fileId: file.id })}
+      onPress={() => navigation.navigate('DexDetails', { packageId, fileId: file.id })}
     >
       {flags.map(({ text, explanation }) => (
         <AppText key={text} variant="detail">

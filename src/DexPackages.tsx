@@ -83,7 +83,11 @@ function PackageTree({ index, fileId }: { index: DexIndex; fileId: string | unde
   );
   const actions = (
     <>
-      <HeaderAction icon="search" label="Search classes" onPress={() => navigation.push('DexSearch', { packageId })} />
+      <HeaderAction
+        icon="search"
+        label="Search classes"
+        onPress={() => navigation.navigate('DexSearch', { packageId })}
+      />
       <SortMenu labels={SORTS} value={sort} onChange={setSort} />
     </>
   );

@@ -45,7 +45,9 @@ export function DexSearchResults({ query }: { query: string }) {
         tone="accent"
         details={[hit.packagePath || UNNAMED_PACKAGE, placeOf(hit.file), duplicate?.explanation]}
         pills={[duplicate?.pill]}
-        onPress={() => navigation.push('DexClass', { packageId, className: qualifiedName(hit), fileId: hit.file.id })}
+        onPress={() =>
+          navigation.navigate('DexClass', { packageId, className: qualifiedName(hit), fileId: hit.file.id })
+        }
       />
     );
   }

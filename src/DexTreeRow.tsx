@@ -59,7 +59,7 @@ export function DexTreeRow({ row, view, whole, ownPath, onEnter }: Props) {
       onPress={() =>
         isPackage
           ? onEnter(row)
-          : navigation.push('DexClass', { packageId, className: qualifiedName(row), fileId: row.file.id })
+          : navigation.navigate('DexClass', { packageId, className: qualifiedName(row), fileId: row.file.id })
       }
     >
       <Bar share={counts[measure] / whole[measure]} />

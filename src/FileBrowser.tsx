@@ -88,7 +88,7 @@ function Folders({ tree }: { tree: FileTree }) {
           </AppText>
           <ActionButton
             mode="contained"
-            onPress={() => navigation.push('Extract', { packageId, entries: selected.map((entry) => entry.index) })}
+            onPress={() => navigation.navigate('Extract', { packageId, entries: selected.map((entry) => entry.index) })}
           >
             Extract
           </ActionButton>

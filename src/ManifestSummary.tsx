@@ -49,7 +49,7 @@ export function ManifestSummary() {
         details={[className !== row.name && `Alias of ${className}`]}
         pills={[exportPill(row, report)]}
         accessibilityHint="Opens its class"
-        onPress={() => navigation.push('DexClass', { packageId, className })}
+        onPress={() => navigation.navigate('DexClass', { packageId, className })}
       />
     );
   }

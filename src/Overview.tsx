@@ -40,7 +40,7 @@ function pageSizeFigure({ complete, pageSizeVerdict, partial }: PackageReport): 
 function cardsOf(report: PackageReport): Card[] {
   const { complete, components, dexFiles, nativeLibs, items } = report;
   const counted = (count: number, note: Partial<Figure>) =>
-    complete ? { value: formatCount(count), ...note } : { value: `${count > 0 ? formatCount(count) : ''}…` };
+    complete ? { value: formatCount(count), ...note } : { value: count > 0 ? `${formatCount(count)}+` : '…' };
   const fromManifest = (count: number, note: Partial<Figure>) =>
     report.manifestFault && count === 0 ? { value: 'Unknown', tone: 'caution' as const } : counted(count, note);
   const exported = components.filter((component) => effectiveExport(component, report.declared).exported).length;
@@ -79,7 +79,10 @@ function describeDebuggable({ debuggable, manifest, splitName }: PackageReport):
 export function Overview({ navigation }: ScreenProps<'Overview'>) {
   const { opened, report, packageId } = usePackage();
   const { warnings, compileSdk, manifest } = report;
-  const cards = cardsOf(report).map((card) => ({ ...card, onPress: () => navigation.push(card.route, { packageId }) }));
+  const cards = cardsOf(report).map((card) => ({
+    ...card,
+    onPress: () => navigation.navigate(card.route, { packageId }),
+  }));
   return (
     <PackageScreen title={titleOf(report, opened)} subtitle={undefined}>
       <Page>
@@ -91,7 +94,7 @@ export function Overview({ navigation }: ScreenProps<'Overview'>) {
             tone="caution"
             title="Parse warnings"
             value={formatCount(warnings.length)}
-            onPress={() => navigation.push('Warnings', { packageId })}
+            onPress={() => navigation.navigate('Warnings', { packageId })}
           />
         )}
         <SectionTitle title="Contents" />

@@ -47,6 +47,7 @@ export function listItems(parts: BundlePart[], obbs: ZipEntry[], { base, splits,
     splitName,
     sizeBytes: entry.sizeBytes,
     note,
+    waiting: false,
   });
   const counted = new Set(base ? [base, ...splits] : splits);
   const noteOn = (part: BundlePart) => {
@@ -60,7 +61,10 @@ export function listItems(parts: BundlePart[], obbs: ZipEntry[], { base, splits,
     ...obbs.map((entry) => item(entry, 'obb', null)),
     ...parts
       .filter((part) => !counted.has(part))
-      .map((part) => item(part.entry, 'other', part.details.splitName, noteOn(part))),
+      .map((part) => ({
+        ...item(part.entry, 'other', part.details.splitName, noteOn(part)),
+        waiting: part.state === 'waiting',
+      })),
   ];
 }
 

@@ -123,6 +123,8 @@ export interface BundleItem {
   sizeBytes: number;
   /** Why an APK is `other`. */
   note: string | null;
+  /** An APK whose role is not known yet. */
+  waiting: boolean;
 }
 
 /** A field on which an XAPK's manifest.json and its base APK disagree. */

@@ -2,7 +2,7 @@
 // FileSystemDirectory.kt, FileSystemFileHandle.kt and fsops/Utilities.kt, and Android's own storage provider.
 
 const CACHE = 'file:///cache/';
-export const PHONE_FOLDER = 'content://com.android.externalstorage.documents/tree/primary%3AOut/document/primary%3AOut';
+const PHONE_FOLDER = 'content://com.android.externalstorage.documents/tree/primary%3AOut/document/primary%3AOut';
 export const CLOUD_FOLDER = 'content://cloud.example/tree/1/document/1';
 
 interface Node {

@@ -186,6 +186,7 @@ describe('deflated inner APKs', () => {
     const early: PackageReport[] = [];
     await inspectPackage(sourceOf(bundleOf(files, false)), 'a.xapk', newJob(), ({ report }) => early.push(report));
     expect(early[0]).toMatchObject({ complete: false, packageName: 'org.example.app', permissions: [], warnings: [] });
+    expect(early[1].items!.map((item) => item.waiting)).toEqual([false, true]);
     expect(early[1]).toMatchObject({ complete: false, label: 'Example', permissions: [{ group: 'camera' }] });
   });
 

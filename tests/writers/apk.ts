@@ -15,7 +15,7 @@ export interface ApkSpec {
   xml?: XmlOptions;
 }
 
-export function manifestOf(spec: ApkSpec = {}): Element {
+function manifestOf(spec: ApkSpec = {}): Element {
   return element(
     'manifest',
     { versionCode: 21, versionName: '2.1', ':package': spec.packageName ?? 'org.example.app', ...spec.manifest },
