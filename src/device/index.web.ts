@@ -1,3 +1,4 @@
+import './browser.css';
 import { StorageError, type Cache, type CachedSource } from '../inspect/storage';
 import { pickBrowserFolder } from './browserFolder';
 import { commonDevice, pickDocument } from './common';

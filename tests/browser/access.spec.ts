@@ -10,7 +10,9 @@ function layoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const shown = (selector: string) =>
       [...document.querySelectorAll<HTMLElement>(selector)].filter(
-        (each) => each.checkVisibility({ opacityProperty: true }) && !each.closest('[aria-hidden="true"]'),
+        (each) =>
+          each.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+          !each.closest('[aria-hidden="true"]'),
       );
     const scrollsSideways = (each: HTMLElement | null): boolean =>
       !!each && (getComputedStyle(each).overflowX === 'auto' || scrollsSideways(each.parentElement));

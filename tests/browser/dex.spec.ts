@@ -94,5 +94,11 @@ test('scrolls to the end of thousands of renamed classes, and says that names ma
   await expect
     .poll(() => page.mouse.wheel(0, 100_000).then(() => app.text('zzz').count()), { intervals: [100] })
     .toBe(1);
-  expect(await page.getByRole('button').count()).toBeLessThan(150);
+
+  // A covered list keeps its place, and draws no more rows than before.
+  await app.tap(/^zzz/);
+  await expect(app.text('Superclass')).toBeVisible();
+  await app.back();
+  await expect(app.text('zzz')).toBeInViewport();
+  expect(await page.locator('button').count()).toBeLessThan(150);
 });

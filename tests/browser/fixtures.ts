@@ -53,7 +53,11 @@ export function privateFolderContents(page: Page): Promise<Record<string, number
 export function linesOnScreen(page: Page): Promise<string[]> {
   return page.evaluate(() =>
     [...document.querySelectorAll<HTMLElement>('[dir="auto"]')]
-      .filter((text) => text.checkVisibility({ opacityProperty: true }) && !text.closest('[aria-hidden="true"]'))
+      .filter(
+        (text) =>
+          text.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+          !text.closest('[aria-hidden="true"]'),
+      )
       .map((text) => ({ top: text.getBoundingClientRect().top, words: text.innerText }))
       .sort((a, b) => a.top - b.top)
       .map(({ words }) => words),

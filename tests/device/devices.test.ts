@@ -17,6 +17,7 @@ import { CLOUD_FOLDER, disk } from './fakeFileSystem';
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));
 jest.mock('expo-file-system/legacy', () => jest.requireActual('./fakeFileSystem').legacy);
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('../../src/device/browser.css', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 Object.assign(globalThis, { Blob, MessageChannel });
 
