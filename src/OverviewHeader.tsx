@@ -3,7 +3,7 @@ import { AppText } from './AppText';
 import { Callout } from './Callout';
 import { Facts } from './Facts';
 import { describeSdk } from './inspect/androidVersions';
-import { countOf, formatSize } from './inspect/text';
+import { formatExactSize } from './inspect/text';
 import { copyValue } from './Notices';
 import { OverviewIcon } from './OverviewIcon';
 import { describePartial, titleOf, usePackage } from './PackageScreen';
@@ -47,7 +47,7 @@ export function OverviewHeader() {
           { label: 'Version code', value: report.versionCodeText ?? absent },
           { label: 'Min SDK', value: describeSdk(report, 'min') },
           { label: 'Target SDK', value: describeSdk(report, 'target') },
-          { label: 'Size', value: `${formatSize(sizeBytes)} (${countOf(sizeBytes, 'byte')})`, long: true },
+          { label: 'Size', value: formatExactSize(sizeBytes), long: true },
         ]}
       />
     </View>

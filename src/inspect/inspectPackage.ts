@@ -10,7 +10,7 @@ import { detectKind } from './kind';
 import type { PackageReport } from './model';
 import { overallVerdict } from './nativeLibs';
 import { Refusal } from './refusal';
-import { formatSize, sentence } from './text';
+import { formatExactSize, sentence } from './text';
 import { Warnings } from './warnings';
 
 const MAX_FILE_BYTES = 2 ** 32;
@@ -22,7 +22,7 @@ export interface Inspection {
 
 export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
-    throw new Refusal('File too large', `Files over 4 GB are not opened. This one is ${formatSize(sizeBytes)}.`);
+    throw new Refusal('File too large', `Files over 4 GB are not opened. This one is ${formatExactSize(sizeBytes)}.`);
   }
 }
 

@@ -27,6 +27,8 @@ export function formatSize(bytes: number): string {
   return `${unit === 0 || value >= 99.95 ? Math.round(value) : value.toFixed(1)} ${SIZE_UNITS[unit]}`;
 }
 
+export const formatExactSize = (bytes: number): string => `${formatSize(bytes)} (${countOf(bytes, 'byte')})`;
+
 /** Never rounds a part to nothing or to the whole. */
 export function formatShare(part: number, whole: number): string {
   const percent = whole > 0 ? (100 * part) / whole : 0;

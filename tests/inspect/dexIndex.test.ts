@@ -13,7 +13,7 @@ import { versionProblem } from '../../src/inspect/dexFiles';
 import type { DexIndex } from '../../src/inspect/dexIndex';
 import { classKind, fieldSignature, methodSignature } from '../../src/inspect/javaNames';
 import { sumOf } from '../../src/inspect/lists';
-import { indexed, newJob, openInMemory, patched, reportOf } from '../engine';
+import { indexed, newJob, openInMemory, patched, reportOf, until } from '../engine';
 import { writeApk } from '../writers/apk';
 import { noise } from '../writers/byteWriter';
 import { writeDex, writeDexContainer, type DexSpec } from '../writers/dex';
@@ -306,9 +306,9 @@ describe('the index’s storage', () => {
   test('stops when the package is closed', async () => {
     const { device, opened } = await openInMemory(apkOf(TWO_FILES));
     const index = opened.dexIndex()!;
-    index.state.subscribe(() => opened.release());
-    await device.pause();
-    await device.pause();
+    index.state.subscribe(({ results }) => results.size === 1 && opened.release());
+    await until(index.state, ({ results }) => results.size === 1);
+    for (let i = 0; i < 10; i++) await device.pause();
     expect([index.state.getState().results.size, device.cached.size]).toEqual([1, 0]);
   });
 

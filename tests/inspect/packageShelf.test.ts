@@ -28,7 +28,7 @@ test('a refusal names its cause and leaves nothing in the cache', async () => {
 test('a size that was unknown is checked after the copy', async () => {
   const device = Object.assign(new MemoryDevice(), { sizesKnown: false });
   device.cache.open = () => ({ size: 2 ** 32 + 1, read: async () => apk, close() {} });
-  await expect(openInMemory(apk, device)).rejects.toThrow('File too large');
+  await expect(openInMemory(apk, device)).rejects.toThrow(/^File too large.*4,294,967,297 bytes/);
 });
 
 test('reopening reads the original again, and says when it is gone', async () => {
