@@ -69,13 +69,13 @@ export class PackageCache {
   private async create(fill: (writer: FileWriter) => Promise<void>): Promise<string> {
     const name = this.nextName();
     const writer = this.cache.create(name);
-    let filled = false;
+    let whole = false;
     try {
-      await fill(writer);
-      filled = true;
+      // Closing can fail too: it is where a short last write is noticed.
+      await fill(writer).finally(() => writer.close());
+      whole = true;
     } finally {
-      await writer.close();
-      if (!filled || this.closed) this.cache.remove(name);
+      if (!whole || this.closed) this.cache.remove(name);
     }
     return name;
   }

@@ -91,6 +91,15 @@ test('the XML view is cut at 2 MB, says so, and draws only what is in view', asy
   expect(await page.getByText('<activity').count()).toBeLessThan(60);
 });
 
+test('the XML view scrolls to the end of a long manifest', async ({ app, page }) => {
+  const components = Array.from({ length: 700 }, (_, i) => element('activity', { name: `A${i}` }));
+  await app.open(asFile(writeApk({ components })));
+  await app.tap(/^Components,/, 'XML');
+  await page.mouse.move(200, 600);
+  const scrollAndLook = () => page.mouse.wheel(0, 100_000).then(() => app.text('</manifest>').count());
+  await expect.poll(scrollAndLook, { intervals: [100] }).toBe(1);
+});
+
 test('back leaves the selection, then goes up, then leaves the browser', async ({ app, page }) => {
   const files = Array.from({ length: 20_000 }, (_, i) => ({ path: `assets/${i}.txt`, data: '', stored: true }));
   await app.open(asFile(writeApk({ files })));

@@ -7,7 +7,9 @@ import { device as android } from '../../src/device/index.ts';
 import { device as browser } from '../../src/device/index.web';
 import { MemoryDevice } from '../../src/device/memory';
 import type { Device } from '../../src/device/types';
+import { sourceOf } from '../../src/formats/bytes';
 import { OutputPlace } from '../../src/inspect/outputPaths';
+import { PackageCache } from '../../src/inspect/packageCache';
 import { PackageShelf } from '../../src/inspect/packageShelf';
 import { newJob, textOf } from '../engine';
 import { writeApk } from '../writers/apk';
@@ -150,6 +152,13 @@ describe('on Android', () => {
     disk.freeBytes = 5;
     await writer.write(noise(9));
     await expect(writer.close()).rejects.toMatchObject({ problem: 'full' });
+  });
+
+  test('a spill that does not fit gives its room back', async () => {
+    disk.freeBytes = 5;
+    const spill = new PackageCache(android.cache, 'id').spill(sourceOf(noise(9)), newJob());
+    await expect(spill).rejects.toThrow('not enough storage');
+    expect(android.cache.list()).toEqual([]);
   });
 
   test('offsets past 2 GB reach the handle whole', async () => {
