@@ -3,7 +3,15 @@ const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const UI_LIBRARIES = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*/*', 'node:*'];
-const NATIVE_MODULES = ['expo-file-system*', 'expo-document-picker', 'expo-clipboard', '@react-native-async-storage/*'];
+const NATIVE_MODULES = [
+  'expo-file-system*',
+  'expo-document-picker',
+  'expo-clipboard',
+  'expo-device',
+  'expo-keep-awake',
+  'react-native-zip-archive',
+  '@react-native-async-storage/*',
+];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
 
 const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
@@ -16,7 +24,7 @@ module.exports = defineConfig([
   { ignores: ['dist', 'android', '.expo', 'test-results'] },
   expo,
   {
-    files: ['*.js', 'plugins/**', 'scripts/**', 'tests/**'],
+    files: ['*.js', 'plugins/**', 'scripts/**', 'support/**', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {
@@ -34,7 +42,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/*'],
+    files: ['src/*', 'src/ui/**'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -51,12 +59,31 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['src/formats/**', 'src/inspect/**'], rules: forbid(engineOnly) },
   {
-    files: ['src/formats/**'],
-    rules: forbid(engineOnly, { group: ['../*'], message: 'formats depends on nothing else in src.' }),
-  },
-  {
-    files: ['src/inspect/**'],
-    rules: forbid(engineOnly, { regex: '^\\.\\./(?!formats/)', message: 'inspect depends only on formats.' }),
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: 'src/formats', from: 'src', except: ['formats'], message: 'formats depends on nothing else.' },
+            {
+              target: 'src/inspect',
+              from: 'src',
+              except: ['formats', 'inspect'],
+              message: 'inspect depends only on formats.',
+            },
+            {
+              target: 'src/ui',
+              from: 'src',
+              except: ['ui', 'device', 'Theme.ts', 'formats/errors.ts', 'inspect/text.ts', 'inspect/lists.ts'],
+              message: 'ui knows nothing of packages.',
+            },
+            { target: ['tests', 'support'], from: 'scripts', message: 'What both need goes in support.' },
+            { target: ['scripts', 'support'], from: 'tests', message: 'What both need goes in support.' },
+          ],
+        },
+      ],
+    },
   },
 ]);

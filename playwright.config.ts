@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { PHONE } from './tests/browser/appDriver';
-import { launchOptions } from './tests/browser/chromium';
+import { PHONE } from './support/browser/appDriver';
+import { launchOptions } from './support/browser/chromium';
 
 export default defineConfig({
   testDir: 'tests/browser',

@@ -2,7 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { isDeepStrictEqual } from 'node:util';
 import { sourceOf } from '../src/formats/bytes';
-import { soundPackages } from '../tests/soundPackages';
+import { soundPackages } from '../support/soundPackages';
 import { fullReport } from './hermes/fullReport';
 import { compileForHermes } from './hermes/runOnHermes';
 

@@ -1,5 +1,5 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import type { CachedSource } from '../src/inspect/storage';
+import type { CachedSource } from '../src/inspect/open/storage';
 
 /** A file on disk as a byte source that counts what is read from it. */
 export function openFileSource(path: string): CachedSource & { bytesRead: number } {

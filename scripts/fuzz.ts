@@ -1,8 +1,8 @@
 // npm run fuzz -- [--minutes N] [--seed N] [FILE...]   A long run of the damaged-input test, on given packages too.
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { checkSurvives, damagedPackage } from '../tests/damage';
-import { soundPackages } from '../tests/soundPackages';
+import { checkSurvives, damagedPackage } from '../support/damage';
+import { soundPackages } from '../support/soundPackages';
 
 const MAX_MS = 2000;
 const MAX_MB = 600;

@@ -1,9 +1,9 @@
 // npm run -s inspect -- [--dex] FILE...   prints one line of JSON for each file.
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { asRefusal } from '../src/inspect/packageShelf';
+import { asRefusal } from '../src/inspect/open/packageShelf';
 import { openFileSource } from './fileSource';
-import { plainReport } from './plainReport';
+import { plainReport } from '../support/plainReport';
 
 async function inspectFile(path: string, withClasses: boolean) {
   // npm runs scripts in the project's root, and says where it was called from.

@@ -1,7 +1,7 @@
 // Draws the launcher icon, its adaptive foreground and the README's banner from assets/icon.svg.
 import { readFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
-import { launchOptions } from '../tests/browser/chromium';
+import { launchOptions } from '../support/browser/chromium';
 
 const COLOR = '#5B45A8';
 const mark = readFileSync('assets/icon.svg', 'utf8');

@@ -1,9 +1,9 @@
 // npm run screenshots [-- FOLDER [WIDTH [TEXT_SCALE]]]   Without a folder, only the README's pictures are made.
 import { chromium } from '@playwright/test';
-import { AppDriver, PHONE } from '../tests/browser/appDriver';
-import { launchOptions } from '../tests/browser/chromium';
-import { serveBuild } from '../tests/browser/server';
-import { tourSample } from '../tests/browser/tour';
+import { AppDriver, PHONE } from '../support/browser/appDriver';
+import { launchOptions } from '../support/browser/chromium';
+import { serveBuild } from '../support/browser/server';
+import { tourSample } from '../support/browser/tour';
 
 const IN_README = [
   'overview-light',

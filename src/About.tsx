@@ -1,8 +1,8 @@
 import app from '../app.json';
-import { Page } from './Page';
-import { Row } from './Row';
-import { Screen } from './Screen';
-import { SectionTitle } from './SectionTitle';
+import { Page } from './ui/Page';
+import { Row } from './ui/Row';
+import { Screen } from './ui/Screen';
+import { SectionTitle } from './ui/SectionTitle';
 
 export function About() {
   return (

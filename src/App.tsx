@@ -1,4 +1,4 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import AntDesign from '@expo/vector-icons/AntDesign';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { NavigationContainer, type ParamListBase, type RouteProp } from '@react-navigation/native';
@@ -20,14 +20,14 @@ import { Extract } from './Extract';
 import { FileBrowser } from './FileBrowser';
 import { Manifest } from './Manifest';
 import { NativeLibraries } from './NativeLibraries';
-import { NoticeBar, showNotice } from './Notices';
+import { NoticeBar, showNotice } from './ui/Notices';
 import { OpeningDialogs } from './OpeningDialogs';
 import { Overview } from './Overview';
 import { releaseLeftPackages, shelf } from './Packages';
 import { PackageScope } from './PackageScreen';
 import { Permissions } from './Permissions';
 import { navigator, packageIdOf, type Routes } from './Routes';
-import { ScreenBoundary } from './ScreenBoundary';
+import { ScreenBoundary } from './ui/ScreenBoundary';
 import { Tabs } from './Tabs';
 import { MONOSPACE, navigationThemeFor, themeFor } from './Theme';
 import { Warnings } from './Warnings';
@@ -35,7 +35,7 @@ import { Warnings } from './Warnings';
 const Stack = createNativeStackNavigator<Routes>();
 
 // All are loaded at the start, so that no screen waits for one later.
-const FONTS = { [MONOSPACE]: JetBrainsMono_400Regular, ...AntDesign.font, ...MaterialCommunityIcons.font };
+const FONTS = { [MONOSPACE]: RobotoMono_400Regular, ...AntDesign.font, ...MaterialCommunityIcons.font };
 
 function screenLayout({ route, children }: { route: RouteProp<ParamListBase>; children: ReactElement }) {
   const packageId = packageIdOf(route);

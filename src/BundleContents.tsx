@@ -3,8 +3,8 @@ import { formatSize } from './inspect/text';
 import { openInnerApk } from './Opening';
 import { PackageScreen, usePackage } from './PackageScreen';
 import type { ScreenProps } from './Routes';
-import { Row } from './Row';
-import { RowList } from './RowList';
+import { Row } from './ui/Row';
+import { RowList } from './ui/RowList';
 
 const NO_ITEMS: BundleItem[] = [];
 

@@ -1,6 +1,6 @@
 import { placeOf } from './DexFileFlags';
-import type { ClassRow } from './inspect/classRows';
-import type { PillSpec } from './Pill';
+import type { ClassRow } from './inspect/dex/classRows';
+import type { PillSpec } from './ui/Pill';
 
 /** Marks a class that several files define, and says which one counts. */
 export function describeDuplicate({ duplicate, file }: ClassRow): { pill: PillSpec; explanation: string } | null {

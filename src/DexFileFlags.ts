@@ -1,8 +1,8 @@
-import { versionProblem } from './inspect/dexFiles';
-import type { DexResult } from './inspect/dexIndex';
+import { versionProblem } from './inspect/dex/dexFiles';
+import type { DexResult } from './inspect/dex/dexIndex';
 import type { DexFile, PackageReport } from './inspect/model';
 import { sentence } from './inspect/text';
-import type { PillSpec } from './Pill';
+import type { PillSpec } from './ui/Pill';
 
 /** Something amiss with a DEX file: a pill, and what it means. */
 export interface DexFileFlag extends PillSpec {

@@ -1,13 +1,13 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Callout } from './Callout';
-import { useLive } from './Hooks';
-import { ownPackagePath } from './inspect/classRows';
-import type { DexIndex, DexResult } from './inspect/dexIndex';
+import { Callout } from './ui/Callout';
+import { useLive } from './ui/Hooks';
+import { ownPackagePath } from './inspect/dex/classRows';
+import type { DexIndex, DexResult } from './inspect/dex/dexIndex';
 import { countOf, formatCount, nameSome } from './inspect/text';
 import { NothingFound, usePackage } from './PackageScreen';
-import { Progress } from './Progress';
+import { Progress } from './ui/Progress';
 
 export interface Indexing {
   /** Null until a bundle's DEX files are all known. */

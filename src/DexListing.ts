@@ -1,5 +1,5 @@
 import { flagsOf, placeOf } from './DexFileFlags';
-import type { DexResult } from './inspect/dexIndex';
+import type { DexResult } from './inspect/dex/dexIndex';
 import { sumOf } from './inspect/lists';
 import type { DexFile, PackageReport } from './inspect/model';
 import { visibleText } from './inspect/text';

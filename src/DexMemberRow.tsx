@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
-import type { DexClass, DexField, DexMethod } from './formats/dexClass';
-import { fieldSignature, isNative, isSynthetic, methodSignature } from './inspect/javaNames';
+import { AppText } from './ui/AppText';
+import type { DexClass, DexField, DexMethod } from './formats/dex/dexClass';
+import { fieldSignature, isNative, isSynthetic, methodSignature } from './inspect/dex/javaNames';
 import { formatSize } from './inspect/text';
-import { Row } from './Row';
+import { Row } from './ui/Row';
 
 export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; owner: DexClass }) {
   const isMethod = 'parameters' in member;

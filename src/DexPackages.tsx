@@ -1,22 +1,22 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Breadcrumb } from './Breadcrumb';
-import { Callout } from './Callout';
+import { Breadcrumb } from './ui/Breadcrumb';
+import { Callout } from './ui/Callout';
 import { placeOf } from './DexFileFlags';
 import { IndexProgress, NoCode, RENAMED_HINT, UnindexedFiles, useIndexing } from './DexIndexing';
 import { DexTreeRow } from './DexTreeRow';
-import { EmptyState } from './EmptyState';
-import { Figures } from './Figures';
-import { useBackStep } from './Hooks';
-import { totalsOf, treeRows, type PackageRow, type TreeSort } from './inspect/classRows';
-import type { DexIndex } from './inspect/dexIndex';
+import { EmptyState } from './ui/EmptyState';
+import { Figures } from './ui/Figures';
+import { useBackStep } from './ui/Hooks';
+import { totalsOf, treeRows, type PackageRow, type TreeSort } from './inspect/dex/classRows';
+import type { DexIndex } from './inspect/dex/dexIndex';
 import { formatCount, formatSize } from './inspect/text';
 import { PackageScreen, usePackage } from './PackageScreen';
 import { useStack, type ScreenProps } from './Routes';
-import { RowList } from './RowList';
-import { HeaderAction } from './Screen';
-import { SortMenu } from './SortMenu';
-import { SwitchItem } from './SwitchItem';
+import { RowList } from './ui/RowList';
+import { HeaderAction } from './ui/Screen';
+import { SortMenu } from './ui/SortMenu';
+import { SwitchItem } from './ui/SwitchItem';
 
 const SORTS: Record<TreeSort, string> = { size: 'Size', methods: 'Methods', name: 'Name' };
 

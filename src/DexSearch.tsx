@@ -1,18 +1,18 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Callout } from './Callout';
+import { Callout } from './ui/Callout';
 import { describeDuplicate } from './DexDuplicates';
 import { placeOf } from './DexFileFlags';
 import { IndexProgress, RENAMED_HINT, UnindexedFiles, useIndexing, type Indexing } from './DexIndexing';
-import { EmptyState } from './EmptyState';
-import { qualifiedName, UNNAMED_PACKAGE, type ClassRow } from './inspect/classRows';
-import { searchClasses } from './inspect/classSearch';
+import { EmptyState } from './ui/EmptyState';
+import { qualifiedName, UNNAMED_PACKAGE, type ClassRow } from './inspect/dex/classRows';
+import { searchClasses } from './inspect/dex/classSearch';
 import { PackageScreen, usePackage } from './PackageScreen';
-import { Page } from './Page';
+import { Page } from './ui/Page';
 import { useStack } from './Routes';
-import { Row } from './Row';
-import { RowList } from './RowList';
-import { SearchField } from './SearchField';
+import { Row } from './ui/Row';
+import { RowList } from './ui/RowList';
+import { SearchField } from './ui/SearchField';
 
 const FORMS_HINT = 'Type a simple or dotted name, or paste a descriptor or a line of a stack trace.';
 

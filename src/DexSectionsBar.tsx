@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import type { DexSection } from './formats/dexSections';
+import { AppText } from './ui/AppText';
+import type { DexSection } from './formats/dex/dexSections';
 import { sumOf } from './inspect/lists';
 import { formatShare, formatSize } from './inspect/text';
 import { SERIES_COLORS } from './Palette';

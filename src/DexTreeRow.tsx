@@ -1,12 +1,12 @@
-import { Bar } from './Bar';
+import { Bar } from './ui/Bar';
 import { describeDuplicate } from './DexDuplicates';
-import { isWithin, qualifiedName, type PackageRow, type TreeRow, type TreeView } from './inspect/classRows';
-import type { Totals } from './inspect/classTree';
+import { isWithin, qualifiedName, type PackageRow, type TreeRow, type TreeView } from './inspect/dex/classRows';
+import type { Totals } from './inspect/dex/classTree';
 import { countOf, formatShare, formatSize } from './inspect/text';
 import { usePackage } from './PackageScreen';
-import type { PillSpec } from './Pill';
+import type { PillSpec } from './ui/Pill';
 import { useStack } from './Routes';
-import { Row } from './Row';
+import { Row } from './ui/Row';
 
 interface Props {
   row: TreeRow;

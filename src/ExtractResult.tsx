@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText } from './AppText';
-import { summarizeExtraction, type ExtractionJob } from './inspect/extraction';
-import { Row } from './Row';
-import { RowList, section } from './RowList';
+import { AppText } from './ui/AppText';
+import { summarizeExtraction, type ExtractionJob } from './inspect/files/extraction';
+import { Row } from './ui/Row';
+import { RowList, section } from './ui/RowList';
 
 /** Whether there is more to say than the toast can. */
 export const needsDetails = ({ state, errors, renamed }: ExtractionJob): boolean =>

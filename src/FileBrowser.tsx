@@ -1,20 +1,27 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionButton } from './ActionButton';
-import { AppText } from './AppText';
-import { Breadcrumb } from './Breadcrumb';
-import { EmptyState } from './EmptyState';
+import { ActionButton } from './ui/ActionButton';
+import { AppText } from './ui/AppText';
+import { Breadcrumb } from './ui/Breadcrumb';
+import { EmptyState } from './ui/EmptyState';
 import { FileBrowserRow } from './FileBrowserRow';
-import { useBackStep, useLoaded } from './Hooks';
-import { folderRows, selectionState, toggled, type FileNode, type FileTree, type Selection } from './inspect/fileTree';
+import { useBackStep, useLoaded } from './ui/Hooks';
+import {
+  folderRows,
+  selectionState,
+  toggled,
+  type FileNode,
+  type FileTree,
+  type Selection,
+} from './inspect/files/fileTree';
 import { sumOf } from './inspect/lists';
 import { countOf, formatSize, sentence } from './inspect/text';
 import { PackageScreen, usePackage } from './PackageScreen';
-import { Progress } from './Progress';
+import { Progress } from './ui/Progress';
 import { useStack } from './Routes';
-import { RowList } from './RowList';
-import { HeaderAction } from './Screen';
+import { RowList } from './ui/RowList';
+import { HeaderAction } from './ui/Screen';
 import { themedStyles } from './Theme';
 
 export function FileBrowser() {

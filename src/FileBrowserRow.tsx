@@ -1,11 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { StyleSheet } from 'react-native';
 
-import type { FileNode, SelectionState } from './inspect/fileTree';
+import type { FileNode, SelectionState } from './inspect/files/fileTree';
 import { countOf, formatSize, visibleText } from './inspect/text';
-import { Row } from './Row';
+import { Row } from './ui/Row';
 import { useAppTheme } from './Theme';
-import { Touchable } from './Touchable';
+import { Touchable } from './ui/Touchable';
 
 // Paper's Checkbox animates, which a recycled row must not, and is smaller than a thumb.
 const BOXES = { checked: 'checkbox-marked', indeterminate: 'minus-box', unchecked: 'checkbox-blank-outline' } as const;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
-import { ActionButton } from './ActionButton';
-import { AppDialog } from './AppDialog';
-import { AppText } from './AppText';
-import { EmptyState } from './EmptyState';
+import { ActionButton } from './ui/ActionButton';
+import { AppDialog } from './ui/AppDialog';
+import { AppText } from './ui/AppText';
+import { EmptyState } from './ui/EmptyState';
 import { HomeRow } from './HomeRow';
 import { openSample, pickAndOpen } from './Opening';
-import { HeaderAction, Screen } from './Screen';
+import { HeaderAction, Screen } from './ui/Screen';
 import { useSaved } from './Store';
 import { useIsWide } from './Theme';
 

@@ -3,13 +3,13 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ThemeProvider } from 'react-native-paper';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText } from './ui/AppText';
+import { Icon } from './ui/Icon';
 import { formatSize } from './inspect/text';
 import { openRecent } from './Opening';
 import { colorOfPackage } from './Palette';
-import { Pill } from './Pill';
-import { Row } from './Row';
+import { Pill } from './ui/Pill';
+import { Row } from './ui/Row';
 import { useSaved, type RecentFile } from './Store';
 import { themedStyles, themeFor, useAppTheme } from './Theme';
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import { ManifestSummary } from './ManifestSummary';
 import { ManifestXml } from './ManifestXml';
-import { copyLines } from './Notices';
+import { copyLines } from './ui/Notices';
 import { PackageScreen, UndecodedManifest, usePackage } from './PackageScreen';
-import { HeaderAction } from './Screen';
+import { HeaderAction } from './ui/Screen';
 
 export function Manifest() {
   const { opened, report } = usePackage();

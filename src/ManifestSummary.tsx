@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { effectiveExport } from './inspect/androidVersions';
+import { effectiveExport } from './inspect/manifest/androidVersions';
 import type { Component, ComponentType, DeclaredPermission, PackageReport } from './inspect/model';
 import { NothingFound, usePackage } from './PackageScreen';
-import type { PillSpec } from './Pill';
-import { QualifiedName } from './QualifiedName';
+import type { PillSpec } from './ui/Pill';
+import { QualifiedName } from './ui/QualifiedName';
 import { useStack } from './Routes';
-import { Row } from './Row';
-import { RowList, section } from './RowList';
+import { Row } from './ui/Row';
+import { RowList, section } from './ui/RowList';
 
 const TYPE_TITLES: Record<ComponentType, string> = {
   activity: 'Activities',

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { AppText } from './AppText';
-import { Callout } from './Callout';
-import type { ManifestXml as XmlText } from './inspect/manifestXml';
+import { AppText } from './ui/AppText';
+import { Callout } from './ui/Callout';
+import type { ManifestXml as XmlText } from './inspect/manifest/manifestXml';
 import { NothingFound } from './PackageScreen';
 import { SERIES_COLORS } from './Palette';
-import { RowList } from './RowList';
+import { RowList } from './ui/RowList';
 import { useAppTheme } from './Theme';
 
 const CHARACTER_WIDTH = 7.2;

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Callout } from './Callout';
-import { Figures } from './Figures';
+import { AppText } from './ui/AppText';
+import { Callout } from './ui/Callout';
+import { Figures } from './ui/Figures';
 import { groupBy } from './inspect/lists';
 import type { NativeLib, PackageReport, PageSizeVerdict } from './inspect/model';
-import { worstFirst } from './inspect/nativeLibs';
+import { worstFirst } from './inspect/native/nativeLibs';
 import { compareText, countOf, formatCount } from './inspect/text';
 import { NativeLibraryRow } from './NativeLibraryRow';
 import { describePartial, NothingFound, PackageScreen, usePackage } from './PackageScreen';
-import { RowList, section } from './RowList';
+import { RowList, section } from './ui/RowList';
 import { VERDICTS } from './Verdicts';
 
 function explain(verdict: PageSizeVerdict, libs: NativeLib[]): string {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { AppText } from './ui/AppText';
+import { Icon } from './ui/Icon';
 import type { NativeLib } from './inspect/model';
-import { PAGE_BYTES } from './inspect/nativeLibs';
+import { PAGE_BYTES } from './inspect/native/nativeLibs';
 import { baseName, formatCount, formatSize, sentence } from './inspect/text';
-import { Row } from './Row';
+import { Row } from './ui/Row';
 import { useAppTheme } from './Theme';
 import { badgeOf } from './Verdicts';
 

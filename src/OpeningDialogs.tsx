@@ -1,7 +1,7 @@
-import { AppDialog } from './AppDialog';
-import { AppText } from './AppText';
+import { AppDialog } from './ui/AppDialog';
+import { AppText } from './ui/AppText';
 import { useOpening } from './Opening';
-import { Progress } from './Progress';
+import { Progress } from './ui/Progress';
 import { useSaved } from './Store';
 
 const dismiss = () => useOpening.setState({ refused: null });

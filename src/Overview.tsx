@@ -1,15 +1,15 @@
-import { Facts } from './Facts';
-import { Figures, type Figure } from './Figures';
-import { describeApiLevel, effectiveExport } from './inspect/androidVersions';
+import { Facts } from './ui/Facts';
+import { Figures, type Figure } from './ui/Figures';
+import { describeApiLevel, effectiveExport } from './inspect/manifest/androidVersions';
 import { sumOf } from './inspect/lists';
 import type { PackageReport } from './inspect/model';
 import { countOf, formatCount } from './inspect/text';
 import { OverviewHeader } from './OverviewHeader';
 import { PackageScreen, titleOf, usePackage } from './PackageScreen';
-import { Page } from './Page';
+import { Page } from './ui/Page';
 import type { ScreenProps } from './Routes';
-import { Row } from './Row';
-import { SectionTitle } from './SectionTitle';
+import { Row } from './ui/Row';
+import { SectionTitle } from './ui/SectionTitle';
 import { VERDICTS } from './Verdicts';
 
 type CardRoute = 'Permissions' | 'Manifest' | 'DexFiles' | 'NativeLibraries' | 'FileBrowser' | 'BundleContents';

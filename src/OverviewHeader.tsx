@@ -1,15 +1,15 @@
 import { View } from 'react-native';
-import { AppText } from './AppText';
-import { Callout } from './Callout';
-import { Facts } from './Facts';
-import { describeSdk } from './inspect/androidVersions';
+import { AppText } from './ui/AppText';
+import { Callout } from './ui/Callout';
+import { Facts } from './ui/Facts';
+import { describeSdk } from './inspect/manifest/androidVersions';
 import { formatExactSize } from './inspect/text';
-import { copyValue } from './Notices';
+import { copyValue } from './ui/Notices';
 import { OverviewIcon } from './OverviewIcon';
 import { describePartial, titleOf, usePackage } from './PackageScreen';
-import { Pill } from './Pill';
+import { Pill } from './ui/Pill';
 import { themedStyles } from './Theme';
-import { Touchable } from './Touchable';
+import { Touchable } from './ui/Touchable';
 
 export function OverviewHeader() {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText } from './ui/AppText';
 import type { PackageIcon } from './inspect/model';
 import { themedStyles } from './Theme';
 

@@ -1,14 +1,14 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { ThemeProvider } from 'react-native-paper';
-import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { useLive } from './Hooks';
+import { EmptyState, type EmptyStateProps } from './ui/EmptyState';
+import { useLive } from './ui/Hooks';
 import type { PackageReport } from './inspect/model';
-import type { OpenPackage } from './inspect/openPackage';
+import type { OpenPackage } from './inspect/open/openPackage';
 import { formatShare, sentence } from './inspect/text';
 import { shelf } from './Packages';
 import { colorOfPackage } from './Palette';
-import { Progress } from './Progress';
-import { Screen, type FrameProps } from './Screen';
+import { Progress } from './ui/Progress';
+import { Screen, type FrameProps } from './ui/Screen';
 import { themeFor, useAppTheme } from './Theme';
 
 const PackageContext = createContext<OpenPackage | null>(null);

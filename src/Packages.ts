@@ -1,9 +1,9 @@
 import type { NavigationState } from '@react-navigation/native';
 import { StackActions } from '@react-navigation/native';
 import { device } from './device';
-import { Extractor } from './inspect/extraction';
-import type { OpenPackage } from './inspect/openPackage';
-import { PackageShelf } from './inspect/packageShelf';
+import { Extractor } from './inspect/files/extraction';
+import type { OpenPackage } from './inspect/open/openPackage';
+import { PackageShelf } from './inspect/open/packageShelf';
 import { navigator, packageIdOf } from './Routes';
 
 export const shelf = new PackageShelf(device);

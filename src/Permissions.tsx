@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
-import { Callout } from './Callout';
-import { EmptyState } from './EmptyState';
-import { describeApiLevel } from './inspect/androidVersions';
+import { Callout } from './ui/Callout';
+import { EmptyState } from './ui/EmptyState';
+import { describeApiLevel } from './inspect/manifest/androidVersions';
 import { groupBy } from './inspect/lists';
 import type { Capability, Component, PackageReport, Permission, PermissionGroup } from './inspect/model';
-import { describePermission } from './inspect/permissions';
+import { describePermission } from './inspect/permissions/permissions';
 import { compareText, nameSome } from './inspect/text';
 import { describePartial, NothingFound, PackageScreen, UndecodedManifest, usePackage } from './PackageScreen';
-import { QualifiedName } from './QualifiedName';
-import { Row } from './Row';
-import { RowList, section } from './RowList';
-import { SearchField } from './SearchField';
+import { QualifiedName } from './ui/QualifiedName';
+import { Row } from './ui/Row';
+import { RowList, section } from './ui/RowList';
+import { SearchField } from './ui/SearchField';
 
 const GROUP_TITLES: Record<PermissionGroup, string> = {
   network: 'Network',

@@ -1,12 +1,12 @@
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { List } from 'react-native-paper';
 import { formatSize } from './inspect/text';
-import { showNotice } from './Notices';
+import { showNotice } from './ui/Notices';
 import { shelf } from './Packages';
 import { useStack } from './Routes';
-import { Screen } from './Screen';
+import { Screen } from './ui/Screen';
 import { useSaved } from './Store';
-import { SwitchItem } from './SwitchItem';
+import { SwitchItem } from './ui/SwitchItem';
 
 const listIcon = (icon: string) =>
   function DecorativeIcon({ color, style }: { color: string; style?: StyleProp<ViewStyle> }) {

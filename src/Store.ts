@@ -3,7 +3,7 @@ import { persist, type PersistStorage } from 'zustand/middleware';
 import { device } from './device';
 import type { RecordStorage } from './device/types';
 import type { PackageKind } from './inspect/model';
-import { showNotice } from './Notices';
+import { showNotice } from './ui/Notices';
 
 export const STORE_KEY = 'inspector';
 // To change what is stored: raise this, convert the older form in `migrate`, and add a fixture of the new one.

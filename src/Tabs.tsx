@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Home } from './Home';
-import { Icon, type IconName } from './Icon';
+import { Icon, type IconName } from './ui/Icon';
 import { Settings } from './Settings';
 import { useAppTheme } from './Theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { TONE_COLORS, type Shades } from './Palette';
 
-export const MONOSPACE = 'JetBrainsMono_400Regular';
+export const MONOSPACE = 'RobotoMono_400Regular';
 /** The least height and width of anything that can be pressed. */
 export const TARGET = 48;
 const WIDE_FROM = 600;

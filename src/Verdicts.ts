@@ -1,5 +1,5 @@
 import type { NativeLib, PageSizeVerdict } from './inspect/model';
-import type { PillSpec } from './Pill';
+import type { PillSpec } from './ui/Pill';
 
 export const VERDICTS: Record<PageSizeVerdict, PillSpec> = {
   ok: { text: '16KB OK', tone: 'good' },

@@ -1,7 +1,7 @@
-import { Callout } from './Callout';
+import { Callout } from './ui/Callout';
 import { PackageScreen, usePackage } from './PackageScreen';
-import { Row } from './Row';
-import { RowList } from './RowList';
+import { Row } from './ui/Row';
+import { RowList } from './ui/RowList';
 
 export function Warnings() {
   return (

@@ -1,12 +1,12 @@
 import type { ByteSource } from '../../src/formats/bytes';
-import { ZipArchive } from '../../src/formats/zipArchive';
-import { qualifiedName, treeRows } from '../../src/inspect/classRows';
-import { searchClasses } from '../../src/inspect/classSearch';
-import { DexIndex } from '../../src/inspect/dexIndex';
-import { buildFileTree, folderRows } from '../../src/inspect/fileTree';
+import { ZipArchive } from '../../src/formats/zip/zipArchive';
+import { qualifiedName, treeRows } from '../../src/inspect/dex/classRows';
+import { searchClasses } from '../../src/inspect/dex/classSearch';
+import { DexIndex } from '../../src/inspect/dex/dexIndex';
+import { buildFileTree, folderRows } from '../../src/inspect/files/fileTree';
 import { inspectPackage } from '../../src/inspect/inspectPackage';
-import { renderManifestXml } from '../../src/inspect/manifestXml';
-import { jobWithoutScreen, plainReport } from '../plainReport';
+import { renderManifestXml } from '../../src/inspect/manifest/manifestXml';
+import { jobWithoutScreen, plainReport } from '../../support/plainReport';
 
 /** The plain report with every class, and a sample of what the other screens show. */
 export async function fullReport(source: ByteSource, name: string) {

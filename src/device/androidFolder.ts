@@ -1,5 +1,5 @@
 import { Directory } from 'expo-file-system';
-import type { ChosenFolder, FolderChild, OutputFolder } from '../inspect/storage';
+import type { ChosenFolder, FolderChild, OutputFolder } from '../inspect/open/storage';
 import { writerTo, writing } from './androidWriter';
 
 // With any other type, Android may add an extension to the name.

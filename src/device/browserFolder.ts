@@ -1,6 +1,6 @@
 import { Zip, ZipPassThrough } from 'fflate';
 import { baseName } from '../inspect/text';
-import { StorageError, type ChosenFolder, type FolderChild, type OutputFolder } from '../inspect/storage';
+import { StorageError, type ChosenFolder, type FolderChild, type OutputFolder } from '../inspect/open/storage';
 
 declare global {
   interface Window {

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import { File, Paths } from 'expo-file-system';
 import { getInfoAsync } from 'expo-file-system/legacy';
-import { StorageError } from '../inspect/storage';
+import { StorageError } from '../inspect/open/storage';
 import { androidCache } from './androidCache';
 import { pickAndroidFolder } from './androidFolder';
 import { commonDevice, pickDocument } from './common';

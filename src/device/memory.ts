@@ -1,7 +1,13 @@
 import { sourceOf } from '../formats/bytes';
 import { sumOf } from '../inspect/lists';
-import type { PickedFile } from '../inspect/packageShelf';
-import { StorageError, type Cache, type ChosenFolder, type FileWriter, type OutputFolder } from '../inspect/storage';
+import type { PickedFile } from '../inspect/open/packageShelf';
+import {
+  StorageError,
+  type Cache,
+  type ChosenFolder,
+  type FileWriter,
+  type OutputFolder,
+} from '../inspect/open/storage';
 import type { Device, RecordStorage } from './types';
 
 function joined(first: Uint8Array, second: Uint8Array): Uint8Array {

@@ -1,5 +1,5 @@
-import type { PickedFile, ShelfDevice } from '../inspect/packageShelf';
-import type { ChosenFolder } from '../inspect/storage';
+import type { PickedFile, ShelfDevice } from '../inspect/open/packageShelf';
+import type { ChosenFolder } from '../inspect/open/storage';
 
 export interface RecordStorage {
   getItem(key: string): Promise<string | null>;

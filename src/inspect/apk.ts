@@ -1,16 +1,16 @@
-import { parseBinaryXml, type XmlElement } from '../formats/binaryXml';
+import { parseBinaryXml, type XmlElement } from '../formats/resources/binaryXml';
 import { FormatError } from '../formats/errors';
-import { ResourceTable } from '../formats/resourceTable';
-import { isReference } from '../formats/resourceValue';
-import type { ZipArchive } from '../formats/zipArchive';
-import type { ZipDirectory } from '../formats/zipDirectory';
-import { NO_DETAILS, readAppDetails } from './appDetails';
-import { AttributeReader } from './attributeReader';
-import { dexEntries, inLoadOrder, readDexFile } from './dexFiles';
-import { findIcon, type ResourceHolder } from './icon';
+import { ResourceTable } from '../formats/resources/resourceTable';
+import { isReference } from '../formats/resources/resourceValue';
+import type { ZipArchive } from '../formats/zip/zipArchive';
+import type { ZipDirectory } from '../formats/zip/zipDirectory';
+import { NO_DETAILS, readAppDetails } from './manifest/appDetails';
+import { AttributeReader } from './manifest/attributeReader';
+import { dexEntries, inLoadOrder, readDexFile } from './dex/dexFiles';
+import { findIcon, type ResourceHolder } from './icon/icon';
 import { MANIFEST_PATH } from './kind';
 import type { AppDetails, DecodedManifest, DexFile, InnerApk, NativeLib, PackageIcon } from './model';
-import { libraryEntries, readNativeLib } from './nativeLibs';
+import { libraryEntries, readNativeLib } from './native/nativeLibs';
 import { nameSome } from './text';
 import type { Warnings } from './warnings';
 

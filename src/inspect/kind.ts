@@ -1,6 +1,6 @@
 import { FormatError } from '../formats/errors';
-import type { ZipArchive } from '../formats/zipArchive';
-import type { ZipEntry } from '../formats/zipDirectory';
+import type { ZipArchive } from '../formats/zip/zipArchive';
+import type { ZipEntry } from '../formats/zip/zipDirectory';
 import type { PackageKind } from './model';
 
 export const MANIFEST_PATH = 'AndroidManifest.xml';

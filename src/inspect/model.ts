@@ -1,7 +1,7 @@
-import type { XmlDocument } from '../formats/binaryXml';
-import type { DexHeader } from '../formats/dexHeader';
-import type { ResourceTable } from '../formats/resourceTable';
-import type { ZipDirectory, ZipEntry } from '../formats/zipDirectory';
+import type { XmlDocument } from '../formats/resources/binaryXml';
+import type { DexHeader } from '../formats/dex/dexHeader';
+import type { ResourceTable } from '../formats/resources/resourceTable';
+import type { ZipDirectory, ZipEntry } from '../formats/zip/zipDirectory';
 
 export type PackageKind = 'apk' | 'xapk' | 'apks';
 

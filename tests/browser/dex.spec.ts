@@ -1,7 +1,7 @@
-import { writeApk } from '../writers/apk';
-import { element } from '../writers/binaryXml';
-import { noise } from '../writers/byteWriter';
-import { writeDex } from '../writers/dex';
+import { writeApk } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { noise } from '../../support/writers/byteWriter';
+import { writeDex } from '../../support/writers/dex';
 import { expect, linesOnScreen, test } from './fixtures';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });

@@ -1,6 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
-import { AppDriver } from './appDriver';
-import { serveBuild } from './server';
+import { AppDriver } from '../../support/browser/appDriver';
+import { serveBuild } from '../../support/browser/server';
 
 export { expect };
 

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
-import { textOf } from '../engine';
-import { writeApk, writeSplit } from '../writers/apk';
-import { element } from '../writers/binaryXml';
-import { writeElf } from '../writers/elf';
-import { writeZip } from '../writers/zip';
+import { textOf } from '../../support/engine';
+import { writeApk, writeSplit } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { writeElf } from '../../support/writers/elf';
+import { writeZip } from '../../support/writers/zip';
 import { expect, test } from './fixtures';
 
 const asFile = (bytes: Uint8Array, name = 'app.apk') => ({ name, bytes });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import sample from '../../assets/sample.json';
-import { writeSamplePackage } from '../../scripts/samplePackage';
+import { writeSamplePackage } from '../../support/samplePackage';
 import { LIMITS } from '../../src/formats/limits';
 
 test('the sample is what its script makes (npm run sample)', () => {

@@ -8,12 +8,12 @@ import { device as browser } from '../../src/device/index.web';
 import { MemoryDevice } from '../../src/device/memory';
 import type { Device } from '../../src/device/types';
 import { sourceOf } from '../../src/formats/bytes';
-import { OutputPlace } from '../../src/inspect/outputPaths';
-import { PackageCache } from '../../src/inspect/packageCache';
-import { PackageShelf } from '../../src/inspect/packageShelf';
-import { newJob, textOf } from '../engine';
-import { writeApk } from '../writers/apk';
-import { noise, utf8 } from '../writers/byteWriter';
+import { OutputPlace } from '../../src/inspect/files/outputPaths';
+import { PackageCache } from '../../src/inspect/open/packageCache';
+import { PackageShelf } from '../../src/inspect/open/packageShelf';
+import { newJob, textOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { noise, utf8 } from '../../support/writers/byteWriter';
 import { CLOUD_FOLDER, disk } from './fakeFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./fakeFileSystem'));

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
-import { androidAttribute } from '../../src/formats/androidAttributes';
-import { nameAttributeValue } from '../../src/formats/attributeValueNames';
-import { parseBinaryXml, type XmlElement } from '../../src/formats/binaryXml';
-import { formatValue } from '../../src/formats/resourceValue';
-import { patched } from '../engine';
-import { element, writeBinaryXml, type Element } from '../writers/binaryXml';
-import { utf8 } from '../writers/byteWriter';
+import { androidAttribute } from '../../src/formats/resources/androidAttributes';
+import { nameAttributeValue } from '../../src/formats/resources/attributeValueNames';
+import { parseBinaryXml, type XmlElement } from '../../src/formats/resources/binaryXml';
+import { formatValue } from '../../src/formats/resources/resourceValue';
+import { patched } from '../../support/engine';
+import { element, writeBinaryXml, type Element } from '../../support/writers/binaryXml';
+import { utf8 } from '../../support/writers/byteWriter';
 
 const read = ({ name, attributes, children }: XmlElement): unknown => [
   name,

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
-import { readDexClass } from '../../src/formats/dexClass';
-import { dexLayoutFault, readDexHeaders } from '../../src/formats/dexHeader';
-import { readCompilerMarkers } from '../../src/formats/dexMarkers';
-import { measureSections } from '../../src/formats/dexSections';
-import { DexTables } from '../../src/formats/dexTables';
-import { readDexTypes } from '../../src/formats/dexTypes';
-import { PagedBytes } from '../../src/formats/pagedBytes';
+import { readDexClass } from '../../src/formats/dex/dexClass';
+import { dexLayoutFault, readDexHeaders } from '../../src/formats/dex/dexHeader';
+import { readCompilerMarkers } from '../../src/formats/dex/dexMarkers';
+import { measureSections } from '../../src/formats/dex/dexSections';
+import { DexTables } from '../../src/formats/dex/dexTables';
+import { readDexTypes } from '../../src/formats/dex/dexTypes';
+import { PagedBytes } from '../../src/formats/dex/pagedBytes';
 import { sumOf } from '../../src/inspect/lists';
-import { countingSource, newJob, patched } from '../engine';
-import { noise } from '../writers/byteWriter';
-import { writeDex, writeDexContainer } from '../writers/dex';
+import { countingSource, newJob, patched } from '../../support/engine';
+import { noise } from '../../support/writers/byteWriter';
+import { writeDex, writeDexContainer } from '../../support/writers/dex';
 
 const tablesOf = async (bytes: Uint8Array) =>
   (await readDexHeaders(sourceOf(bytes))).map((header) => new DexTables(bytes, header));

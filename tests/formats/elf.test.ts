@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { readElfHeaders } from '../../src/formats/elf';
-import { patched } from '../engine';
-import { utf8 } from '../writers/byteWriter';
-import { writeElf } from '../writers/elf';
+import { patched } from '../../support/engine';
+import { utf8 } from '../../support/writers/byteWriter';
+import { writeElf } from '../../support/writers/elf';
 
 test('reads back the segments of 32-bit and 64-bit files', () => {
   const range = fc

@@ -2,12 +2,12 @@ import { deflateSync, zipSync } from 'fflate';
 import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { Cancelled } from '../../src/formats/errors';
-import { InflatingSource } from '../../src/formats/inflate';
+import { InflatingSource } from '../../src/formats/zip/inflate';
 import { Job } from '../../src/formats/job';
-import { ZipArchive } from '../../src/formats/zipArchive';
-import { archiveOf, countingSource, newJob, textOf } from '../engine';
-import { ByteWriter, noise, utf8 } from '../writers/byteWriter';
-import { writeZip, zipPieces, type ZipFile } from '../writers/zip';
+import { ZipArchive } from '../../src/formats/zip/zipArchive';
+import { archiveOf, countingSource, newJob, textOf } from '../../support/engine';
+import { ByteWriter, noise, utf8 } from '../../support/writers/byteWriter';
+import { writeZip, zipPieces, type ZipFile } from '../../support/writers/zip';
 
 async function contentsOf(archive: ZipArchive, path: string) {
   const chunks: Uint8Array[] = [];

@@ -1,14 +1,14 @@
-import { describeSdk, effectiveExport } from '../../src/inspect/androidVersions';
+import { describeSdk, effectiveExport } from '../../src/inspect/manifest/androidVersions';
 import { inspectPackage } from '../../src/inspect/inspectPackage';
-import { countingSource, newJob, reportOf } from '../engine';
-import { apkFiles, intentFilter, writeApk, writeSplit, type ApkSpec } from '../writers/apk';
-import { element, writeBinaryXml } from '../writers/binaryXml';
-import { noise, utf8 } from '../writers/byteWriter';
-import { writeDex } from '../writers/dex';
-import { writeElf } from '../writers/elf';
-import { writePng } from '../writers/png';
-import { reference, writeResourceTable, type Resource } from '../writers/resources';
-import { writeZip, type ZipFile } from '../writers/zip';
+import { countingSource, newJob, reportOf } from '../../support/engine';
+import { apkFiles, intentFilter, writeApk, writeSplit, type ApkSpec } from '../../support/writers/apk';
+import { element, writeBinaryXml } from '../../support/writers/binaryXml';
+import { noise, utf8 } from '../../support/writers/byteWriter';
+import { writeDex } from '../../support/writers/dex';
+import { writeElf } from '../../support/writers/elf';
+import { writePng } from '../../support/writers/png';
+import { reference, writeResourceTable, type Resource } from '../../support/writers/resources';
+import { writeZip, type ZipFile } from '../../support/writers/zip';
 
 const inspect = (spec: ApkSpec) => reportOf(writeApk(spec));
 const tableFile = (resources: Resource[]) => ({

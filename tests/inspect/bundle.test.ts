@@ -1,15 +1,15 @@
 import { sourceOf } from '../../src/formats/bytes';
 import { inspectPackage } from '../../src/inspect/inspectPackage';
 import type { PackageReport } from '../../src/inspect/model';
-import { countingSource, indexed, newJob, openInMemory, reportOf } from '../engine';
-import { writeApk, writeSplit } from '../writers/apk';
-import { element } from '../writers/binaryXml';
-import { noise } from '../writers/byteWriter';
-import { writeDex } from '../writers/dex';
-import { writeElf } from '../writers/elf';
-import { writePng } from '../writers/png';
-import { reference, writeResourceTable } from '../writers/resources';
-import { writeZip, type ZipFile } from '../writers/zip';
+import { countingSource, indexed, newJob, openInMemory, reportOf } from '../../support/engine';
+import { writeApk, writeSplit } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { noise } from '../../support/writers/byteWriter';
+import { writeDex } from '../../support/writers/dex';
+import { writeElf } from '../../support/writers/elf';
+import { writePng } from '../../support/writers/png';
+import { reference, writeResourceTable } from '../../support/writers/resources';
+import { writeZip, type ZipFile } from '../../support/writers/zip';
 
 const dex = (descriptor: string) => ({
   path: 'classes.dex',

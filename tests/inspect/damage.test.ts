@@ -1,5 +1,5 @@
-import { checkSurvives, damagedPackage } from '../damage';
-import { soundPackages } from '../soundPackages';
+import { checkSurvives, damagedPackage } from '../../support/damage';
+import { soundPackages } from '../../support/soundPackages';
 
 const SEEDS = 400;
 const packages = soundPackages();

@@ -6,17 +6,17 @@ import {
   totalsOf,
   treeRows,
   type TreeView,
-} from '../../src/inspect/classRows';
-import { searchClasses } from '../../src/inspect/classSearch';
-import type { PackageNode } from '../../src/inspect/classTree';
-import { versionProblem } from '../../src/inspect/dexFiles';
-import type { DexIndex } from '../../src/inspect/dexIndex';
-import { classKind, fieldSignature, methodSignature } from '../../src/inspect/javaNames';
+} from '../../src/inspect/dex/classRows';
+import { searchClasses } from '../../src/inspect/dex/classSearch';
+import type { PackageNode } from '../../src/inspect/dex/classTree';
+import { versionProblem } from '../../src/inspect/dex/dexFiles';
+import type { DexIndex } from '../../src/inspect/dex/dexIndex';
+import { classKind, fieldSignature, methodSignature } from '../../src/inspect/dex/javaNames';
 import { sumOf } from '../../src/inspect/lists';
-import { indexed, newJob, openInMemory, patched, reportOf, until } from '../engine';
-import { writeApk } from '../writers/apk';
-import { noise } from '../writers/byteWriter';
-import { writeDex, writeDexContainer, type DexSpec } from '../writers/dex';
+import { indexed, newJob, openInMemory, patched, reportOf, until } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { noise } from '../../support/writers/byteWriter';
+import { writeDex, writeDexContainer, type DexSpec } from '../../support/writers/dex';
 
 /** Each class gets as many methods as its place in the list. */
 const specOf = (names: string[], calls: string[] = []): DexSpec => ({

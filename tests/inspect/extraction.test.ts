@@ -1,11 +1,11 @@
 import { MemoryDevice } from '../../src/device/memory';
-import { Extractor, summarizeExtraction } from '../../src/inspect/extraction';
-import { folderRows, selectionState, toggled } from '../../src/inspect/fileTree';
-import { isUnsafePath } from '../../src/inspect/outputPaths';
-import { openInMemory, textOf } from '../engine';
-import { writeApk } from '../writers/apk';
-import { noise, utf8 } from '../writers/byteWriter';
-import type { ZipFile } from '../writers/zip';
+import { Extractor, summarizeExtraction } from '../../src/inspect/files/extraction';
+import { folderRows, selectionState, toggled } from '../../src/inspect/files/fileTree';
+import { isUnsafePath } from '../../src/inspect/files/outputPaths';
+import { openInMemory, textOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { noise, utf8 } from '../../support/writers/byteWriter';
+import type { ZipFile } from '../../support/writers/zip';
 
 const named = (...paths: string[]): ZipFile[] => paths.map((path, i) => ({ path, data: `file ${i}` }));
 

@@ -1,13 +1,13 @@
 // Small files that are built to take much time or memory. Random damage does not come upon these.
-import { ResourceTable } from '../../src/formats/resourceTable';
-import { Extractor } from '../../src/inspect/extraction';
-import { indexed, openInMemory, patched, reportOf } from '../engine';
-import { writeApk } from '../writers/apk';
-import { element } from '../writers/binaryXml';
-import { ByteWriter } from '../writers/byteWriter';
-import { writeDex, writeDexContainer } from '../writers/dex';
-import { writeElf } from '../writers/elf';
-import { chunk, reference, writeResourceTable } from '../writers/resources';
+import { ResourceTable } from '../../src/formats/resources/resourceTable';
+import { Extractor } from '../../src/inspect/files/extraction';
+import { indexed, openInMemory, patched, reportOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { ByteWriter } from '../../support/writers/byteWriter';
+import { writeDex, writeDexContainer } from '../../support/writers/dex';
+import { writeElf } from '../../support/writers/elf';
+import { chunk, reference, writeResourceTable } from '../../support/writers/resources';
 
 const apkWith = (path: string, data: Uint8Array) => writeApk({ files: [{ path, data }] });
 

@@ -1,10 +1,10 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import * as fc from 'fast-check';
-import { MAX_XML_CHARACTERS, renderManifestXml } from '../../src/inspect/manifestXml';
-import { reportOf } from '../engine';
-import { writeApk, type ApkSpec } from '../writers/apk';
-import { element } from '../writers/binaryXml';
-import { reference, writeResourceTable } from '../writers/resources';
+import { MAX_XML_CHARACTERS, renderManifestXml } from '../../src/inspect/manifest/manifestXml';
+import { reportOf } from '../../support/engine';
+import { writeApk, type ApkSpec } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { reference, writeResourceTable } from '../../support/writers/resources';
 
 async function xmlOf(spec: ApkSpec) {
   const { lines, truncated } = renderManifestXml((await reportOf(writeApk(spec))).manifest!);

@@ -1,7 +1,7 @@
-import { reportOf } from '../engine';
-import { writeApk } from '../writers/apk';
-import { writeElf, type ElfOptions } from '../writers/elf';
-import type { ZipFile } from '../writers/zip';
+import { reportOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { writeElf, type ElfOptions } from '../../support/writers/elf';
+import type { ZipFile } from '../../support/writers/zip';
 
 const lib = (elf: ElfOptions, zip: Partial<ZipFile> = {}, abi = 'arm64-v8a'): ZipFile => ({
   path: `lib/${abi}/liba.so`,

@@ -1,11 +1,11 @@
 import { MemoryDevice } from '../../src/device/memory';
 import { Cancelled } from '../../src/formats/errors';
 import { Job } from '../../src/formats/job';
-import { PackageShelf } from '../../src/inspect/packageShelf';
-import { newJob, openInMemory } from '../engine';
-import { writeApk, writeSplit } from '../writers/apk';
-import { noise } from '../writers/byteWriter';
-import { writeZip } from '../writers/zip';
+import { PackageShelf } from '../../src/inspect/open/packageShelf';
+import { newJob, openInMemory } from '../../support/engine';
+import { writeApk, writeSplit } from '../../support/writers/apk';
+import { noise } from '../../support/writers/byteWriter';
+import { writeZip } from '../../support/writers/zip';
 
 const HOUR = 3_600_000;
 const apk = writeApk();

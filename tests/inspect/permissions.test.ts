@@ -1,13 +1,13 @@
-import { HEALTH_PERMISSIONS } from '../../src/inspect/healthPermissions';
-import { classifyPermission, describePermission } from '../../src/inspect/permissions';
+import { HEALTH_PERMISSIONS } from '../../src/inspect/permissions/healthPermissions';
+import { classifyPermission, describePermission } from '../../src/inspect/permissions/permissions';
 import {
   DANGEROUS_PERMISSIONS,
   NORMAL_PERMISSIONS,
   SPECIAL_ACCESS_PERMISSIONS,
-} from '../../src/inspect/permissionTable';
-import { reportOf } from '../engine';
-import { writeApk } from '../writers/apk';
-import { element } from '../writers/binaryXml';
+} from '../../src/inspect/permissions/permissionTable';
+import { reportOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
 
 test.each([
   ['INTERNET', 'network', false],

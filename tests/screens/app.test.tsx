@@ -3,13 +3,13 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { device as anyDevice } from '../../src/device';
 import type { MemoryDevice } from '../../src/device/memory';
-import * as permissions from '../../src/inspect/permissions';
+import * as permissions from '../../src/inspect/permissions/permissions';
 import { useOpening } from '../../src/Opening';
 import { releaseLeftPackages } from '../../src/Packages';
 import { navigator } from '../../src/Routes';
 import { STORE_KEY, useSaved } from '../../src/Store';
-import { writeApk } from '../writers/apk';
-import { noise } from '../writers/byteWriter';
+import { writeApk } from '../../support/writers/apk';
+import { noise } from '../../support/writers/byteWriter';
 
 jest.mock('../../src/device', () => ({ device: new (jest.requireActual('../../src/device/memory').MemoryDevice)() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));

@@ -1,0 +1,98 @@
+import type { DexClass, DexField, DexMethod } from '../../formats/dex/dexClass';
+
+const PRIMITIVES = new Map(
+  Object.entries({
+    V: 'void',
+    Z: 'boolean',
+    B: 'byte',
+    S: 'short',
+    C: 'char',
+    I: 'int',
+    J: 'long',
+    F: 'float',
+    D: 'double',
+  }),
+);
+
+const INTERFACE = 0x200;
+const ABSTRACT = 0x400;
+const NATIVE = 0x100;
+const VARARGS = 0x80;
+const SYNTHETIC = 0x1000;
+const ANNOTATION = 0x2000;
+const ENUM = 0x4000;
+// DEX keeps "synchronized" in a bit of its own unless the method is native.
+const SYNCHRONIZED = 0x20 | 0x20000;
+
+type Modifiers = [word: string, bits: number][];
+const ACCESS: Modifiers = [
+  ['public', 0x1],
+  ['protected', 0x4],
+  ['private', 0x2],
+];
+const COMMON: Modifiers = [...ACCESS, ['abstract', ABSTRACT], ['static', 0x8], ['final', 0x10]];
+const OF_FIELD: Modifiers = [...COMMON, ['transient', 0x80], ['volatile', 0x40]];
+const OF_METHOD: Modifiers = [...COMMON, ['synchronized', SYNCHRONIZED], ['native', NATIVE], ['strictfp', 0x800]];
+
+const spell = (modifiers: Modifiers, flags: number) =>
+  modifiers.filter(([, bits]) => flags & bits).map(([word]) => word);
+
+export const isNative = ({ flags }: { flags: number }): boolean => (flags & NATIVE) !== 0;
+export const isSynthetic = ({ flags }: { flags: number }): boolean => (flags & SYNTHETIC) !== 0;
+
+/** Names this short are what shrinkers make, and are rare in written code. */
+export const looksRenamed = (simpleName: string): boolean => simpleName.length <= 3 && simpleName !== 'R';
+
+/** `[Ljava/util/Map$Entry;` is `java.util.Map$Entry[]`, as a stack trace has it. */
+export function binaryName(descriptor: string): string {
+  let depth = 0;
+  while (descriptor[depth] === '[') depth++;
+  const element = descriptor.slice(depth);
+  const name = element.startsWith('L')
+    ? element.slice(1, -1).replace(/\//g, '.')
+    : (PRIMITIVES.get(element) ?? element);
+  return name + '[]'.repeat(depth);
+}
+
+export function splitName(name: string): { packagePath: string; simpleName: string } {
+  const dot = name.lastIndexOf('.');
+  return { packagePath: name.slice(0, Math.max(0, dot)), simpleName: name.slice(dot + 1) };
+}
+
+/** A type as source code has it. A renamed class keeps its package, which is all that tells it apart. */
+function sourceName(descriptor: string): string {
+  const name = binaryName(descriptor);
+  const { simpleName } = splitName(name);
+  const isRenamed = /^[a-z]/.test(simpleName) && looksRenamed(simpleName.replace(/[$[].*/, ''));
+  return (isRenamed ? name : simpleName).replace(/([^$.])\$(?=[A-Z])/g, '$1.');
+}
+
+/** Such as "public final class". */
+export function classKind({ flags }: DexClass): string {
+  if (flags & INTERFACE) return [...spell(ACCESS, flags), flags & ANNOTATION ? '@interface' : 'interface'].join(' ');
+  return flags & ENUM ? [...spell(ACCESS, flags), 'enum'].join(' ') : [...spell(COMMON, flags), 'class'].join(' ');
+}
+
+/** A declaration in three parts, so that the name can stand out. */
+export interface Signature {
+  before: string;
+  name: string;
+  after: string;
+}
+
+const leading = (words: string[]) => words.map((word) => `${word} `).join('');
+
+export const fieldSignature = ({ name, flags, type }: DexField): Signature => ({
+  before: leading([...spell(OF_FIELD, flags), sourceName(type)]),
+  name,
+  after: '',
+});
+
+export function methodSignature({ name, flags, parameters, returnType }: DexMethod, owner: DexClass): Signature {
+  if (name === '<clinit>') return { before: '', name: 'static', after: ' { }' };
+  const list = parameters.map(sourceName).join(', ');
+  const after = `(${flags & VARARGS ? list.replace(/\[\]$/, '...') : list})`;
+  const modifiers = spell(OF_METHOD, flags);
+  if (name !== '<init>') return { before: leading([...modifiers, sourceName(returnType)]), name, after };
+  return { before: leading(modifiers), name: splitName(sourceName(owner.descriptor)).simpleName, after };
+}

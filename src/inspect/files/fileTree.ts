@@ -1,0 +1,99 @@
+import type { Job } from '../../formats/job';
+import { enforce, LIMITS } from '../../formats/limits';
+import type { ZipDirectory, ZipEntry } from '../../formats/zip/zipDirectory';
+import { inOrder } from '../lists';
+
+// What lies deeper keeps its slashes in its name.
+const MAX_DEPTH = LIMITS.pathDepth.max;
+const BATCH = 512;
+
+/** A file or a folder. The files under a folder are `from` up to `to` in the tree's list. */
+export interface FileNode {
+  name: string;
+  /** The name in lower case, made once for sorting. */
+  sortKey: string;
+  sizeBytes: number;
+  compressedBytes: number;
+  from: number;
+  to: number;
+  entry: ZipEntry | null;
+  children: FileNode[] | null;
+}
+
+export interface FileTree {
+  root: FileNode;
+  files: ZipEntry[];
+}
+
+const nodeFor = (name: string, entry: ZipEntry | null): FileNode => ({
+  name,
+  sortKey: name.toLowerCase(),
+  sizeBytes: entry?.sizeBytes ?? 0,
+  compressedBytes: entry?.compressedBytes ?? 0,
+  from: 0,
+  to: 0,
+  entry,
+  children: entry ? null : [],
+});
+
+export async function buildFileTree(directory: ZipDirectory, job: Job): Promise<FileTree> {
+  const root = nodeFor('', null);
+  /** By path, with its last slash. */
+  const folders = new Map([['', root]]);
+  function folderAt(path: string): FileNode {
+    let folder = folders.get(path);
+    if (!folder) {
+      const nameStart = path.length > 1 ? path.lastIndexOf('/', path.length - 2) + 1 : 0;
+      folder = nodeFor(path.slice(nameStart, -1) || '/', null);
+      folderAt(path.slice(0, nameStart)).children?.push(folder);
+      enforce('entries', folders.set(path, folder).size);
+    }
+    return folder;
+  }
+  for (let index = 0; index < directory.count; index++) {
+    const entry = directory.entry(index);
+    const { path } = entry;
+    let nameStart = 0;
+    for (let depth = 0, slash; depth < MAX_DEPTH && (slash = path.indexOf('/', nameStart)) !== -1; depth++)
+      nameStart = slash + 1;
+    const folder = folderAt(path.slice(0, nameStart));
+    if (!entry.isDir) folder.children?.push(nodeFor(path.slice(nameStart), entry));
+    if (index % BATCH === 0 && job.due) await job.checkpoint();
+  }
+
+  const files: ZipEntry[] = [];
+  function place(node: FileNode): void {
+    node.from = files.length;
+    if (node.entry) files.push(node.entry);
+    node.children?.forEach((child) => {
+      place(child);
+      node.sizeBytes += child.sizeBytes;
+      node.compressedBytes += child.compressedBytes;
+    });
+    node.to = files.length;
+  }
+  place(root);
+  return { root, files };
+}
+
+/** Folders first, each kind by name. */
+export function* folderRows({ children }: FileNode): Generator<FileNode> {
+  const byName = (a: FileNode, b: FileNode) =>
+    a.sortKey < b.sortKey ? -1 : a.sortKey > b.sortKey ? 1 : a.from - b.from;
+  yield* inOrder(children?.filter((child) => child.children) ?? [], byName);
+  yield* inOrder(children?.filter((child) => child.entry) ?? [], byName);
+}
+
+/** One byte for each file of a tree, 1 where it is selected. */
+export type Selection = Uint8Array;
+
+export type SelectionState = 'checked' | 'indeterminate' | 'unchecked';
+
+export function selectionState(selection: Selection, { from, to }: FileNode): SelectionState {
+  const range = selection.subarray(from, to);
+  if (!range.includes(1)) return 'unchecked';
+  return range.includes(0) ? 'indeterminate' : 'checked';
+}
+
+export const toggled = (selection: Selection, node: FileNode): Selection =>
+  selection.slice().fill(selectionState(selection, node) === 'checked' ? 0 : 1, node.from, node.to);

@@ -1,0 +1,117 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ByteSource } from '../../formats/bytes';
+import { Cancelled, causeOf } from '../../formats/errors';
+import { Job, type Pause } from '../../formats/job';
+import { ZipArchive } from '../../formats/zip/zipArchive';
+import type { ZipDirectory } from '../../formats/zip/zipDirectory';
+import { DexIndex } from '../dex/dexIndex';
+import { buildFileTree, type FileTree } from '../files/fileTree';
+import { inspectPackage, type Inspection } from '../inspectPackage';
+import { renderManifestXml, type ManifestXml } from '../manifest/manifestXml';
+import type { PackageReport } from '../model';
+import type { PackageCache } from './packageCache';
+
+export interface PackageParts {
+  name: string;
+  source: ByteSource;
+  cache: PackageCache;
+  pause: Pause;
+  onClosed: () => void;
+}
+
+/** The one owner of a package's handle, cache files, index and jobs. It closes when its last holder lets go. */
+export class OpenPackage {
+  readonly id: string;
+  readonly name: string;
+  readonly directory: ZipDirectory;
+  readonly report: StoreApi<PackageReport>;
+  /** How far the reading of a slow bundle is. */
+  readonly progress = createStore(() => 0);
+  private readonly jobs = new Set<Job>();
+  private holders = 1;
+  private index: DexIndex | undefined;
+  private tree: Promise<FileTree> | undefined;
+  private xml: ManifestXml | undefined;
+
+  /** Resolves as soon as there is something to show, with one holder. The rest is filled in under `job`. */
+  static open(parts: PackageParts, job: Job): Promise<OpenPackage> {
+    return new Promise((resolve, reject) => {
+      let opened: OpenPackage | undefined;
+      const publish = (inspection: Inspection) => {
+        if (opened) return opened.report.setState(inspection.report, true);
+        const made = (opened = new OpenPackage(parts, inspection));
+        made.jobs.add(job);
+        job.onProgress = (fraction) => made.progress.setState(fraction);
+        resolve(made);
+      };
+      inspectPackage(parts.source, parts.name, job, publish).then(publish, (error) => {
+        if (!opened) reject(error);
+        else if (!(error instanceof Cancelled)) opened.giveUp(causeOf(error));
+      });
+    });
+  }
+
+  private constructor(
+    private readonly parts: PackageParts,
+    { directory, report }: Inspection,
+  ) {
+    this.id = parts.cache.id;
+    this.name = parts.name;
+    this.directory = directory;
+    this.report = createStore(() => report);
+  }
+
+  retain(): void {
+    this.holders++;
+  }
+
+  release(): void {
+    if (--this.holders !== 0) return;
+    for (const job of this.jobs) job.cancel();
+    this.parts.cache.close();
+    this.parts.onClosed();
+  }
+
+  /** A job that stops when the package closes. */
+  newJob(onProgress?: (fraction: number) => void): Job {
+    const job = new Job(this.parts.pause, onProgress);
+    if (this.holders > 0) this.jobs.add(job);
+    else job.cancel();
+    return job;
+  }
+
+  archive(job: Job): ZipArchive {
+    return new ZipArchive(this.parts.source, this.directory, job);
+  }
+
+  /** Starts the index the first time that it is asked for. Null while the DEX files are not all known. */
+  dexIndex(): DexIndex | null {
+    const { complete, dexFiles } = this.report.getState();
+    if (!this.index && complete) {
+      const index = (this.index = new DexIndex(dexFiles, (source, job) => this.parts.cache.spill(source, job)));
+      const job = this.newJob((progress) => index.state.setState({ progress }));
+      // The screen that asked is drawn first.
+      void this.parts.pause().then(() => index.build(this.archive(job)));
+    }
+    return this.index ?? null;
+  }
+
+  fileTree(): Promise<FileTree> {
+    return (this.tree ??= buildFileTree(this.directory, this.newJob()));
+  }
+
+  manifestXml(): ManifestXml | null {
+    const { manifest, complete } = this.report.getState();
+    if (!manifest) return null;
+    // Until a bundle is read, another APK may turn out to be its base.
+    return complete ? (this.xml ??= renderManifestXml(manifest)) : renderManifestXml(manifest);
+  }
+
+  private giveUp(cause: string): void {
+    this.report.setState(({ warnings }) => ({
+      complete: true,
+      pageSizeVerdict: 'unknown',
+      warnings: [...warnings, `The rest of the bundle could not be read: ${cause}.`],
+    }));
+  }
+}

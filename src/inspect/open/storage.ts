@@ -1,0 +1,64 @@
+// What the engine needs from a device's storage. src/device has the versions for Android, the browser and tests.
+import type { ByteSource } from '../../formats/bytes';
+
+export type StorageProblem = 'unavailable' | 'full' | 'unwritable';
+
+export class StorageError extends Error {
+  constructor(readonly problem: StorageProblem) {
+    super(`storage ${problem}`);
+  }
+}
+
+export const isStorageProblem = (error: unknown, problem: StorageProblem): boolean =>
+  error instanceof StorageError && error.problem === problem;
+
+export interface FileWriter {
+  write(bytes: Uint8Array): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface CachedSource extends ByteSource {
+  close(): void;
+}
+
+export interface CachedFile {
+  name: string;
+  sizeBytes: number;
+  /** Milliseconds since 1970. */
+  modifiedAt: number;
+}
+
+export interface Cache {
+  freeBytes(): number;
+  /** Copies a picked file in. */
+  importFile(uri: string, name: string): Promise<void>;
+  create(name: string): FileWriter;
+  open(name: string): CachedSource;
+  list(): CachedFile[];
+  remove(name: string): void;
+}
+
+export interface OutputFile extends FileWriter {
+  /** The name that it really got. */
+  name: string;
+  /** Removes the file, in place of closing it. */
+  discard(): Promise<void>;
+}
+
+export interface FolderChild {
+  name: string;
+  /** Null for a file. */
+  folder: OutputFolder | null;
+}
+
+export interface OutputFolder {
+  list(): Promise<FolderChild[]>;
+  createFolder(name: string): Promise<OutputFolder>;
+  createFile(name: string): Promise<OutputFile>;
+}
+
+export interface ChosenFolder extends OutputFolder {
+  uri: string;
+  /** Called after the last file. */
+  finish?(): Promise<void>;
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { useAppTheme } from '../Theme';
+
+/** A line that explains what is around it, or with `caution` warns of it. */
+export function Callout({ text, caution }: { text: string; caution?: boolean }) {
+  const { tones } = useAppTheme();
+  return (
+    <View style={styles.callout}>
+      <Icon name={caution ? 'warning' : 'info-circle'} size={17} color={caution ? tones.caution : undefined} />
+      <AppText variant="detail" tone={caution ? 'caution' : undefined} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { flexDirection: 'row', gap: 8, paddingHorizontal: 10, paddingVertical: 6 },
+  text: { flex: 1 },
+});

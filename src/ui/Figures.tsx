@@ -1,0 +1,60 @@
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from './AppText';
+import { themedStyles, useIsWide, type Tone } from '../Theme';
+import { Touchable } from './Touchable';
+
+export interface Figure {
+  label: string;
+  value: string;
+  tone?: Tone;
+  note?: string | null;
+  noteTone?: Tone;
+  onPress?: () => void;
+}
+
+const MIN_WIDTH = 100;
+// Longer values are words, which would not fit a third of a phone at the size of a number.
+const MAX_BIG_LENGTH = 8;
+
+/** Big numbers over grey labels, in a row that wraps. One that leads somewhere is a card. */
+export function Figures({ figures }: { figures: Figure[] }) {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const size = { flexBasis: useIsWide() ? '18%' : '30%', minWidth: MIN_WIDTH * fontScale } as const;
+  return (
+    <View style={styles.figures}>
+      {figures.map(({ label, value, tone = 'accent', note, noteTone, onPress }) => {
+        const Cell = onPress ? Touchable : View;
+        const press = onPress && { onPress, 'aria-label': [label, value, note].filter(Boolean).join(', ') };
+        return (
+          <Cell key={label} {...press} style={[styles.cell, size, onPress && styles.card]}>
+            <AppText
+              variant="heading"
+              tone={tone}
+              style={[styles.centred, figures.length > 1 && value.length > MAX_BIG_LENGTH && styles.words]}
+            >
+              {value}
+            </AppText>
+            <AppText variant="title" style={[styles.centred, styles.label]}>
+              {label}
+            </AppText>
+            {!!note && (
+              <AppText variant="detail" tone={noteTone} style={styles.centred}>
+                {note}
+              </AppText>
+            )}
+          </Cell>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  figures: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, margin: 2, paddingHorizontal: 2, paddingVertical: 10 },
+  card: { borderRadius: 2, backgroundColor: colors.elevation.level1 },
+  centred: { textAlign: 'center' },
+  words: { fontSize: 18 },
+  label: { color: colors.onSurfaceVariant },
+}));

@@ -1,0 +1,27 @@
+import { AppText } from './AppText';
+import { themedStyles, useAppTheme, type Tone } from '../Theme';
+
+export interface PillSpec {
+  text: string;
+  tone: Tone;
+}
+
+export function Pill({ text, tone }: PillSpec) {
+  const styles = useStyles();
+  return <AppText style={[styles.pill, { backgroundColor: useAppTheme().tones[tone] }]}>{text}</AppText>;
+}
+
+const useStyles = themedStyles(({ onTone }) => ({
+  pill: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 10,
+    overflow: 'hidden',
+    fontSize: 12,
+    lineHeight: 16,
+    fontWeight: '500',
+    color: onTone,
+  },
+}));

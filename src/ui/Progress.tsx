@@ -1,0 +1,32 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from './AppText';
+import { Bar } from './Bar';
+import { useAppTheme } from '../Theme';
+
+/** A null fraction is work of unknown length. Paper's bar for that keeps animating after it is gone. */
+export function Progress({ label, fraction }: { label: string; fraction: number | null }) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.progress}>
+      <AppText variant="detail">{label}</AppText>
+      {fraction === null ? (
+        <ActivityIndicator aria-label={label} color={colors.primary} />
+      ) : (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={Math.round(fraction * 100)}
+        >
+          <Bar share={fraction} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 4, paddingHorizontal: 12, paddingVertical: 8 },
+});

@@ -1,0 +1,18 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { TARGET } from '../Theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button with a thumb-sized target that fades while it is pressed. */
+export function Touchable({ style, ...rest }: TouchableProps) {
+  return (
+    <Pressable role="button" {...rest} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.55 },
+});

@@ -1,0 +1,102 @@
+// Damaged packages from a seed, and what must hold for every one of them.
+import { plainReport } from './plainReport';
+import { sourceOf } from '../src/formats/bytes';
+import { treeRows } from '../src/inspect/dex/classRows';
+import { searchClasses } from '../src/inspect/dex/classSearch';
+import { DexIndex } from '../src/inspect/dex/dexIndex';
+import { buildFileTree } from '../src/inspect/files/fileTree';
+import { inspectPackage } from '../src/inspect/inspectPackage';
+import { renderManifestXml } from '../src/inspect/manifest/manifestXml';
+import { archiveOf, newJob } from './engine';
+import { seededRandom } from './writers/byteWriter';
+import { writeZip } from './writers/zip';
+
+type Random = () => number;
+type Part = { path: string; data: Uint8Array };
+
+const EDGE_VALUES = [
+  0, 1, 3, 8, 0x7f, 0x80, 0xff, 0x7fff, 0x8000, 0xffff, 0x10000, 0x7fffffff, 0x80000000, 0xfffffffe, 0xffffffff,
+];
+const IS_PARSED = /^AndroidManifest|\.(arsc|dex|so|apk)$|^manifest\.json$|ic_launcher/;
+
+const below = (random: Random, limit: number) => Math.floor(random() * limit);
+
+function damage(original: Uint8Array, random: Random): Uint8Array {
+  if (original.length < 8 || random() < 0.12) return original.slice(0, below(random, original.length));
+  const bytes = original.slice();
+  const view = new DataView(bytes.buffer);
+  for (let edits = 1 + below(random, 5); edits > 0; edits--) {
+    // Headers are at the start, and a zip's directory is at the end.
+    const near = Math.floor(random() ** 3 * (bytes.length - 4));
+    const at = random() < 0.7 ? near : bytes.length - 5 - near;
+    const edge = EDGE_VALUES[below(random, EDGE_VALUES.length)];
+    const kind = below(random, 6);
+    if (kind === 0) bytes[at] ^= 1 << below(random, 8);
+    else if (kind === 1) view.setUint16(at & ~1, edge, true);
+    else if (kind === 2) view.setUint32(at & ~3, edge, true);
+    else if (kind === 3) view.setUint32(at & ~3, below(random, bytes.length), true);
+    else if (kind === 4) bytes.fill(edge, at, at + below(random, 64));
+    else bytes.copyWithin(at, below(random, bytes.length), below(random, bytes.length));
+  }
+  return bytes;
+}
+
+async function partsOf(bytes: Uint8Array): Promise<Part[]> {
+  const archive = await archiveOf(bytes);
+  const entries = (await archive.directory.allEntries(archive.job)).filter(({ path }) => IS_PARSED.test(path));
+  const parts = [];
+  for (const entry of entries)
+    parts.push({ path: entry.path, data: new Uint8Array(await archive.readWhole(entry, 'dexBytes')) });
+  return parts;
+}
+
+/** Damages the zip itself, or one part inside a sound zip, so that every parser is reached. */
+export async function damagedPackage(
+  sound: Uint8Array,
+  seed: number,
+): Promise<{ bytes: Uint8Array; part: string | null }> {
+  const random = seededRandom(Math.imul(seed, 0x9e3779b1));
+  if (random() < 0.25) return { bytes: damage(sound, random), part: null };
+  const parts = await partsOf(sound);
+  const victim = parts[below(random, parts.length)];
+  victim.data = victim.path.endsWith('.apk')
+    ? (await damagedPackage(victim.data, seed + 1)).bytes
+    : damage(victim.data, random);
+  const stored = random() < 0.8;
+  return {
+    bytes: writeZip(
+      parts.map((part) => ({
+        ...part,
+        align: part.path.endsWith('.so') ? 16384 : 1,
+        stored: stored || part !== victim,
+      })),
+    ),
+    part: victim.path,
+  };
+}
+
+/** Runs everything that a screen would, and throws unless it ends in a report or a clear refusal. */
+export async function checkSurvives(bytes: Uint8Array) {
+  const plain = await plainReport(sourceOf(bytes), 'damaged.apk', true);
+  const unexpected = /unexpected error[^"]*|Could not open the file[^"]*/.exec(JSON.stringify(plain));
+  if (unexpected) throw new Error(unexpected[0]);
+  if ('error' in plain) return null;
+
+  const { directory, report } = await inspectPackage(sourceOf(bytes), 'damaged.apk', newJob());
+  if (report.manifest) renderManifestXml(report.manifest);
+  await buildFileTree(directory, newJob());
+  const index = new DexIndex(report.dexFiles, async (inflated) => inflated);
+  await index.build(await archiveOf(bytes));
+  const { tree, files } = index;
+  let listed = 0;
+  for (const node of tree.nodes) {
+    for (const row of treeRows(tree, files, node, { file: null, withReferenced: true, sort: 'size' })) {
+      listed += Number(row.kind === 'class' && row.defined);
+    }
+  }
+  if (listed !== tree.root.totals.classes) throw new Error('The tree does not add up');
+  for (const hit of searchClasses(tree, files, 'a', null)) {
+    if (!hit.defined) throw new Error('A search hit is not a defined class');
+  }
+  return report;
+}

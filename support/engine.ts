@@ -1,0 +1,51 @@
+import { jobWithoutScreen } from './plainReport';
+import { MemoryDevice } from '../src/device/memory';
+import { sourceOf, type ByteSource } from '../src/formats/bytes';
+import { ZipArchive } from '../src/formats/zip/zipArchive';
+import type { DexIndex } from '../src/inspect/dex/dexIndex';
+import { inspectPackage } from '../src/inspect/inspectPackage';
+import { PackageShelf } from '../src/inspect/open/packageShelf';
+import type { StoreApi } from 'zustand';
+
+export const newJob = jobWithoutScreen;
+
+export const archiveOf = (bytes: Uint8Array) => ZipArchive.read(sourceOf(bytes), newJob());
+
+export const reportOf = async (bytes: Uint8Array, name = 'app.apk') =>
+  (await inspectPackage(sourceOf(bytes), name, newJob())).report;
+
+export function countingSource(bytes: Uint8Array): ByteSource & { bytesRead: number } {
+  return {
+    size: bytes.length,
+    bytesRead: 0,
+    async read(offset, length) {
+      this.bytesRead += length;
+      return bytes.subarray(offset, offset + length);
+    },
+  };
+}
+
+export function until<T>(store: StoreApi<T>, holds: (state: T) => boolean): Promise<void> {
+  return new Promise((resolve) =>
+    holds(store.getState()) ? resolve() : store.subscribe((state) => holds(state) && resolve()),
+  );
+}
+
+export const indexed = (index: DexIndex) => until(index.state, ({ results }) => results.size === index.files.length);
+
+/** Opens bytes as the app does, on the in-memory device. */
+export async function openInMemory(bytes: Uint8Array, device = new MemoryDevice()) {
+  const shelf = new PackageShelf(device);
+  const opened = await shelf.openFile(device.offer('app.apk', bytes), newJob());
+  await until(opened.report, (report) => report.complete);
+  return { device, shelf, opened };
+}
+
+/** A copy with a 32-bit number replaced. */
+export function patched(bytes: Uint8Array, offset: number, value: number): Uint8Array {
+  const copy = bytes.slice();
+  new DataView(copy.buffer).setUint32(offset, value, true);
+  return copy;
+}
+
+export const textOf = (bytes: Uint8Array | undefined) => bytes && Buffer.from(bytes).toString();

@@ -1,0 +1,54 @@
+import { writeSamplePackage } from './samplePackage';
+import { apkFiles } from './writers/apk';
+import { element, writeBinaryXml } from './writers/binaryXml';
+import { writeDex, writeDexContainer } from './writers/dex';
+import { writeElf } from './writers/elf';
+import { writePng } from './writers/png';
+import { reference, writeResourceTable } from './writers/resources';
+import { writeZip } from './writers/zip';
+
+/** Small packages that between them use every parser and its rarer forms. */
+export function soundPackages(): Record<string, Uint8Array> {
+  const table = writeResourceTable(
+    [
+      { type: 'string', name: 'label', value: 'Größe' },
+      { type: 'mipmap', name: 'icon', value: 'ic_launcher.xml', density: 0xfffe },
+      { type: 'drawable', name: 'front', value: 'ic_launcher.png' },
+    ],
+    'sparse',
+  );
+  const resource = (name: string) => reference(table.idOf(name));
+  const members = [{ signature: 'n:I' }, { signature: 'run(ILa/Ü;)V', codeBytes: 20 }];
+  const spec = {
+    classes: [
+      { descriptor: 'La/Ü;', members, interfaces: ['La/I;'] },
+      { descriptor: 'LB;', members },
+    ],
+    strings: ['~~R8{"version":"8"}'],
+  };
+  const files = apkFiles({
+    permissions: ['CAMERA'],
+    application: { label: resource('string/label'), icon: resource('mipmap/icon') },
+    components: [element('activity', { name: '.Main', configChanges: 0xa0 })],
+    xml: { utf8: true },
+    files: [
+      { path: 'resources.arsc', data: table.bytes, stored: true },
+      {
+        path: 'ic_launcher.xml',
+        data: writeBinaryXml(
+          element('adaptive-icon', {}, element('foreground', { drawable: resource('drawable/front') })),
+        ),
+      },
+      { path: 'ic_launcher.png', data: writePng(2) },
+      { path: 'classes.dex', data: writeDex(spec) },
+      { path: 'classes2.dex', data: writeDexContainer([spec, spec]) },
+      { path: 'lib/x86_64/liba.so', data: writeElf({ writable: [[0x9010, 0xa000]], relro: [0x9010, 0xa000] }) },
+      { path: 'lib/x86/liba.so', data: writeElf({ is64bit: false }) },
+    ],
+  });
+  return {
+    'plain.apk': writeZip(files),
+    'zip64.apk': writeZip(files, { zip64: true, dataDescriptors: true }),
+    'sample.xapk': writeSamplePackage(),
+  };
+}
