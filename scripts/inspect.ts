@@ -1,9 +1,8 @@
 // npm run -s inspect -- [--dex] FILE...   prints one line of JSON for each file.
 import { basename, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { asRefusal } from '../src/inspect/open/packageShelf';
 import { openFileSource } from './fileSource';
-import { plainReport } from '../support/plainReport';
+import { plainRefusal, plainReport } from '../support/plainReport';
 
 async function inspectFile(path: string, withClasses: boolean) {
   // npm runs scripts in the project's root, and says where it was called from.
@@ -25,7 +24,7 @@ async function main() {
     process.exitCode = 2;
   }
   for (const path of positionals) {
-    const report = await inspectFile(path, values.dex).catch((error) => ({ error: asRefusal(error).message }));
+    const report = await inspectFile(path, values.dex).catch(plainRefusal);
     console.log(JSON.stringify(report));
   }
 }

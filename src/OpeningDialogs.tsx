@@ -2,6 +2,7 @@ import { AppDialog } from './ui/AppDialog';
 import { AppText } from './ui/AppText';
 import { useOpening } from './Opening';
 import { Progress } from './ui/Progress';
+import { describeRefusal } from './RefusalWords';
 import { useSaved } from './Store';
 
 const dismiss = () => useOpening.setState({ refused: null });
@@ -17,21 +18,22 @@ export function OpeningDialogs() {
   }
   if (!refused) return null;
   const { name, refusal, recent } = refused;
+  const [title, detail] = describeRefusal(refusal);
   const remove = (id: string) => {
     useSaved.getState().forget(id);
     dismiss();
   };
   const actions =
-    recent && refusal.title === 'File no longer available'
+    recent && refusal.reason.code === 'unavailable'
       ? [
           { label: 'Keep', onPress: dismiss },
           { label: 'Remove from history', onPress: () => remove(recent.id) },
         ]
       : [{ label: 'OK', onPress: dismiss }];
   return (
-    <AppDialog title={refusal.title} actions={actions}>
+    <AppDialog title={title} actions={actions}>
       {name !== '' && <AppText variant="detail">{name}</AppText>}
-      <AppText variant="title">{refusal.reason}</AppText>
+      <AppText variant="title">{detail}</AppText>
     </AppDialog>
   );
 }

@@ -10,7 +10,6 @@ import { detectKind } from './kind';
 import type { PackageReport } from './model';
 import { overallVerdict } from './native/nativeLibs';
 import { Refusal } from './refusal';
-import { formatExactSize, sentence } from './text';
 import { Warnings } from './warnings';
 
 const MAX_FILE_BYTES = 2 ** 32;
@@ -21,9 +20,7 @@ export interface Inspection {
 }
 
 export function checkFileSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_BYTES) {
-    throw new Refusal('File too large', `Files over 4 GB are not opened. This one is ${formatExactSize(sizeBytes)}.`);
-  }
+  if (sizeBytes > MAX_FILE_BYTES) throw new Refusal({ code: 'tooLarge', sizeBytes });
 }
 
 /** Resolves to the full report, or throws a Refusal. A slow bundle sends earlier, incomplete ones to `publish`. */
@@ -68,7 +65,7 @@ export async function inspectPackage(
     return { directory, report };
   } catch (error) {
     if (!(error instanceof FormatError)) throw error;
-    const hint = /\.apkm$/i.test(fileName) ? ' Older APKM files are encrypted, and are not supported.' : '';
-    throw new Refusal('Not a valid package', sentence(error.message) + hint);
+    const hint = /\.apkm$/i.test(fileName) ? '. Older APKM files are encrypted, and are not supported' : '';
+    throw new Refusal({ code: 'invalid', cause: error.message + hint });
   }
 }

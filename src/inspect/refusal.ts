@@ -1,16 +1,14 @@
-/** Why a file was not opened: a fixed title, and a sentence that names the cause. */
+export type RefusalReason =
+  | { code: 'invalid' | 'failed'; cause: string }
+  | { code: 'tooLarge'; sizeBytes: number }
+  /** `sizes` is null where the storage filled up on the way. */
+  | { code: 'noRoom'; sizes: { neededBytes: number; freeBytes: number } | null }
+  | { code: 'shortCopy'; copiedBytes: number; sizeBytes: number }
+  | { code: 'unavailable' };
+
+/** Why a file was not opened. */
 export class Refusal extends Error {
-  constructor(
-    readonly title: RefusalTitle,
-    readonly reason: string,
-  ) {
-    super(`${title}. ${reason}`);
+  constructor(readonly reason: RefusalReason) {
+    super('cause' in reason ? reason.cause : reason.code);
   }
 }
-
-export type RefusalTitle =
-  | 'Not a valid package'
-  | 'File too large'
-  | 'Not enough storage'
-  | 'File no longer available'
-  | 'Could not open the file';

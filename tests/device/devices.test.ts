@@ -143,7 +143,7 @@ describe('on Android', () => {
   test('a copy that runs out of room says so', async () => {
     offerOnAndroid(writeApk(), true);
     disk.freeBytes = 100;
-    await expect(openPicked()).rejects.toThrow('Not enough storage');
+    await expect(openPicked()).rejects.toMatchObject({ reason: { code: 'noRoom' } });
     expect(android.cache.list()).toEqual([]);
   });
 

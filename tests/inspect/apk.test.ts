@@ -1,6 +1,7 @@
 import { describeSdk, effectiveExport } from '../../src/inspect/manifest/androidVersions';
 import { inspectPackage } from '../../src/inspect/inspectPackage';
 import { countingSource, newJob, reportOf } from '../../support/engine';
+import { plainRefusal } from '../../support/plainReport';
 import { apkFiles, intentFilter, writeApk, writeSplit, type ApkSpec } from '../../support/writers/apk';
 import { element, writeBinaryXml } from '../../support/writers/binaryXml';
 import { noise, utf8 } from '../../support/writers/byteWriter';
@@ -25,10 +26,8 @@ describe('what is not a package', () => {
     ['no AndroidManifest.xml and no APK', writeZip([{ path: 'notes.txt', data: 'x' }])],
     ['Android App Bundle', writeZip([{ path: 'base/manifest/AndroidManifest.xml', data: 'x' }])],
   ])('is refused with "%s"', async (cause, bytes) => {
-    await expect(reportOf(bytes)).rejects.toMatchObject({
-      title: 'Not a valid package',
-      reason: expect.stringContaining(cause),
-    });
+    const { error } = await reportOf(bytes).catch(plainRefusal);
+    expect(error).toMatch(new RegExp(`^Not a valid package.*${cause}`));
   });
 
   test('names the encryption of old APKM files', async () => {

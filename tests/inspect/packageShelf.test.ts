@@ -2,6 +2,8 @@ import { MemoryDevice } from '../../src/device/memory';
 import { Cancelled } from '../../src/formats/errors';
 import { Job } from '../../src/formats/job';
 import { PackageShelf } from '../../src/inspect/open/packageShelf';
+import { describeRefusal } from '../../src/RefusalWords';
+import { plainRefusal } from '../../support/plainReport';
 import { newJob, openInMemory } from '../../support/engine';
 import { writeApk, writeSplit } from '../../support/writers/apk';
 import { noise } from '../../support/writers/byteWriter';
@@ -12,7 +14,7 @@ const apk = writeApk();
 
 async function refusalWith(settings: Partial<MemoryDevice>, bytes = apk) {
   const device = Object.assign(new MemoryDevice(), settings);
-  const { title } = await openInMemory(bytes, device).catch((error) => error);
+  const [title] = await openInMemory(bytes, device).then(() => [], describeRefusal);
   expect([device.cached.size, device.openHandles]).toEqual([0, 0]);
   return title;
 }
@@ -28,7 +30,7 @@ test('a refusal names its cause and leaves nothing in the cache', async () => {
 test('a size that was unknown is checked after the copy', async () => {
   const device = Object.assign(new MemoryDevice(), { sizesKnown: false });
   device.cache.open = () => ({ size: 2 ** 32 + 1, read: async () => apk, close() {} });
-  await expect(openInMemory(apk, device)).rejects.toThrow(/^File too large.*4,294,967,297 bytes/);
+  expect((await openInMemory(apk, device).catch(plainRefusal)).error).toMatch(/^File too large.*4,294,967,297 bytes/);
 });
 
 test('reopening reads the original again, and says when it is gone', async () => {
@@ -36,7 +38,7 @@ test('reopening reads the original again, and says when it is gone', async () =>
   const rebuilt = device.offer('app.apk', writeApk({ manifest: { versionCode: 22 } }));
   expect((await shelf.openFile(rebuilt, newJob())).report.getState().versionCode).toBe(22);
   device.originals.clear();
-  await expect(shelf.openFile(rebuilt, newJob())).rejects.toThrow('File no longer available');
+  await expect(shelf.openFile(rebuilt, newJob())).rejects.toMatchObject({ reason: { code: 'unavailable' } });
 });
 
 test('cache files go after 24 hours and on Clear cache, except those of an open package', async () => {

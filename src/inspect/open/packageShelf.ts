@@ -8,7 +8,7 @@ import { OpenPackage } from './openPackage';
 import { PackageCache } from './packageCache';
 import { Refusal } from '../refusal';
 import { isStorageProblem, type Cache, type CachedFile } from './storage';
-import { baseName, formatSize, sentence } from '../text';
+import { baseName } from '../text';
 
 const STALE_AFTER_MS = 24 * 60 * 60 * 1000;
 
@@ -44,11 +44,7 @@ export class PackageShelf {
       if (expected !== null) this.checkRoom(expected);
       const copy = await cache.importFile(uri);
       if (expected !== null && copy.size < expected) {
-        const sizes = `${formatSize(copy.size)} of its ${formatSize(expected)}`;
-        throw new Refusal(
-          'Could not open the file',
-          `Only ${sizes} could be copied. Save it on the phone, then try again.`,
-        );
+        throw new Refusal({ code: 'shortCopy', copiedBytes: copy.size, sizeBytes: expected });
       }
       return copy;
     });
@@ -90,13 +86,8 @@ export class PackageShelf {
     const { cache } = this.device;
     // Leftovers of an earlier run are of no use, and should not be what stops this one.
     if (sizeBytes > cache.freeBytes()) this.clearCache();
-    const free = cache.freeBytes();
-    if (sizeBytes > free) {
-      throw new Refusal(
-        'Not enough storage',
-        `Its working copy needs ${formatSize(sizeBytes)}, and ${formatSize(free)} is free.`,
-      );
-    }
+    const freeBytes = cache.freeBytes();
+    if (sizeBytes > freeBytes) throw new Refusal({ code: 'noRoom', sizes: { neededBytes: sizeBytes, freeBytes } });
   }
 
   private async admit(name: string, job: Job, copy: (cache: PackageCache) => Promise<ByteSource>) {
@@ -122,10 +113,8 @@ export class PackageShelf {
 
 export function asRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof FormatError) return new Refusal('Not a valid package', sentence(error.message));
-  if (isStorageProblem(error, 'full')) return new Refusal('Not enough storage', 'Its working copy does not fit.');
-  if (isStorageProblem(error, 'unavailable')) {
-    return new Refusal('File no longer available', 'It was moved or deleted, or this app may no longer read it.');
-  }
-  return new Refusal('Could not open the file', messageOf(error));
+  if (error instanceof FormatError) return new Refusal({ code: 'invalid', cause: error.message });
+  if (isStorageProblem(error, 'full')) return new Refusal({ code: 'noRoom', sizes: null });
+  if (isStorageProblem(error, 'unavailable')) return new Refusal({ code: 'unavailable' });
+  return new Refusal({ code: 'failed', cause: messageOf(error) });
 }

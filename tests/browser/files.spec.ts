@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
+import { textOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
+import { expect, test } from './fixtures';
+
+const asFile = (bytes: Uint8Array) => ({ name: 'app.apk', bytes });
+
+test('back leaves the selection, then goes up, then leaves the browser', async ({ app, page }) => {
+  const files = Array.from({ length: 20_000 }, (_, i) => ({ path: `assets/${i}.txt`, data: '', stored: true }));
+  await app.open(asFile(writeApk({ files })));
+  await app.tap(/^Files,/, /^assets/, 'Select all');
+  await expect(app.text(/^20,000 files selected/)).toBeVisible();
+  expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
+  for (const sign of ['0.txt', 'AndroidManifest.xml', 'Version code']) {
+    await app.back();
+    await expect(app.text(sign)).toBeVisible();
+    await expect(app.text(/selected/)).toHaveCount(0);
+  }
+});
+
+test('with no folder picker, one file is downloaded as it is and several as a zip', async ({ app, page }) => {
+  await app.open(asFile(writeApk({ files: ['a', 'b'].map((name) => ({ path: `assets/${name}.txt`, data: name })) })));
+  await page.evaluate('window.showDirectoryPicker = undefined');
+  async function extract(name: string) {
+    await page.getByRole('checkbox', { name }).click();
+    const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Extract$/, 'Choose folder')]);
+    return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
+  }
+  await app.tap(/^Files,/, /^assets/);
+  const one = await extract('Select a.txt');
+  expect([one.name, textOf(one.bytes)]).toEqual(['a.txt', 'a']);
+  const both = unzipSync((await extract('Select b.txt')).bytes);
+  expect(Object.entries(both).map(([path, bytes]) => [path, textOf(bytes)])).toEqual([
+    ['assets/a.txt', 'a'],
+    ['assets/b.txt', 'b'],
+  ]);
+});
+
+test('history and its switch outlast a reload, after which a picked file is no longer available', async ({
+  app,
+  page,
+}) => {
+  await app.open(asFile(writeApk()));
+  await app.back();
+  await app.tap(/^app\.apk/);
+  await app.back();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('switch', { name: 'Keep history' }).click();
+  await page.reload();
+  await app.tap('Try a sample');
+  await app.back();
+  await expect(app.text(/\.x?apk$/)).toHaveText(['app.apk']);
+  await app.tap(/^app\.apk/);
+  await expect(app.text('File no longer available')).toBeVisible();
+});
