@@ -84,4 +84,23 @@ export function fromCodeUnits(units: Uint8Array | Uint16Array): string {
   return text;
 }
 
+/** UTF-8 as Android's tools write it, where each surrogate may be encoded alone. TextDecoder would garble those. */
+export function fromModifiedUtf8(bytes: Uint8Array): string {
+  const units = new Uint16Array(bytes.length);
+  let length = 0;
+  for (let at = 0; at < bytes.length;) {
+    const lead = bytes[at++];
+    if (lead < 0x80) {
+      units[length++] = lead;
+      continue;
+    }
+    const following = lead < 0xe0 ? 1 : lead < 0xf0 ? 2 : 3;
+    let point = lead & (0x3f >> following);
+    for (const end = at + following; at < end; at++) point = (point << 6) | (bytes[at] & 0x3f);
+    if (point > 0xffff) units[length++] = 0xd7c0 + (point >> 10);
+    units[length++] = point > 0xffff ? 0xdc00 | (point & 0x3ff) : point;
+  }
+  return fromCodeUnits(units.subarray(0, length));
+}
+
 export const hex32 = (value: number): string => `0x${(value >>> 0).toString(16).padStart(8, '0')}`;

@@ -1,19 +1,44 @@
-import { readHead, readRange, uint64At, viewOf, type ByteSource } from './bytes';
+import { fromCodeUnits, readHead, readRange, uint64At, viewOf, type ByteSource } from './bytes';
 import { FormatError } from './errors';
 import { enforce } from './limits';
 
 export const PT_LOAD = 1;
+export const PT_NOTE = 4;
 export const PT_GNU_RELRO = 0x6474e552;
 const MAGIC = 0x7f454c46;
 const WRITABLE = 2;
+const MAX_NOTE_BYTES = 4096;
+// The note's type, its owner's name and the API level come before the version.
+const NDK_NOTE = /\x01\0\0\0Android\0[^]{4}(r\d[\w.-]*)\0/;
 
 // Field offsets in the file header and in a program header.
-const ELF32 = { table: 0x1c, stride: 0x2a, count: 0x2c, bytes: 32, flags: 24, address: 8, size: 20, align: 28 };
-const ELF64 = { table: 0x20, stride: 0x36, count: 0x38, bytes: 56, flags: 4, address: 16, size: 40, align: 48 };
+const ELF32 = {
+  table: 0x1c,
+  stride: 0x2a,
+  count: 0x2c,
+  bytes: 32,
+  flags: 24,
+  place: 4,
+  address: 8,
+  size: 20,
+  align: 28,
+};
+const ELF64 = {
+  table: 0x20,
+  stride: 0x36,
+  count: 0x38,
+  bytes: 56,
+  flags: 4,
+  place: 8,
+  address: 16,
+  size: 40,
+  align: 48,
+};
 
 export interface ElfSegment {
   type: number;
   writable: boolean;
+  fileOffset: number;
   /** Its range in memory. */
   start: number;
   end: number;
@@ -50,6 +75,7 @@ export async function readElfHeaders(source: ByteSource): Promise<ElfHeaders> {
     segments.push({
       type: table.getUint32(at, littleEndian),
       writable: (table.getUint32(at + layout.flags, littleEndian) & WRITABLE) !== 0,
+      fileOffset: wordAt(table, at + layout.place),
       start,
       end: start + wordAt(table, at + layout.size),
       align: wordAt(table, at + layout.align),
@@ -57,4 +83,16 @@ export async function readElfHeaders(source: ByteSource): Promise<ElfHeaders> {
   }
   if (!segments.some((segment) => segment.type === PT_LOAD)) throw new FormatError('it has no LOAD segment');
   return { is64bit, segments };
+}
+
+/** Such as "r21e", from the note that the NDK links into every library. Null where there is none. */
+export async function readNdkVersion(source: ByteSource): Promise<string | null> {
+  const notes = (await readElfHeaders(source)).segments.filter(({ type }) => type === PT_NOTE);
+  for (const { fileOffset, start, end } of notes.sort((a, b) => a.fileOffset - b.fileOffset)) {
+    const version = NDK_NOTE.exec(
+      fromCodeUnits(await readRange(source, fileOffset, Math.min(end - start, MAX_NOTE_BYTES))),
+    );
+    if (version) return version[1];
+  }
+  return null;
 }

@@ -10,7 +10,9 @@ export const messageOf = (error: unknown): string => (error instanceof Error ? e
 export function causeOf(error: unknown): string {
   if (error instanceof Cancelled) throw error;
   if (error instanceof FormatError) return error.message;
-  // The parsers leave single fields to DataView's own bounds check.
-  if (error instanceof RangeError) return 'it is cut short, or points past its own end';
-  return `unexpected error (${messageOf(error)})`;
+  if ((error as Error | null)?.name !== 'RangeError') return `unexpected error (${messageOf(error)})`;
+  // Engines throw this kind both for memory that they cannot get and for a field past the end of a DataView.
+  return /allocat/i.test(messageOf(error))
+    ? 'there is not enough memory for it'
+    : 'it is cut short, or points past its own end';
 }

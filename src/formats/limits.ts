@@ -19,8 +19,15 @@ export const LIMITS = {
   configsSearched: count(5_000_000, 'resource configurations searched'),
   referenceChain: count(32, 'resource references in a chain'),
   iconBytes: megabytes(8, 'an icon'),
+  iconPieces: count(200, 'resources in an icon'),
+  iconShapes: count(2000, 'shapes in an icon'),
+  signatureBytes: megabytes(4, 'a signature'),
+  signers: count(32, 'signers of an APK'),
+  recordBytes: megabytes(1, 'a record of the build'),
   jsonBytes: megabytes(4, 'manifest.json'),
   innerApks: count(1000, 'APKs in a bundle'),
+  heldBytes: megabytes(64, 'the entries held from a compressed APK'),
+  bundleFacts: count(32_000_000, 'characters of facts about the APKs of a bundle'),
   libraries: count(5000, 'native libraries in an APK'),
   programHeaders: count(2000, 'ELF program headers'),
   programHeaderOffset: megabytes(512, 'the offset of ELF program headers'),
@@ -35,6 +42,9 @@ export const LIMITS = {
 
 export type Limit = keyof typeof LIMITS;
 
+export const overLimit = (limit: Limit): FormatError =>
+  new FormatError(`it is over the limit of ${LIMITS[limit].text}`);
+
 export function enforce(limit: Limit, value: number): void {
-  if (value > LIMITS[limit].max) throw new FormatError(`it is over the limit of ${LIMITS[limit].text}`);
+  if (value > LIMITS[limit].max) throw overLimit(limit);
 }

@@ -1,6 +1,6 @@
 import { attributeId, type AndroidAttribute } from '../../src/formats/resources/androidAttributes';
 import { ByteWriter } from './byteWriter';
-import { chunk, PoolWriter, type Value } from './resources';
+import { chunk, PoolWriter, type PoolEncoding, type Value } from './resources';
 
 const ANDROID = 'http://schemas.android.com/apk/res/android';
 const NONE = 0xffffffff;
@@ -21,7 +21,7 @@ export const element = (name: string, attributes: Attributes = {}, ...children: 
 });
 
 export interface XmlOptions {
-  utf8?: boolean;
+  utf8?: PoolEncoding;
   /** Leaves only the ids to tell the android attributes apart. */
   blankNames?: boolean;
   attributeBytes?: number;
@@ -51,8 +51,9 @@ export function writeBinaryXml(root: Element, { utf8 = false, blankNames, attrib
       const { type, data } = pool.encode(value);
       if (name.startsWith(':')) body.u32(NONE, pool.add(name.slice(1)));
       else body.u32(pool.add(ANDROID), nameIndex(name));
+      const raw = typeof value === 'object' && 'raw' in value ? pool.add(value.raw) : data;
       body
-        .u32(type === 3 ? data : NONE)
+        .u32(type === 3 ? raw : NONE)
         .u16(8)
         .u8(0, type)
         .u32(data)

@@ -63,6 +63,18 @@ export class ByteWriter {
 
 export const utf8 = (text: string): Uint8Array => new Uint8Array(Buffer.from(text));
 
+export function modifiedUtf8(text: string): Uint8Array {
+  if (/^[ -~]*$/.test(text)) return utf8(text);
+  return Uint8Array.from(
+    text.split('').flatMap((character) => {
+      const unit = character.charCodeAt(0);
+      if (unit > 0 && unit < 0x80) return [unit];
+      const last = 0x80 | (unit & 0x3f);
+      return unit < 0x800 ? [0xc0 | (unit >> 6), last] : [0xe0 | (unit >> 12), 0x80 | ((unit >> 6) & 0x3f), last];
+    }),
+  );
+}
+
 /** The same numbers in [0, 1) for the same seed. */
 export function seededRandom(seed: number): () => number {
   let state = seed >>> 0;

@@ -1,5 +1,5 @@
 import { buf as adler32 } from 'adler-32';
-import { ByteWriter, noise, utf8 } from './byteWriter';
+import { ByteWriter, modifiedUtf8, noise, utf8 } from './byteWriter';
 
 export interface MemberSpec {
   /** "count:I" or "run(IJ)V". */
@@ -53,18 +53,6 @@ type Member = ReturnType<typeof parseMember>;
 const idTable = (keys: string[]) => new Map([...new Set(keys)].sort().map((key, id) => [key, id]));
 
 const shorty = (types: string[]) => types.map((type) => (type.length > 1 ? 'L' : type)).join('');
-
-function mutf8(text: string): Uint8Array {
-  if (/^[ -~]*$/.test(text)) return utf8(text);
-  return Uint8Array.from(
-    text.split('').flatMap((character) => {
-      const unit = character.charCodeAt(0);
-      if (unit > 0 && unit < 0x80) return [unit];
-      const last = 0x80 | (unit & 0x3f);
-      return unit < 0x800 ? [0xc0 | (unit >> 6), last] : [0xe0 | (unit >> 12), 0x80 | ((unit >> 6) & 0x3f), last];
-    }),
-  );
-}
 
 /** Method bodies are filler of the right length. `container` places the DEX inside a version 041 file. */
 export function writeDex(spec: DexSpec, container?: { start: number; size: number }): Uint8Array {
@@ -135,7 +123,9 @@ export function writeDex(spec: DexSpec, container?: { start: number; size: numbe
   const typeLists = section(0x1001, allLists, 4, (list) =>
     data.u32(list.split('\0').length).u16(...list.split('\0').map(typeId)),
   );
-  const stringData = section(0x2002, [...strings.keys()], 1, (text) => data.uleb(text.length).raw(mutf8(text)).u8(0));
+  const stringData = section(0x2002, [...strings.keys()], 1, (text) =>
+    data.uleb(text.length).raw(modifiedUtf8(text)).u8(0),
+  );
   const classData = section(
     0x2000,
     classes.filter((each) => each.members.length > 0),

@@ -1,6 +1,10 @@
-import { ByteWriter, utf8 } from './byteWriter';
+import { ByteWriter, modifiedUtf8, utf8 } from './byteWriter';
 
-export type Value = string | number | boolean | { type: number; data: number };
+/** `typed` and `raw` make a string whose two forms differ. */
+export type Value = string | number | boolean | { type: number; data: number } | { typed: string; raw: string };
+
+/** "surrogates" is UTF-8 as aapt2 writes it. */
+export type PoolEncoding = boolean | 'surrogates';
 
 export const reference = (id: number): Value => ({ type: 1, data: id });
 
@@ -26,16 +30,17 @@ export class PoolWriter {
   encode(value: Value): { type: number; data: number } {
     if (typeof value === 'string') return { type: 3, data: this.add(value) };
     if (typeof value === 'boolean') return { type: 0x12, data: value ? 0xffffffff : 0 };
-    return typeof value === 'number' ? { type: 0x10, data: value } : value;
+    if (typeof value === 'number') return { type: 0x10, data: value };
+    return 'typed' in value ? this.encode(value.typed) : value;
   }
 
-  chunk(asUtf8: boolean): Uint8Array {
+  chunk(asUtf8: PoolEncoding): Uint8Array {
     const offsets = new ByteWriter();
     const data = new ByteWriter();
     for (const text of this.strings) {
       offsets.u32(data.length);
       if (asUtf8) {
-        const bytes = utf8(text);
+        const bytes = asUtf8 === 'surrogates' ? modifiedUtf8(text) : utf8(text);
         for (const length of [text.length, bytes.length])
           data.u8(...(length > 0x7f ? [0x80 | (length >> 8), length] : [length]));
         data.raw(bytes).u8(0);
@@ -56,6 +61,8 @@ export interface Resource {
   value: Value | null;
   language?: string;
   density?: number;
+  apiLevel?: number;
+  night?: boolean;
 }
 
 export type IndexForm = 'plain' | 'sparse' | 'short' | 'compact';
@@ -67,18 +74,18 @@ export function writeResourceTable(resources: Resource[], form: IndexForm = 'pla
   const entryCounts: number[] = [];
   const configs = new Map<string, Resource[]>();
   for (const resource of resources) {
-    const { type, name, language, density } = resource;
+    const { type, name, language, density, apiLevel, night } = resource;
     const typeId = typeNames.add(type) + 1;
     entryCounts[typeId] ??= 0;
     if (!ids.has(`${type}/${name}`)) ids.set(`${type}/${name}`, 0x7f000000 + (typeId << 16) + entryCounts[typeId]++);
-    const key = `${type} ${language} ${density}`;
+    const key = `${type} ${language} ${density} ${apiLevel} ${night}`;
     if (!configs.has(key)) configs.set(key, []);
     configs.get(key)!.push(resource);
   }
   const idOf = (name: string) => ids.get(name)!;
 
   const typeChunks = [...configs.values()].map((members) => {
-    const { type, language = '\0\0', density = 0 } = members[0];
+    const { type, language = '\0\0', density = 0, apiLevel = 0, night } = members[0];
     const typeId = typeNames.add(type) + 1;
     const entries = new ByteWriter();
     const offsets = new Map<number, number>();
@@ -98,7 +105,11 @@ export function writeResourceTable(resources: Resource[], form: IndexForm = 'pla
     }
     const header = new ByteWriter().u8(typeId, { sparse: 1, short: 2, plain: 0, compact: 0 }[form], 0, 0);
     header.u32(form === 'sparse' ? offsets.size : entryCounts[typeId], 84 + index.align(4).length);
-    header.u32(64, 0).raw(utf8(language)).u16(0, 0, density).zeros(48);
+    header.u32(64, 0).raw(utf8(language)).u16(0, 0, density).zeros(8);
+    header
+      .u16(apiLevel, 0)
+      .u8(0, night ? 0x20 : 0)
+      .zeros(34);
     return chunk(0x0201, header, index.bytes(), entries.bytes());
   });
 
@@ -108,5 +119,5 @@ export function writeResourceTable(resources: Resource[], form: IndexForm = 'pla
     .zeros(256)
     .u32(288, 0, 288 + typePool.length, 0, 0);
   const owner = chunk(0x0200, packageHeader, typePool, keyPool, ...typeChunks);
-  return { bytes: chunk(0x0002, new ByteWriter().u32(1), values.chunk(true), owner), idOf };
+  return { bytes: chunk(0x0002, new ByteWriter().u32(1), values.chunk('surrogates'), owner), idOf };
 }

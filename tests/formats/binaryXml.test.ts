@@ -4,8 +4,9 @@ import { nameAttributeValue } from '../../src/formats/resources/attributeValueNa
 import { parseBinaryXml, type XmlElement } from '../../src/formats/resources/binaryXml';
 import { formatValue } from '../../src/formats/resources/resourceValue';
 import { patched } from '../../support/engine';
+import { chunk, PoolWriter } from '../../support/writers/resources';
 import { element, writeBinaryXml, type Element } from '../../support/writers/binaryXml';
-import { utf8 } from '../../support/writers/byteWriter';
+import { ByteWriter, utf8 } from '../../support/writers/byteWriter';
 
 const read = ({ name, attributes, children }: XmlElement): unknown => [
   name,
@@ -57,11 +58,50 @@ const nested = (depth: number): Element => element('a', {}, ...(depth > 1 ? [nes
 const small = writeBinaryXml(element('manifest'));
 const repeated = Array.from({ length: 2000 }, () => element('a', { name: 'x'.repeat(30_000) }));
 
+describe('reads as Android does', () => {
+  const sound = writeBinaryXml(element('manifest', { ':package': 'real' }, element('a', { name: 'last' })));
+  const [head, body] = [sound.subarray(0, 8), sound.subarray(8)];
+  const fileOf = (...parts: Uint8Array[]) => {
+    const bytes = new Uint8Array(Buffer.concat([head, ...parts]));
+    return patched(bytes, 4, bytes.length);
+  };
+  const decoyPool = new PoolWriter();
+  for (let i = 0; i < 9; i++) decoyPool.add('decoy');
+  const decoys = [decoyPool.chunk(false), chunk(0x0180, new ByteWriter(), new ByteWriter().u32(7).bytes())];
+  const END_TAG_BYTES = 24;
+
+  test.each([
+    ['with a pool and a map before the last ones', fileOf(...decoys, body)],
+    [
+      'with a pool and a map after the first node',
+      fileOf(body.subarray(0, -2 * END_TAG_BYTES), ...decoys, body.subarray(-2 * END_TAG_BYTES)),
+    ],
+    ['with junk after the root', fileOf(body.subarray(0, -END_TAG_BYTES), Buffer.alloc(40, 0xee))],
+    ['with a second root', fileOf(body, body.subarray(-6 * END_TAG_BYTES))],
+    ['without its closing tags', fileOf(body.subarray(0, -3 * END_TAG_BYTES))],
+  ])('%s', (_, bytes) => {
+    expect(parseBinaryXml(bytes).root).toEqual(parseBinaryXml(sound).root);
+  });
+
+  test('a bad string spoils only the value that uses it', () => {
+    const bytes = Buffer.from(sound);
+    bytes.writeUInt16LE(0x7fff, bytes.indexOf('last', 0, 'utf16le') - 2);
+    const { root } = parseBinaryXml(bytes);
+    expect([root.attributes[0].text, root.children[0].attributes[0].text]).toEqual(['real', null]);
+  });
+
+  test.each([true, 'surrogates', false] as const)('keeps emoji and a leading U+FEFF (UTF-8: %s)', (asUtf8) => {
+    const label = '\ufeffNotes 📝 é类';
+    expect(parseBinaryXml(writeBinaryXml(element('a', { label }), { utf8: asUtf8 })).root.attributes[0].text).toBe(
+      label,
+    );
+  });
+});
+
 test.each([
   ['not compiled Android XML', utf8('<?xml version="1.0"?><manifest/>')],
   ['cut short', small.subarray(0, -9)],
   ['impossible size', patched(small, 12, 4)],
-  ['before its last element is closed', patched(small.subarray(0, -48), 4, small.length - 48)],
   ['limit of 256 nested XML elements', writeBinaryXml(nested(257))],
   ['characters read from a string pool', writeBinaryXml(element('a', {}, ...repeated))],
 ])('says "%s"', (cause, bytes) => {

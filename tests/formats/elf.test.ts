@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
-import { readElfHeaders } from '../../src/formats/elf';
+import { readElfHeaders, readNdkVersion } from '../../src/formats/elf';
 import { patched } from '../../support/engine';
 import { utf8 } from '../../support/writers/byteWriter';
 import { writeElf } from '../../support/writers/elf';
@@ -15,7 +15,7 @@ test('reads back the segments of 32-bit and 64-bit files', () => {
       const headers = await readElfHeaders(sourceOf(writeElf({ is64bit, align, writable })));
       expect(headers.is64bit).toBe(is64bit);
       expect(headers.segments.slice(1)).toEqual(
-        writable.map(([start, end]) => ({ type: 1, writable: true, start, end, align })),
+        writable.map(([start, end]) => ({ type: 1, writable: true, fileOffset: 0, start, end, align })),
       );
     }),
     { seed: 5 },
@@ -34,4 +34,9 @@ test.each([
   ['the offset of ELF program headers', patched(writeElf(), 0x24, 1)],
 ])('says "%s"', async (cause, bytes) => {
   await expect(readElfHeaders(sourceOf(bytes))).rejects.toThrow(cause);
+});
+
+test('finds the NDK’s version wherever its note is, and none where there is no note', async () => {
+  const files = [{ ndk: 'r21e', sizeBytes: 90_000 }, { ndk: 'r27-beta2', is64bit: false }, {}].map(writeElf);
+  expect(await Promise.all(files.map((file) => readNdkVersion(sourceOf(file))))).toEqual(['r21e', 'r27-beta2', null]);
 });

@@ -47,6 +47,17 @@ test('prefers no language, then English, then any', () => {
   expect(open([label('Hallo', 'de'), label('Salut', 'fr')]).text('string/label')).toBe('Hallo');
 });
 
+test('takes the value for the newest Android that a current phone is, in any order', () => {
+  const values = [0, 21, 31, 99].map((apiLevel) => ({ ...label(`from ${apiLevel}`), apiLevel }));
+  const others = [
+    { ...label('at night'), apiLevel: 33, night: true },
+    { ...label('Hallo', 'de'), apiLevel: 34 },
+  ];
+  for (const resources of [[...values, ...others], [...values, ...others].reverse()]) {
+    expect(open(resources).text('string/label')).toBe('from 31');
+  }
+});
+
 test('follows references, and stops a cycle at the limit', () => {
   expect(
     open([label(reference(0x7f010001)), { type: 'string', name: 'real', value: 'Found' }]).text('string/label'),

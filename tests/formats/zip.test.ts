@@ -92,7 +92,7 @@ test.each<[string, Partial<ZipFile>]>([
   ['a false encryption flag', { claims: { flags: 1 } }],
   ['a false method on deflated bytes', { claims: { method: 77 } }],
   ['a false method on stored bytes', { claims: { method: 77 }, stored: true }],
-])('lets the CRC decide for %s', async (_, form) => {
+])('reads an entry with %s', async (_, form) => {
   expect(await readOne({ path: 'a', data: 'some text, some text', ...form })).toBe('some text, some text');
 });
 
@@ -109,12 +109,24 @@ test.each<[string, Partial<ZipFile>]>([
   await expect(readOne({ path: 'a', data: 'some text', ...form })).rejects.toThrow(cause);
 });
 
-test('refuses entries that share their compressed bytes', async () => {
-  const files = Array.from({ length: 12 }, (_, i) => ({ path: `f${i}`, data: noise(i ? 1 : 9000) }));
-  const bytes = Buffer.from(writeZip(files));
-  for (let at = 0; (at = bytes.indexOf('PK\x01\x02', at + 1)) !== -1;) bytes.writeUInt32LE(9000, at + 20);
-  await expect(archiveOf(bytes)).rejects.toThrow('zip bomb');
+test('keeps a leading U+FEFF, which is all that tells a decoy from the real entry', async () => {
+  const paths = ['\ufeffclasses.dex', 'classes.dex'];
+  const { directory } = await archiveOf(writeZip(paths.map((path) => ({ path, data: '' }))));
+  expect(directory.endingWith('.dex').map(({ path }) => path)).toEqual(paths);
+  expect(directory.duplicatePaths()).toEqual([]);
 });
+
+test.each([false, true].flatMap((zip64) => [false, true].map((stored) => ({ zip64, stored }))))(
+  'refuses entries that share their bytes: %j',
+  async ({ zip64, stored }) => {
+    const files = Array.from({ length: 12 }, (_, i) => ({ path: 'f', data: noise(i ? 1 : 9000), stored }));
+    const bytes = Buffer.from(writeZip(files, { zip64 }));
+    for (let at = 0; (at = bytes.indexOf('PK\x01\x02', at + 1)) !== -1;) {
+      for (const field of zip64 ? [51, 59] : [20, 24]) bytes.writeUInt32LE(9000, at + field);
+    }
+    await expect(archiveOf(bytes)).rejects.toThrow('zip bomb');
+  },
+);
 
 describe('an inflating source', () => {
   const data = Buffer.concat([noise(200_000, 1, 9), noise(150_000), new Uint8Array(900_000), noise(50_000, 2, 3)]);

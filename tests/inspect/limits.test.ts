@@ -1,4 +1,5 @@
 // Small files that are built to take much time or memory. Random damage does not come upon these.
+import { causeOf } from '../../src/formats/errors';
 import { ResourceTable } from '../../src/formats/resources/resourceTable';
 import { Extractor } from '../../src/inspect/files/extraction';
 import { indexed, openInMemory, patched, reportOf } from '../../support/engine';
@@ -16,6 +17,16 @@ async function dexFaultOf(data: Uint8Array) {
   await indexed(index);
   return [...index.state.getState().results.values()][0].fault;
 }
+
+test('memory that cannot be had is not blamed on the file', () => {
+  const causeFor = (fail: () => unknown) => Promise.resolve().then(fail).catch(causeOf);
+  return expect(
+    Promise.all([
+      causeFor(() => new ArrayBuffer(2 ** 52)),
+      causeFor(() => new DataView(new ArrayBuffer(1)).getInt32(0)),
+    ]),
+  ).resolves.toEqual(['there is not enough memory for it', expect.stringContaining('cut short')]);
+});
 
 test('a table of endless empty chunks', () => {
   const empty = Buffer.alloc(8 * 500_001, chunk(9, new ByteWriter()));

@@ -1,4 +1,4 @@
-import { aligned, checkRange, fromCodeUnits, halvesOf } from '../bytes';
+import { aligned, checkRange, fromCodeUnits, fromModifiedUtf8, halvesOf } from '../bytes';
 import { DEX_ITEM_BYTES, type DexHeader, type DexTableName } from './dexHeader';
 import { FormatError } from '../errors';
 import { LIMITS } from '../limits';
@@ -72,20 +72,11 @@ export class DexTables {
   string(index: number): string {
     const { bytes } = this;
     const length = Math.min(this.stringLength(index), LIMITS.nameLength.max + 1);
-    let at = this.position;
+    const at = this.position;
     // One byte for each unit means that it is all ASCII.
     if (bytes[at + length] === 0) return fromCodeUnits(bytes.subarray(at, at + length));
     checkRange(at, length + 1, this.size);
-
-    // Modified UTF-8 encodes each surrogate alone, so TextDecoder would get it wrong.
-    const units = new Uint16Array(length);
-    for (let i = 0; i < length; i++) {
-      const lead = bytes[at++];
-      if (lead < 0x80) units[i] = lead;
-      else if (lead < 0xe0) units[i] = ((lead & 0x1f) << 6) | (bytes[at++] & 0x3f);
-      else units[i] = ((lead & 0x0f) << 12) | ((bytes[at++] & 0x3f) << 6) | (bytes[at++] & 0x3f);
-    }
-    return fromCodeUnits(units);
+    return fromModifiedUtf8(bytes.subarray(at, at + length * 3)).slice(0, length);
   }
 
   /** The type indexes of an interface or parameter list. Offset 0 is the empty list. */

@@ -1,11 +1,11 @@
-import { strFromU8 } from 'fflate';
-import { checkRange, fromCodeUnits, halvesOf, viewOf } from '../bytes';
+import { checkRange, fromCodeUnits, fromModifiedUtf8, halvesOf, viewOf } from '../bytes';
 import { FormatError } from '../errors';
 import { enforce } from '../limits';
 
 export const STRING_POOL = 0x0001;
 export const CHUNK_HEADER_BYTES = 8;
 const UTF8_FLAG = 0x100;
+const POOL = { count: 8, flags: 16, strings: 20 };
 
 /** The unit that binary XML and the resource table are both made of. Offsets count from the start of the file. */
 export interface Chunk {
@@ -25,15 +25,20 @@ export function chunkAt(view: DataView, start: number, parentEnd: number): Chunk
   return { type: view.getUint16(start, true), start, body: start + headerBytes, end: start + size };
 }
 
-export function childChunks(view: DataView, parent: Chunk): Chunk[] {
-  const chunks: Chunk[] = [];
-  let at = parent.body;
+/** Each chunk is checked only when `visit` has asked for it, by returning true for the one before. */
+export function visitChunks(view: DataView, parent: Chunk, visit: (chunk: Chunk) => boolean): void {
   // Some tools pad the end with zeros.
-  while (at + CHUNK_HEADER_BYTES <= parent.end && view.getUint32(at + 4, true) !== 0) {
+  for (let at = parent.body, count = 1; at + CHUNK_HEADER_BYTES <= parent.end && view.getUint32(at + 4, true) !== 0;) {
     const chunk = chunkAt(view, at, parent.end);
-    enforce('chunks', chunks.push(chunk));
+    enforce('chunks', count++);
+    if (!visit(chunk)) return;
     at = chunk.end;
   }
+}
+
+export function childChunks(view: DataView, parent: Chunk): Chunk[] {
+  const chunks: Chunk[] = [];
+  visitChunks(view, parent, (chunk) => chunks.push(chunk) > 0);
   return chunks;
 }
 
@@ -43,7 +48,7 @@ export class StringPool {
   private readonly count: number;
   private readonly utf8: boolean;
   private readonly stringsStart: number;
-  private readonly decoded = new Map<number, string>();
+  private readonly decoded = new Map<number, string | null>();
   private units: Uint16Array | undefined;
   private charactersRead = 0;
 
@@ -52,13 +57,13 @@ export class StringPool {
     private readonly chunk: Chunk,
   ) {
     const view = (this.view = viewOf(bytes));
-    this.utf8 = (view.getUint32(chunk.start + 16, true) & UTF8_FLAG) !== 0;
-    this.stringsStart = chunk.start + view.getUint32(chunk.start + 20, true);
+    this.utf8 = (view.getUint32(chunk.start + POOL.flags, true) & UTF8_FLAG) !== 0;
+    this.stringsStart = chunk.start + view.getUint32(chunk.start + POOL.strings, true);
     // A false count is a known trick against inspectors, and Android puts up with it.
-    this.count = Math.min(view.getUint32(chunk.start + 8, true), (chunk.end - chunk.body) >>> 2);
+    this.count = Math.min(view.getUint32(chunk.start + POOL.count, true), (chunk.end - chunk.body) >>> 2);
   }
 
-  /** Null for an index that the pool lacks, such as the 0xFFFFFFFF that stands for no string. */
+  /** Null for a damaged string, and for an index that the pool lacks, such as the 0xFFFFFFFF that stands for none. */
   get(index: number): string | null {
     if (index < 0 || index >= this.count) return null;
     let text = this.decoded.get(index);
@@ -68,26 +73,24 @@ export class StringPool {
       this.decoded.set(index, text);
     }
     // Repeats count too: one long string named many times is how a small file becomes a huge report.
-    enforce('poolCharacters', (this.charactersRead += text.length));
+    enforce('poolCharacters', (this.charactersRead += text?.length ?? 0));
     return text;
   }
 
-  private decodeUtf8(start: number): string {
+  private decodeUtf8(start: number): string | null {
     const { bytes } = this;
     // The length in characters comes first, and is not needed.
     let at = start + (bytes[start] & 0x80 ? 2 : 1);
     let length = bytes[at++];
     if (length & 0x80) length = ((length & 0x7f) << 8) | bytes[at++];
-    checkRange(at, length, this.chunk.end);
-    return strFromU8(bytes.subarray(at, at + length));
+    return at + length <= this.chunk.end ? fromModifiedUtf8(bytes.subarray(at, at + length)) : null;
   }
 
-  private decodeUtf16(start: number): string {
+  private decodeUtf16(start: number): string | null {
     const units = (this.units ??= halvesOf(this.bytes));
     let at = Math.floor(start / 2);
     let length = units[at++];
     if (length & 0x8000) length = (length & 0x7fff) * 0x10000 + units[at++];
-    checkRange(at * 2, length * 2, this.chunk.end);
-    return fromCodeUnits(units.subarray(at, at + length));
+    return (at + length) * 2 <= this.chunk.end ? fromCodeUnits(units.subarray(at, at + length)) : null;
   }
 }

@@ -11,15 +11,40 @@ const SPARSE_INDEX = 0x01;
 const SHORT_INDEX = 0x02;
 const MAP_ENTRY = 0x01;
 const COMPACT_ENTRY = 0x08;
-const CONFIG = 20;
-const CONFIG_BYTES = 64;
 const ENGLISH = 0x6e65;
 
-/** What one configuration holds for a resource. */
-export interface ResourceVariant {
+/** The level that "a current phone" has. References resolve for it, and Android's rules are its rules. */
+export const CURRENT_API_LEVEL = 36;
+
+// Field offsets in a package's header, a type's header, its configuration, an entry and a value.
+const PACKAGE_HEADER = { id: 8, typeNames: 268, entryNames: 276, typeIdOffset: 284, bytes: 288 };
+const TYPE_HEADER = { id: 8, flags: 9, count: 12, entries: 16, config: 20 };
+const CONFIG = { qualifiers: 4, language: 8, density: 14, apiLevel: 24, bytes: 64 };
+const ENTRY = { flags: 2, name: 4, bytes: 8 };
+const VALUE = { type: 3, data: 4 };
+
+/** When a value applies. Zero is "any". */
+export interface ResourceConfig {
+  language: number;
   density: number;
+  apiLevel: number;
+  /** It has some other qualifier too, such as night or landscape. */
+  narrowed: boolean;
+}
+
+/** What one configuration holds for a resource. */
+export interface ResourceVariant extends ResourceConfig {
   value: ResourceValue;
 }
+
+/** Prefers no qualifiers, then no language, then English, then any. Among equals, the newest that a phone has. */
+function preferenceFor({ language, density, apiLevel, narrowed }: ResourceConfig): number {
+  if (apiLevel > CURRENT_API_LEVEL) return -1;
+  const fit = language === 0 ? 2 + Number(density === 0 && !narrowed) : Number(language === ENGLISH);
+  return fit * (CURRENT_API_LEVEL + 1) + apiLevel;
+}
+
+const WITHOUT_LANGUAGE = preferenceFor({ language: 0, density: 0, apiLevel: 0, narrowed: true });
 
 interface ResourceType {
   owner: Chunk;
@@ -44,7 +69,7 @@ export class ResourceTable {
     }
   }
 
-  /** Follows references in the default language. Null where one leads out of the table or to a style or array. */
+  /** Follows references for a current phone in the default language. Null where one leads out of the table or to a style or array. */
   resolve(value: ResourceValue): ResourceValue | null {
     let current: ResourceValue | null = value;
     for (let hops = 1; current && isReference(current); hops++) {
@@ -56,10 +81,10 @@ export class ResourceTable {
   }
 
   variants(id: number): ResourceVariant[] {
-    return (this.types.get(id >>> 16)?.configs ?? []).flatMap((config) => {
+    return this.configsFor(id).flatMap((config) => {
       const entry = this.entryIn(config, id);
       const value = entry === null ? null : this.valueAt(entry);
-      return value ? [{ density: this.view.getUint16(config.start + CONFIG + 14, true), value }] : [];
+      return value ? [{ ...this.configOf(config), value }] : [];
     });
   }
 
@@ -75,56 +100,73 @@ export class ResourceTable {
       this.namePools.set(start, pool);
       return pool;
     };
-    const typeIdOffset = owner.body - owner.start >= 288 ? view.getUint32(owner.start + 284, true) : 0;
-    const compact = view.getUint16(entry + 2, true) & COMPACT_ENTRY;
-    const type = poolAt(268).get(((id >>> 16) & 0xff) - 1 - typeIdOffset);
-    const name = poolAt(276).get(compact ? view.getUint16(entry, true) : view.getUint32(entry + 4, true));
+    const hasOffset = owner.body - owner.start >= PACKAGE_HEADER.bytes;
+    const typeIdOffset = hasOffset ? view.getUint32(owner.start + PACKAGE_HEADER.typeIdOffset, true) : 0;
+    const compact = view.getUint16(entry + ENTRY.flags, true) & COMPACT_ENTRY;
+    const nameIndex = compact ? view.getUint16(entry, true) : view.getUint32(entry + ENTRY.name, true);
+    const type = poolAt(PACKAGE_HEADER.typeNames).get(((id >>> 16) & 0xff) - 1 - typeIdOffset);
+    const name = poolAt(PACKAGE_HEADER.entryNames).get(nameIndex);
     return type && name ? { type, name } : null;
   }
 
   private notePackage(owner: Chunk): void {
-    const packageId = this.view.getUint8(owner.start + 8);
+    const packageId = this.view.getUint8(owner.start + PACKAGE_HEADER.id);
     for (const chunk of childChunks(this.view, owner)) {
       if (chunk.type !== TYPE) continue;
-      const key = (packageId << 8) | this.bytes[chunk.start + 8];
+      const key = (packageId << 8) | this.bytes[chunk.start + TYPE_HEADER.id];
       const known = this.types.get(key);
       if (known) known.configs.push(chunk);
       else this.types.set(key, { owner, configs: [chunk] });
     }
   }
 
-  /** Prefers the configuration with no qualifiers, then no language, then English, then any. */
+  private configsFor(id: number): Chunk[] {
+    const configs = this.types.get(id >>> 16)?.configs ?? [];
+    enforce('configsSearched', (this.configsSearched += configs.length));
+    return configs;
+  }
+
+  private configOf(type: Chunk): ResourceConfig {
+    const start = type.start + TYPE_HEADER.config;
+    const end = Math.min(type.body, start + CONFIG.bytes);
+    const config = { language: 0, density: 0, apiLevel: 0, narrowed: false };
+    for (let at = start + CONFIG.qualifiers; at < end; at += 2) {
+      const half = this.view.getUint16(at, true);
+      if (half === 0) continue;
+      if (at === start + CONFIG.language) config.language = half;
+      else if (at === start + CONFIG.density) config.density = half;
+      else if (at === start + CONFIG.apiLevel) config.apiLevel = half;
+      else config.narrowed = true;
+    }
+    return config;
+  }
+
   private defaultEntry(id: number): number | null {
     let best: number | null = null;
-    let bestRank = -1;
-    for (const config of this.types.get(id >>> 16)?.configs ?? []) {
+    let bestPreference = -1;
+    for (const config of this.configsFor(id)) {
+      // A translation cannot beat a value with no language, and there are often eighty of them.
+      const language = this.view.getUint16(config.start + TYPE_HEADER.config + CONFIG.language, true);
+      if (language !== 0 && bestPreference >= WITHOUT_LANGUAGE) continue;
       const entry = this.entryIn(config, id);
-      if (entry === null) continue;
-      const qualifiers = this.bytes.subarray(
-        config.start + CONFIG + 4,
-        Math.min(config.body, config.start + CONFIG + CONFIG_BYTES),
-      );
-      if (qualifiers.every((byte) => byte === 0)) return entry;
-      const language = this.view.getUint16(config.start + CONFIG + 8, true);
-      const rank = language === 0 ? 2 : Number(language === ENGLISH);
-      if (rank > bestRank) [best, bestRank] = [entry, rank];
+      const preference = entry === null ? -1 : preferenceFor(this.configOf(config));
+      if (preference > bestPreference) [best, bestPreference] = [entry, preference];
     }
     return best;
   }
 
   private entryIn(config: Chunk, id: number): number | null {
-    enforce('configsSearched', ++this.configsSearched);
     const offset = this.indexedOffset(config, id & 0xffff);
     if (offset === null) return null;
-    const entry = config.start + this.view.getUint32(config.start + 16, true) + offset;
-    checkRange(entry, 8, config.end);
+    const entry = config.start + this.view.getUint32(config.start + TYPE_HEADER.entries, true) + offset;
+    checkRange(entry, ENTRY.bytes, config.end);
     return entry;
   }
 
   private indexedOffset({ start, body }: Chunk, index: number): number | null {
     const { view } = this;
-    const flags = this.bytes[start + 9];
-    const count = view.getUint32(start + 12, true);
+    const flags = this.bytes[start + TYPE_HEADER.flags];
+    const count = view.getUint32(start + TYPE_HEADER.count, true);
     if (flags & SPARSE_INDEX) {
       for (let low = 0, high = count - 1; low <= high;) {
         const middle = Math.floor((low + high) / 2);
@@ -146,13 +188,13 @@ export class ResourceTable {
 
   private valueAt(entry: number): ResourceValue | null {
     const { view } = this;
-    const flags = view.getUint16(entry + 2, true);
+    const flags = view.getUint16(entry + ENTRY.flags, true);
     const compact = (flags & COMPACT_ENTRY) !== 0;
     if (!compact && flags & MAP_ENTRY) return null;
     // A compact entry has its type and data where a value would have them.
     const at = compact ? entry : entry + view.getUint16(entry, true);
-    const type = view.getUint8(at + 3);
-    const data = view.getUint32(at + 4, true);
+    const type = view.getUint8(at + VALUE.type);
+    const data = view.getUint32(at + VALUE.data, true);
     return { type, data, text: type === ValueType.string ? (this.strings?.get(data) ?? null) : null };
   }
 }

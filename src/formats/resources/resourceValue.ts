@@ -20,7 +20,7 @@ export const ValueType = {
 export interface ResourceValue {
   type: number;
   data: number;
-  /** A string's text, or how another value was written where the file keeps that. */
+  /** A string's text. Null for any other type, and for a string that is damaged. */
   text: string | null;
 }
 

@@ -24,9 +24,9 @@ export class InflatingSource implements ByteSource {
   private consumedAtLastOutput = 0;
   private produced = 0;
   private output: Uint8Array = new Uint8Array(0);
-  /** The latest output, ending at `produced`. */
+  /** The latest output, ending at `produced`, and where each chunk of it starts. */
   private kept: Uint8Array[] = [];
-  private keptBytes = 0;
+  private keptStarts: number[] = [];
 
   constructor(
     private readonly compressed: ByteSource,
@@ -40,7 +40,7 @@ export class InflatingSource implements ByteSource {
   }
 
   async read(offset: number, length: number): Promise<Uint8Array> {
-    if (offset < this.produced - this.keptBytes) this.restart();
+    if (offset < (this.keptStarts[0] ?? 0)) this.restart();
     const result = new Uint8Array(length);
     const copyOverlap = (chunk: Uint8Array, chunkStart: number) => {
       const from = Math.max(offset, chunkStart);
@@ -48,10 +48,8 @@ export class InflatingSource implements ByteSource {
       if (from < to) result.set(chunk.subarray(from - chunkStart, to - chunkStart), from - offset);
     };
 
-    for (let i = this.kept.length - 1, start = this.produced; i >= 0 && start > offset; i--) {
-      start -= this.kept[i].length;
-      copyOverlap(this.kept[i], start);
-    }
+    const { kept, keptStarts } = this;
+    for (let i = this.keptAt(offset); keptStarts[i] < offset + length; i++) copyOverlap(kept[i], keptStarts[i]);
     while (this.produced < offset + length) {
       const missing = offset + length - this.produced;
       if (this.consumed === this.inputStart + this.input.length) await this.readInput(missing);
@@ -66,6 +64,17 @@ export class InflatingSource implements ByteSource {
     return result;
   }
 
+  /** The last kept chunk that starts at or before this offset. */
+  private keptAt(offset: number): number {
+    let low = 0;
+    for (let high = this.kept.length - 1; low < high;) {
+      const middle = (low + high + 1) >>> 1;
+      if (this.keptStarts[middle] <= offset) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+
   private createInflate(): Inflate {
     return new Inflate((chunk) => (this.output = chunk));
   }
@@ -74,7 +83,8 @@ export class InflatingSource implements ByteSource {
     this.inflate = this.createInflate();
     this.input = new Uint8Array(0);
     this.kept = [];
-    this.inputStart = this.consumed = this.consumedAtLastOutput = this.produced = this.keptBytes = 0;
+    this.keptStarts = [];
+    this.inputStart = this.consumed = this.consumedAtLastOutput = this.produced = 0;
   }
 
   private async readInput(missing: number): Promise<void> {
@@ -101,18 +111,18 @@ export class InflatingSource implements ByteSource {
   }
 
   private keep(chunk: Uint8Array): void {
+    const { kept, keptStarts, keepBehind, produced } = this;
+    kept.push(chunk);
+    keptStarts.push(produced);
+    // Dropping in bulk keeps the cost per chunk constant.
+    if (produced - keptStarts[0] > 1.25 * keepBehind) {
+      const dropped = this.keptAt(produced - keepBehind);
+      kept.splice(0, dropped);
+      keptStarts.splice(0, dropped);
+    }
     this.produced += chunk.length;
     this.consumedAtLastOutput = this.consumed;
-    this.job.advance(chunk.length);
-    // Dropping in bulk keeps the cost per chunk constant.
-    if (this.keptBytes > 2 * this.keepBehind) {
-      let dropped = 0;
-      while (dropped < this.kept.length && this.keptBytes - this.kept[dropped].length >= this.keepBehind) {
-        this.keptBytes -= this.kept[dropped++].length;
-      }
-      this.kept.splice(0, dropped);
-    }
-    this.kept.push(chunk);
-    this.keptBytes += chunk.length;
+    // Inside another stream, that one counts the progress.
+    if (!this.compressed.sequential) this.job.advance(chunk.length);
   }
 }

@@ -1,15 +1,20 @@
-import { readRange, readWhole, viewOf, windowOn, type ByteSource } from '../bytes';
+import { buf as crc32 } from 'crc-32';
+import { readHead, readRange, readWhole, viewOf, windowOn, type ByteSource } from '../bytes';
 import { crc32Of } from '../checksums';
 import { FormatError } from '../errors';
-import { InflatingSource } from './inflate';
 import type { Job } from '../job';
 import { enforce, MB, type Limit } from '../limits';
+import { InflatingSource } from './inflate';
 import { DEFLATED, STORED, ZipDirectory, type ZipEntry } from './zipDirectory';
 import { LOCAL_SIGNATURE } from './zipEnd';
 
-const LOCAL_HEADER_BYTES = 30;
-// Enough to step back from the end of a deflated inner archive to its directory without a second pass.
-const INNER_ARCHIVE_KEEP_BYTES = 4 * MB;
+// Field offsets in an entry's local header.
+export const LOCAL_HEADER = { nameLength: 26, extraLength: 28, bytes: 30 };
+// Bytes that were never deflated do not inflate this far.
+const PROBE_BYTES = 4096;
+
+/** Enough to step back from the end of a deflated inner archive to its directory and signing block. */
+export const INNER_ARCHIVE_KEEP_BYTES = 16 * MB;
 
 export interface OpenEntry {
   data: ByteSource;
@@ -18,48 +23,40 @@ export interface OpenEntry {
   stored: boolean;
 }
 
-/** A zip as one job reads it. */
-export class ZipArchive {
-  static async read(source: ByteSource, job: Job): Promise<ZipArchive> {
-    return new ZipArchive(source, await ZipDirectory.read(source, job), job);
-  }
+export const CRC_MISMATCH = 'its contents do not match its CRC';
 
+export const matchesCrc = (entry: ZipEntry, bytes: Uint8Array): boolean => crc32(bytes) >>> 0 === entry.crc;
+
+/** What most likely spoiled an entry whose record is not an ordinary one. */
+function irregularity({ markedEncrypted, method }: ZipEntry): string | null {
+  if (markedEncrypted) return 'it is encrypted';
+  return method === STORED || method === DEFLATED
+    ? null
+    : `it uses compression method ${method}, which is not supported`;
+}
+
+/** Reads the entries of a zip whose records are already known, for one job. */
+export class ZipReader {
   constructor(
-    private readonly source: ByteSource,
-    readonly directory: ZipDirectory,
+    readonly source: ByteSource,
     readonly job: Job,
   ) {}
 
+  /** Like Android, this pays no heed to the encryption flag or the CRC. */
   async open(entry: ZipEntry, keepBehind = 0): Promise<OpenEntry> {
     const { source, job } = this;
     if (job.due) await job.checkpoint();
-    const header = viewOf(await readRange(source, entry.headerOffset, LOCAL_HEADER_BYTES));
+    const header = viewOf(await readRange(source, entry.headerOffset, LOCAL_HEADER.bytes));
     if (header.getUint32(0, true) !== LOCAL_SIGNATURE) throw new FormatError('its zip header is damaged');
     // Alignment padding is only in the local extra field, and sizes are only reliable in the directory.
-    const dataOffset =
-      entry.headerOffset + LOCAL_HEADER_BYTES + header.getUint16(26, true) + header.getUint16(28, true);
-    const openAs = (stored: boolean): OpenEntry => ({
-      stored,
-      dataOffset,
-      data: stored
-        ? windowOn(source, dataOffset, entry.sizeBytes)
-        : new InflatingSource(windowOn(source, dataOffset, entry.compressedBytes), entry.sizeBytes, job, keepBehind),
-    });
-    if (!entry.markedEncrypted && (entry.method === STORED || entry.method === DEFLATED)) {
-      return openAs(entry.method === STORED);
-    }
-
-    // Android installs APKs whose flag or method is false, so the CRC decides how the bytes are really kept.
-    for (const stored of [false, true]) {
-      try {
-        if ((await crc32Of(openAs(stored).data, job)) === entry.crc) return openAs(stored);
-      } catch (error) {
-        if (!(error instanceof FormatError)) throw error;
-      }
-    }
-    throw new FormatError(
-      entry.markedEncrypted ? 'it is encrypted' : `it uses compression method ${entry.method}, which is not supported`,
-    );
+    const nameAndExtra =
+      header.getUint16(LOCAL_HEADER.nameLength, true) + header.getUint16(LOCAL_HEADER.extraLength, true);
+    const dataOffset = entry.headerOffset + LOCAL_HEADER.bytes + nameAndExtra;
+    const inflating = () =>
+      new InflatingSource(windowOn(source, dataOffset, entry.compressedBytes), entry.sizeBytes, job, keepBehind);
+    // Android installs APKs whose method is false, so then the bytes decide.
+    const stored = entry.method !== DEFLATED && (entry.method === STORED || !(await inflates(inflating)));
+    return { stored, dataOffset, data: stored ? windowOn(source, dataOffset, entry.sizeBytes) : inflating() };
   }
 
   async readWhole(entry: ZipEntry, limit: Limit): Promise<Uint8Array> {
@@ -69,13 +66,41 @@ export class ZipArchive {
 
   /** Streams an entry to `write`, and throws at the end if the bytes are not what the directory promised. */
   async copy(entry: ZipEntry, write: (chunk: Uint8Array) => Promise<void>): Promise<void> {
-    const crc = await crc32Of((await this.open(entry)).data, this.job, write);
-    if (crc !== entry.crc) throw new FormatError('its contents do not match its CRC');
+    try {
+      const crc = await crc32Of((await this.open(entry)).data, this.job, write);
+      if (crc !== entry.crc) throw new FormatError(CRC_MISMATCH);
+    } catch (error) {
+      throw error instanceof FormatError ? new FormatError(irregularity(entry) ?? error.message) : error;
+    }
   }
 
-  /** Reads an archive inside this one in place. Pass its directory, once known, to save a pass over it. */
-  async openInner(entry: ZipEntry, directory?: ZipDirectory): Promise<ZipArchive> {
-    const { data } = await this.open(entry, INNER_ARCHIVE_KEEP_BYTES);
-    return directory ? new ZipArchive(data, directory, this.job) : ZipArchive.read(data, this.job);
+  /** Reads an archive inside this one in place. */
+  async inner(entry: ZipEntry): Promise<ZipReader> {
+    return new ZipReader((await this.open(entry, INNER_ARCHIVE_KEEP_BYTES)).data, this.job);
+  }
+}
+
+async function inflates(open: () => ByteSource): Promise<boolean> {
+  try {
+    await readHead(open(), PROBE_BYTES);
+    return true;
+  } catch (error) {
+    if (error instanceof FormatError) return false;
+    throw error;
+  }
+}
+
+/** A zip with its directory. */
+export class ZipArchive extends ZipReader {
+  static async read(source: ByteSource, job: Job): Promise<ZipArchive> {
+    return new ZipArchive(source, await ZipDirectory.read(source, job), job);
+  }
+
+  constructor(
+    source: ByteSource,
+    readonly directory: ZipDirectory,
+    job: Job,
+  ) {
+    super(source, job);
   }
 }

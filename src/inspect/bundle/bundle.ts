@@ -1,5 +1,5 @@
 import { enforce } from '../../formats/limits';
-import type { ZipArchive } from '../../formats/zip/zipArchive';
+import { ZipArchive } from '../../formats/zip/zipArchive';
 import { STORED, type ZipEntry } from '../../formats/zip/zipDirectory';
 import { readApkCode, readApkIcon, readApkManifest, readResources, warnOfIrregularZip } from '../apk';
 import { NO_DETAILS } from '../manifest/appDetails';
@@ -96,7 +96,9 @@ async function readClaims(archive: ZipArchive, kind: PackageKind, warnings: Warn
 async function readPart(bundle: ZipArchive, part: BundlePart, beforeSlowStep: () => void): Promise<void> {
   const { entry, warnings } = part;
   beforeSlowStep();
-  const archive = await warnings.attempt('The APK', () => bundle.openInner(entry));
+  const archive = await warnings.attempt('The APK', () =>
+    bundle.inner(entry).then(({ source, job }) => ZipArchive.read(source, job)),
+  );
   if (archive) Object.assign(part, await readApkManifest(archive, warnings));
   part.state = part.manifest ? 'read' : 'unreadable';
   if (!archive || !part.manifest) return;
@@ -111,12 +113,17 @@ async function readIconFromSplits(bundle: ZipArchive, { base, splits }: BundleRo
   const holders: ResourceHolder[] = [];
   for (const { inner, details } of splits) {
     if (!inner || !details.splitName?.endsWith('dpi')) continue;
-    const archive = await bundle.openInner(inner.entry, inner.directory);
+    const archive = new ZipArchive((await bundle.inner(inner.entry)).source, inner.directory, bundle.job);
     const resources = await readResources(archive, warnings);
     if (resources) holders.push({ archive, resources });
   }
   if (!base?.inner || holders.length === 0) return null;
-  return readApkIcon(await bundle.openInner(base.entry, base.inner.directory), base.manifest, warnings, holders);
+  return readApkIcon(
+    new ZipArchive((await bundle.inner(base.entry)).source, base.inner.directory, bundle.job),
+    base.manifest,
+    warnings,
+    holders,
+  );
 }
 
 const onceEach = <T>(items: T[], keyOf: (item: T) => string) =>

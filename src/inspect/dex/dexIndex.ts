@@ -10,7 +10,7 @@ import { Cancelled, causeOf, FormatError } from '../../formats/errors';
 import type { Job } from '../../formats/job';
 import { enforce } from '../../formats/limits';
 import { PagedBytes } from '../../formats/dex/pagedBytes';
-import type { ZipArchive } from '../../formats/zip/zipArchive';
+import type { ZipReader } from '../../formats/zip/zipArchive';
 import { ClassTree, Column } from './classTree';
 import { totalCount } from './dexFiles';
 import { sumOf } from '../lists';
@@ -46,7 +46,7 @@ export class DexIndex {
   private readonly sources = new Map<DexFile, ByteSource | Error>();
   private nameCharacters = 0;
   private lastRead: { file: DexFile; pages: PagedBytes } | undefined;
-  private lastInner: { inner: InnerApk; archive: ZipArchive } | undefined;
+  private lastInner: { inner: InnerApk; archive: ZipReader } | undefined;
 
   constructor(
     readonly files: DexFile[],
@@ -56,7 +56,7 @@ export class DexIndex {
   }
 
   /** Resolves when every file is done, or the archive's job is cancelled. */
-  async build(archive: ZipArchive): Promise<void> {
+  async build(archive: ZipReader): Promise<void> {
     const { job } = archive;
     job.plan(sumOf(this.files, (file) => file.sizeBytes));
     try {
@@ -107,16 +107,16 @@ export class DexIndex {
     return source;
   }
 
-  private async holderOf(outer: ZipArchive, { inner }: DexFile): Promise<ZipArchive> {
+  private async holderOf(outer: ZipReader, { inner }: DexFile): Promise<ZipReader> {
     if (!inner) return outer;
     // Keeping it open lets a deflated APK go on from its last DEX.
     if (this.lastInner?.inner !== inner) {
-      this.lastInner = { inner, archive: await outer.openInner(inner.entry, inner.directory) };
+      this.lastInner = { inner, archive: await outer.inner(inner.entry) };
     }
     return this.lastInner.archive;
   }
 
-  private async indexFile(outer: ZipArchive, file: DexFile): Promise<DexSummary> {
+  private async indexFile(outer: ZipReader, file: DexFile): Promise<DexSummary> {
     if (file.fault) throw new FormatError(file.fault);
     const { job } = outer;
     const { data } = await (await this.holderOf(outer, file)).open(file.entry);
