@@ -76,7 +76,7 @@ function Folders({ tree }: { tree: FileTree }) {
         onPress={(step) => setTrail(trail.slice(0, step))}
       />
       <RowList
-        startOverOn={folder}
+        place={folder}
         rows={rows}
         empty={<EmptyState icon="folder-open" title="Empty folder" hint="Go back to see the rest." />}
         renderRow={(node) => (

@@ -1,19 +1,17 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LazyList } from '../inspect/lists';
 import { formatCount } from '../inspect/text';
+import { useListPlace, useScrollTo } from './RowListPlace';
 import { SectionTitle } from './SectionTitle';
 import { useIsWide } from '../Theme';
 
 // A screen opens with these, and the rest follow while it slides in.
 const FIRST_FRAME = 4;
-const FIRST_PAGE = 100;
-const LARGEST_PAGE = 1000;
 // By default the first rows are drawn two at a time, with a layout after each.
 const ALL_AT_ONCE = { initialDrawBatchSize: FIRST_FRAME };
-const KEEP_POSITION = { disabled: true };
 
 /** A title among a list's rows. */
 export class Section {
@@ -30,25 +28,30 @@ export const section = <T,>(title: string, rows: T[]): (Section | T)[] =>
 interface Props<T> {
   /** Memoise it. It is read only as far as the user scrolls. */
   rows: Iterable<T | Section>;
-  renderRow: (row: T) => ReactElement;
+  /** The index counts section titles too. */
+  renderRow: (row: T, index: number) => ReactElement;
   header?: ReactElement | null;
   empty?: ReactElement | null;
   /** Keeps one column on a wide screen. */
   oneColumn?: boolean;
   /** When this changes, the list goes back to its top. Its rows are reused, which a new key would not allow. */
   startOverOn?: unknown;
+  /** Where a drill-down list is. A place that was shown before is as it was left, and a new one starts at its top. */
+  place?: unknown;
+  /** The index of a row to bring into view, however far down it is. */
+  scrollToRow?: number | null;
 }
 
-export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOverOn }: Props<T>) {
+export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOverOn, place, scrollToRow }: Props<T>) {
   const columns = useIsWide() && !oneColumn ? 2 : 1;
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<T | Section>>(null);
-  const [grown, setGrown] = useState({ on: startOverOn, limit: FIRST_PAGE });
-  const limit = grown.on === startOverOn ? grown.limit : FIRST_PAGE;
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [startOverOn]);
+  const wanted = { startOverOn, place, row: scrollToRow ?? null };
+  const { from, limit, start, arrive, growUp, growDown, notePosition } = useListPlace(list, wanted);
   const [isOpen, setOpen] = useState(false);
-  const drawn = isOpen ? limit : FIRST_FRAME;
-  const data = useMemo(() => LazyList.of(rows).first(drawn), [rows, drawn]);
+  const drawn = isOpen ? limit : from + FIRST_FRAME;
+  const data = useMemo(() => LazyList.of(rows).first(drawn).slice(from), [rows, from, drawn]);
+  useScrollTo(list, start, isOpen && from + data.length > (start.position?.row ?? 0), arrive);
 
   if (data.length === 0) {
     return (
@@ -63,22 +66,28 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
       key={columns}
       ref={list}
       data={data}
+      keyExtractor={(_, index) => `${start.id} ${from + index}`}
       numColumns={columns}
-      renderItem={({ item }) =>
-        item instanceof Section ? <SectionTitle title={item.title} value={formatCount(item.count)} /> : renderRow(item)
+      renderItem={({ item, index }) =>
+        item instanceof Section ? (
+          <SectionTitle title={item.title} value={formatCount(item.count)} />
+        ) : (
+          renderRow(item, from + index)
+        )
       }
       getItemType={(item) => (item instanceof Section ? 'section' : 'row')}
       overrideItemLayout={(layout, item) => {
         layout.span = item instanceof Section ? columns : 1;
       }}
-      onEndReached={() =>
-        data.length === limit && setGrown({ on: startOverOn, limit: limit + Math.min(limit, LARGEST_PAGE) })
-      }
+      onEndReached={() => from + data.length === limit && growDown()}
+      onStartReached={growUp}
+      onStartReachedThreshold={1}
+      onScroll={notePosition}
       onEndReachedThreshold={3}
       onLoad={() => setOpen(true)}
       overrideProps={ALL_AT_ONCE}
       drawDistance={250}
-      maintainVisibleContentPosition={KEEP_POSITION}
+      maintainVisibleContentPosition={{ disabled: start.from === 0 }}
       ListHeaderComponent={header}
       contentContainerStyle={{ padding: 2, paddingBottom: bottom + 16 }}
       keyboardShouldPersistTaps="handled"

@@ -1,0 +1,98 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
+import { forgetTappedControl } from './Taps';
+
+const PAGE = 100;
+const LARGEST_PAGE = 1000;
+// Even, so that rows keep their columns.
+const ROWS_ABOVE = 8;
+const ROOM_ABOVE = 96;
+const FRAMES_TO_SETTLE = 6;
+
+type List<T> = RefObject<FlashListRef<T> | null>;
+
+/** By row and not by offset, since the heights of rows out of view are guesses that change. */
+interface Position {
+  row: number;
+  /** How far the list is scrolled past that row's top. */
+  past: number;
+}
+
+interface Wanted {
+  startOverOn: unknown;
+  place: unknown;
+  row: number | null;
+}
+
+/**
+ * The list holds the rows `from` up to `limit`, and grows at both ends. It starts with few rows above a position,
+ * since each change in the guessed height of unmeasured ones would throw it far off.
+ */
+interface Visit extends Wanted {
+  from: number;
+  limit: number;
+  hasArrived: boolean;
+  /** A null position is the very top. */
+  start: { id: number; position: Position | null; from: number };
+  left: Map<unknown, Position>;
+}
+
+const topOf = <T>({ current }: List<T>, index: number) =>
+  (current?.getFirstItemOffset() ?? 0) + (current?.getLayout(index)?.y ?? 0);
+
+const grownUp = (visit: Visit): Visit => ({ ...visit, hasArrived: true, from: Math.max(0, visit.from - PAGE) });
+
+function visitFor(wanted: Wanted, before?: Visit): Visit {
+  const left = before && before.startOverOn === wanted.startOverOn ? before.left : new Map<unknown, Position>();
+  const hasMoved = left !== before?.left || before.place !== wanted.place;
+  if (before && !hasMoved && wanted.row === null) return { ...before, row: null };
+  const position = wanted.row === null ? (left.get(wanted.place) ?? null) : { row: wanted.row, past: -ROOM_ABOVE };
+  const row = position?.row ?? 0;
+  const from = Math.max(0, row - (row % 2) - ROWS_ABOVE);
+  const start = { id: (before?.start.id ?? 0) + 1, position, from };
+  return { ...wanted, left, from, limit: row + PAGE, hasArrived: false, start };
+}
+
+/** Decides where a list starts and which rows it holds, and remembers where each place was left. */
+export function useListPlace<T>(list: List<T>, wanted: Wanted) {
+  const [shown, setShown] = useState(() => visitFor(wanted));
+  const isSame = shown.startOverOn === wanted.startOverOn && shown.place === wanted.place && shown.row === wanted.row;
+  const visit = isSame ? shown : visitFor(wanted, shown);
+  if (!isSame) setShown(visit);
+  const { from, limit, start, place, left, hasArrived } = visit;
+
+  // Rows are reused, so the one that was tapped now stands for another.
+  useLayoutEffect(forgetTappedControl, [place]);
+
+  return {
+    from,
+    limit,
+    start,
+    arrive: () => setShown(grownUp),
+    growUp: () => hasArrived && from > 0 && setShown(grownUp),
+    growDown: () => setShown((now) => ({ ...now, limit: limit + Math.min(limit - from, LARGEST_PAGE) })),
+    notePosition() {
+      if (!list.current || place === undefined) return;
+      const index = Math.max(0, list.current.getFirstVisibleIndex());
+      left.set(place, { row: from + index, past: list.current.getAbsoluteLastScrollOffset() - topOf(list, index) });
+    },
+  };
+}
+
+/** Goes to each new start, once its row is there. */
+export function useScrollTo<T>(list: List<T>, start: Visit['start'], isDrawn: boolean, onArrived: () => void): void {
+  const arrive = useEffectEvent(onArrived);
+  useLayoutEffect(() => {
+    const { position, from } = start;
+    if (!isDrawn) return;
+    if (!position) return list.current?.scrollToOffset({ offset: 0, animated: false });
+    // The row moves while those above it are measured, and Android scrolls before it makes room for new rows.
+    let frame = 0;
+    (function aim(tries: number) {
+      const offset = topOf(list, position.row - from) + position.past;
+      list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+      frame = requestAnimationFrame(() => (tries > 1 ? aim(tries - 1) : arrive()));
+    })(FRAMES_TO_SETTLE);
+    return () => cancelAnimationFrame(frame);
+  }, [list, start, isDrawn]);
+}
