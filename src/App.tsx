@@ -1,7 +1,12 @@
 import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import AntDesign from '@expo/vector-icons/AntDesign';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { NavigationContainer, type ParamListBase, type RouteProp } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationState,
+  type ParamListBase,
+  type RouteProp,
+} from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
@@ -19,6 +24,7 @@ import { releaseLeftPackages, shelf } from './Packages';
 import { PackageScope } from './PackageScreen';
 import { navigator, packageIdOf, Stack } from './Routes';
 import { ScreenBoundary } from './ui/ScreenBoundary';
+import { forgetTappedControl } from './ui/Taps';
 import { Tabs } from './Tabs';
 import { MONOSPACE, navigationThemeFor, themeFor } from './Theme';
 
@@ -32,6 +38,11 @@ function screenLayout({ route, children }: { route: RouteProp<ParamListBase>; ch
       {packageId ? <PackageScope packageId={packageId}>{children}</PackageScope> : children}
     </ScreenBoundary>
   );
+}
+
+function onNavigated(state: NavigationState | undefined): void {
+  forgetTappedControl();
+  releaseLeftPackages(state);
 }
 
 function removeStaleCache(): void {
@@ -56,7 +67,7 @@ export function App() {
             ref={navigator}
             theme={navigationThemeFor(theme)}
             documentTitle={{ enabled: false }}
-            onStateChange={releaseLeftPackages}
+            onStateChange={onNavigated}
           >
             <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
               <Stack.Screen name="Tabs" component={Tabs} />

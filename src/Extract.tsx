@@ -18,6 +18,7 @@ import { extractor } from './Packages';
 import { usePackage } from './PackageScreen';
 import { Progress } from './ui/Progress';
 import { navigator, useStack, type ScreenProps } from './Routes';
+import { useTap } from './ui/Taps';
 import { themedStyles } from './Theme';
 
 const RISE = FadeInDown.duration(150);
@@ -102,7 +103,7 @@ export function Extract({ route: { params }, navigation }: ScreenProps<'Extract'
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={styles.backdrop}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => navigation.goBack()} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} onPress={useTap(navigation.goBack)} style={StyleSheet.absoluteFill} />
       <Animated.View
         entering={RISE}
         role="dialog"

@@ -7,6 +7,7 @@ import { useStack } from './Routes';
 import { Screen } from './ui/Screen';
 import { useSaved } from './Store';
 import { SwitchItem } from './ui/SwitchItem';
+import { useTap } from './ui/Taps';
 
 const listIcon = (icon: string) =>
   function DecorativeIcon({ color, style }: { color: string; style?: StyleProp<ViewStyle> }) {
@@ -47,7 +48,7 @@ export function Settings() {
             description="A package’s working copy goes when you close it. This removes any that were left behind."
             descriptionNumberOfLines={0}
             left={listIcon('broom')}
-            onPress={clearCache}
+            onPress={useTap(clearCache)}
           />
         </List.Section>
         <List.Section>
@@ -58,7 +59,7 @@ export function Settings() {
             description="Privacy, fair use and version"
             left={listIcon('information-outline')}
             right={listIcon('chevron-right')}
-            onPress={() => navigation.navigate('About')}
+            onPress={useTap(() => navigation.navigate('About'))}
           />
         </List.Section>
       </ScrollView>

@@ -1,10 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from 'react-native-paper';
+import { useTap } from './Taps';
 import { TARGET } from '../Theme';
 
 /** Paper's button, grown to a full touch target. */
-export function ActionButton(props: ButtonProps) {
-  return <Button {...props} style={[styles.button, props.style]} contentStyle={styles.content} />;
+export function ActionButton(props: Omit<ButtonProps, 'onPress'> & { onPress: () => void }) {
+  const tap = useTap(props.onPress, String(props.children));
+  return <Button {...props} onPress={tap} style={[styles.button, props.style]} contentStyle={styles.content} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { ActionButton } from './ActionButton';
+import { useTap } from './Taps';
 
 interface Props {
   title: string;
@@ -11,14 +12,15 @@ interface Props {
 }
 
 export function AppDialog({ title, children, actions }: Props) {
+  const dismiss = useTap(actions[0].onPress);
   return (
     <Portal>
-      <Dialog visible onDismiss={actions[0].onPress} style={styles.dialog}>
+      <Dialog visible onDismiss={dismiss} style={styles.dialog}>
         <Dialog.Title>{title}</Dialog.Title>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
         <Dialog.Actions style={styles.actions}>
           {actions.map(({ label, onPress }) => (
-            <ActionButton key={label} onPress={() => onPress()}>
+            <ActionButton key={label} onPress={onPress}>
               {label}
             </ActionButton>
           ))}

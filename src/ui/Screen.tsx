@@ -53,7 +53,7 @@ function StatusBarOfScreen() {
 export function HeaderAction({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.action}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.action}>
       <Icon name={icon} color={useAppTheme().header.foreground} />
     </Touchable>
   );

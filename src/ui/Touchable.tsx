@@ -1,14 +1,22 @@
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useTap } from './Taps';
 import { TARGET } from '../Theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A button with a thumb-sized target that fades while it is pressed. */
-export function Touchable({ style, ...rest }: TouchableProps) {
+export function Touchable({ style, onPress, ...rest }: TouchableProps) {
+  const tap = useTap(onPress);
   return (
-    <Pressable role="button" {...rest} style={({ pressed }) => [styles.target, style, pressed && styles.pressed]} />
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={tap}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
   );
 }
 

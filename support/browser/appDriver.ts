@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP } from '../../src/ui/Taps';
 
 export const PHONE = { viewport: { width: 390, height: 800 }, hasTouch: true };
 
@@ -6,6 +7,8 @@ export type Pickable = string | { name: string; bytes: Uint8Array };
 
 /** Does what a user does. Screens below the top one stay in the page, so only what is visible counts. */
 export class AppDriver {
+  private pressedAt = 0;
+
   constructor(readonly page: Page) {}
 
   button(name: string | RegExp): Locator {
@@ -24,7 +27,32 @@ export class AppDriver {
   }
 
   async tap(...names: (string | RegExp)[]): Promise<void> {
-    for (const name of names) await this.button(name).first().click();
+    for (const name of names) await this.press(this.button(name).first());
+  }
+
+  /** Leaves a person's pause since the last one, so that two presses on one spot are no double tap. */
+  async press(control: Locator): Promise<void> {
+    await this.page.waitForTimeout(Math.max(0, this.pressedAt + DOUBLE_TAP.withinMs - Date.now()));
+    await control.click();
+    this.pressedAt = Date.now();
+  }
+
+  /** Two touches on one spot, whatever is there by the second. */
+  async doubleTap(control: Locator): Promise<void> {
+    await this.page.waitForTimeout(DOUBLE_TAP.withinMs);
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    // The events carry their times, so that a busy machine cannot stretch the gap.
+    for (const after of [0, 150]) {
+      const timestamp = (start + after) / 1000;
+      const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints, timestamp });
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+      await this.page.waitForTimeout(150);
+    }
+    this.pressedAt = Date.now();
   }
 
   async back(times = 1): Promise<void> {

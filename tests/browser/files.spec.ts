@@ -54,3 +54,33 @@ test('history and its switch outlast a reload, after which a picked file is no l
   await app.tap(/^app\.apk/);
   await expect(app.text('File no longer available')).toBeVisible();
 });
+
+const empty = (path: string) => ({ path, data: '', stored: true });
+
+test('going up returns to the row that was left, far down a long folder', async ({ app, page }) => {
+  const folders = Array.from({ length: 1500 }, (_, i) => empty(`assets/f${1000 + i}${'-long'.repeat(i % 9)}/a.txt`));
+  await app.open(asFile(writeApk({ files: folders })));
+  await app.tap(/^Files,/, /^assets/);
+  await page.mouse.move(200, 600);
+  const row = app.button(/^f2499/);
+  await expect.poll(() => page.mouse.wheel(0, 100_000).then(() => row.count()), { intervals: [100] }).toBe(1);
+  await row.click({ trial: true });
+  const { y } = (await row.boundingBox())!;
+  await app.press(row);
+  await expect(app.text('a.txt')).toBeInViewport();
+  await app.back();
+  await expect.poll(async () => Math.abs((await row.boundingBox())!.y - y)).toBeLessThan(2);
+});
+
+test('a double tap acts once, and a checkbox still takes both', async ({ app, page }) => {
+  await app.open(asFile(writeApk({ files: [empty('assets/inner/deep/a.txt')] })));
+  await app.tap(/^Files,/);
+  await app.doubleTap(app.button(/^assets/));
+  await expect(app.button(/^inner.*1 file/)).toBeVisible();
+  await app.doubleTap(page.getByRole('checkbox', { name: 'Select inner' }));
+  await expect(app.text(/selected/)).toHaveCount(0);
+  await app.doubleTap(app.button(/^Back$/));
+  await expect(app.text('AndroidManifest.xml')).toBeVisible();
+  await app.doubleTap(app.button(/^Back$/));
+  await expect(app.text('Version code')).toBeVisible();
+});
