@@ -1,9 +1,13 @@
 import type { LibraryKind, LibraryLines } from './kinds';
 import { ADS_AND_ANALYTICS } from './table/adsAndAnalytics';
 import { ANDROID } from './table/android';
+import { DATA } from './table/data';
 import { FRAMEWORKS } from './table/frameworks';
+import { INTERFACE } from './table/interface';
+import { SERVICES } from './table/services';
+import { TOOLS } from './table/tools';
 
-const SUBJECTS: LibraryLines[] = [ADS_AND_ANALYTICS, ANDROID, FRAMEWORKS];
+const SUBJECTS: LibraryLines[] = [ADS_AND_ANALYTICS, ANDROID, FRAMEWORKS, INTERFACE, DATA, SERVICES, TOOLS];
 
 export interface Library {
   /** Unique. A part's name begins with its family's. */

@@ -1,0 +1,300 @@
+import type { LibraryLines } from '../kinds';
+
+export const INTERFACE: LibraryLines = {
+  interface: `
+ActionBarSherlock | com.actionbarsherlock
+NineOldAndroids | com.nineoldandroids
+HoloEverywhere | org.holoeverywhere
+GreenDroid | greendroid
+ViewPagerIndicator | com.viewpagerindicator
+SlidingMenu | com.jeremyfeinstein.slidingmenu com.slidingmenu.lib
+Android-PullToRefresh | com.handmark.pulltorefresh
+ActionBar-PullToRefresh | uk.co.senab.actionbarpulltorefresh
+Ultra Pull To Refresh | in.srain.cube
+SmartRefreshLayout | com.scwang.smartrefresh com.scwang.smart
+TwinklingRefreshLayout | com.lcodecore.tkrefreshlayout
+XRecyclerView | com.jcodecraeer.xrecyclerview
+EasyRecyclerView | com.jude.easyrecyclerview
+Advanced RecyclerView | com.h6ah4i.android.widget.advrecyclerview
+SwipeRecyclerView | com.yanzhenjie.recyclerview
+BaseRecyclerViewAdapterHelper | com.chad.library com.chad.baserecyclerviewadapterhelper
+BRV | com.drake.brv
+MultiType | me.drakeet.multitype com.drakeet.multitype
+FlexibleAdapter | eu.davidea
+FastAdapter | com.mikepenz.fastadapter
+Epoxy | com.airbnb.epoxy com.airbnb.viewmodeladapter
+Groupie | com.xwray.groupie
+AdapterDelegates | com.hannesdorfmann.adapterdelegates4 com.hannesdorfmann.adapterdelegates3
+BindingCollectionAdapter | me.tatarka.bindingcollectionadapter2
+RecyclerView Animators | jp.wasabeef.recyclerview
+RecyclerView-FastScroll | com.simplecityapps.recyclerview_fastscroll
+RecyclerView-FlexibleDivider | com.yqritc.recyclerviewflexibledivider
+RecyclerViewSwipeDecorator | it.xabaras.android.recyclerview
+AndroidFastScroll | me.zhanghai.android.fastscroll
+DiscreteScrollView | com.yarolegovich.discretescrollview
+CardStackView | com.yuyakaido.android.cardstackview
+DragSortListView | com.mobeta.android.dslv
+DragListView | com.woxthebox.draglistview
+StickyListHeaders | se.emilsjolander.stickylistheaders com.emilsjolander.components.stickylistheaders
+ListViewAnimations | com.nhaarman.listviewanimations
+SwipeMenuListView | com.baoyz.swipemenulistview
+AndroidSwipeLayout | com.daimajia.swipe
+SwipeRevealLayout | com.chauthai.swipereveallayout
+SwipeBackLayout | me.imid.swipebacklayout
+Slidr | com.r0adkll.slidr
+ObservableScrollView | com.github.ksoichiro.android.observablescrollview
+OverScroll Decor | me.everything.android.ui.overscroll
+SlidingUpPanel | com.sothree.slidinguppanel
+ExpandableLayout | net.cachapa.expandablelayout com.github.aakira.expandablelayout
+FlexboxLayout | com.google.android.flexbox
+FlowLayout | com.zhy.view.flowlayout org.apmem.tools.layouts com.nex3z.flowlayout
+vlayout | com.alibaba.android.vlayout
+Yoga | com.facebook.yoga libyoga.so
+Litho | com.facebook.litho com.facebook.rendercore
+DivKit | com.yandex.div com.yandex.div2
+Anko | org.jetbrains.anko
+Splitties | splitties
+QMUI | com.qmuiteam.qmui
+XUI | com.xuexiang.xui
+Fluent UI | com.microsoft.fluentui
+Miuix | top.yukonga.miuix
+RikkaX | rikka.core rikka.material rikka.widget rikka.recyclerview rikka.insets rikka.preference rikka.html rikka.layoutinflater rikka.lifecycle
+Material (rey5137) | com.rey.material
+MaterialDesignLibrary | com.gc.materialdesign
+Android-Bootstrap | com.beardedhen.androidbootstrap
+Neumorphism | soup.neumorphism
+Material Dialogs | com.afollestad.materialdialogs
+Sweet Alert Dialog | cn.pedant.SweetAlert com.ontbee.legacyforks.cn.pedant.SweetAlert
+DialogPlus | com.orhanobut.dialogplus
+DialogX | com.kongzue.dialogx com.kongzue.dialog
+XPopup | com.lxj.xpopup
+BasePopup | razerdp
+Sheets | com.maxkeppeler.sheets com.maxkeppeker.sheets
+Balloon | com.skydoves.balloon
+PowerMenu | com.skydoves.powermenu
+PowerSpinner | com.skydoves.powerspinner
+ColorPickerView | com.skydoves.colorpickerview com.github.skydoves.colorpicker
+Color Picker (Jared Rummler) | com.jaredrummler.android.colorpicker
+Color Picker (QuadFlask) | com.flask.colorpicker
+HoloColorPicker | com.larswerkman.holocolorpicker
+AmbilWarna | yuku.ambilwarna
+MaterialDrawer | com.mikepenz.materialdrawer com.mikepenz.materialize
+Android-Iconics | com.mikepenz.iconics
+AboutLibraries | com.mikepenz.aboutlibraries
+Android About Page | mehdi.sakout.aboutpage
+LicensesDialog | de.psdev.licensesdialog
+Iconify | com.joanzapata.iconify com.joanzapata.android.iconify
+Calligraphy | uk.co.chrisjenx.calligraphy io.github.inflationx
+SDP and SSP | com.intuit.sdp com.intuit.ssp
+AndroidAutoSize | me.jessyan.autosize
+AndroidAutoLayout | com.zhy.autolayout
+ImmersionBar | com.gyf.immersionbar com.gyf.barlibrary
+StatusBarUtil | com.jaeger.library
+SystemBarTint | com.readystatesoftware.systembartint
+Insetter | dev.chrisbanes.insetter
+Haze | dev.chrisbanes.haze
+BlurView | eightbitlab.com.blurview
+Blurry | jp.wasabeef.blurry
+Lottie | com.airbnb.lottie
+Rive | app.rive librive-android.so
+SVGAPlayer | com.opensource.svgaplayer
+PAG | org.libpag libpag.so
+Rebound | com.facebook.rebound
+Shimmer | com.facebook.shimmer
+Compose Shimmer | com.valentinilk.shimmer
+AndroidViewAnimations | com.daimajia.androidanimations com.daimajia.easing
+Transitions Everywhere | com.transitionseverywhere
+CircularReveal | io.codetail
+Konfetti | nl.dionsegijn.konfetti
+Material Ripple | com.balysv.materialripple
+KenBurnsView | com.flaviofaria.kenburnsview
+AndroidImageSlider | com.daimajia.slider
+Image Slider (smarteist) | com.smarteist.autoimageslider
+ImageSlideshow | com.denzcoskun.imageslider
+CarouselView | com.synnapps.carouselview
+Banner | com.youth.banner
+BannerViewPager | com.zhpan.bannerview com.zhpan.indicator
+ConvenientBanner | com.bigkoo.convenientbanner
+BGA widgets | cn.bingoogolapple
+CircleIndicator | me.relex.circleindicator
+Dots Indicator | com.tbuonomo.viewpagerdotsindicator
+MagicIndicator | net.lucode.hackware.magicindicator
+PagerSlidingTabStrip | com.astuetz
+SmartTabLayout | com.ogaclejapan.smarttablayout
+FlycoTabLayout | com.flyco.tablayout com.flyco.roundview
+BottomBar | com.roughike.bottombar
+BottomNavigation | com.ashokvarma.bottomnavigation
+AHBottomNavigation | com.aurelhubert.ahbottomnavigation
+BottomNavigationViewEx | com.ittianyu.bottomnavigationviewex
+Meow Bottom Navigation | com.etebarian.meowbottomnavigation
+Chip Navigation Bar | com.ismaeldivita.chipnavigation
+SmoothBottomBar | me.ibrahimsn.lib
+FloatingActionButton (Clans) | com.github.clans.fab
+FloatingActionButton (Futuresimple) | com.getbase.floatingactionbutton
+FloatingActionButton (Melnykov) | com.melnykov.fab
+Speed Dial | com.leinardi.android.speeddial
+BoomMenu | com.nightonke.boommenu
+FancyButtons | mehdi.sakout.fancybuttons
+SwitchButton | com.kyleduo.switchbutton com.suke.widget
+AVLoadingIndicatorView | com.wang.avi
+SpinKit | com.github.ybq.android.spinkit
+Spots Dialog | dmax.dialog
+KProgressHUD | com.kaopiz.kprogresshud
+MaterialProgressBar | me.zhanghai.android.materialprogressbar
+Material-ish Progress | com.pnikosis.materialishprogress
+SmoothProgressBar | fr.castorflex.android
+NumberProgressBar | com.daimajia.numberprogressbar
+CircularProgressBar | com.mikhaellopez.circularprogressbar
+CircleProgress | com.github.lzyzsd.circleprogress
+RoundCornerProgressBar | com.akexorcist.roundcornerprogressbar
+MaterialRatingBar | me.zhanghai.android.materialratingbar
+DiscreteSeekBar | org.adw.library.widgets.discreteseekbar
+IndicatorSeekBar | com.warkiz.widget
+MaterialEditText | com.rengwuxian.materialedittext
+MaterialSearchView | com.miguelcatalan.materialsearchview
+MaterialSearchBar | com.mancj.materialsearchbar
+Floating Search View | com.arlib.floatingsearchview
+Material Spinner | com.jaredrummler.materialspinner
+Nice Spinner | org.angmarch.views
+SearchableSpinner | com.toptoche.searchablespinnerlibrary
+Country Code Picker | com.hbb20
+PinView | com.chaos.view
+Input Mask | com.redmadrobot.inputmask
+Saripaar | com.mobsandgeeks.saripaar
+Material DateTime Picker | com.wdullaer.materialdatetimepicker
+Material CalendarView | com.prolificinteractive.materialcalendarview
+Calendar (Kizitonwose) | com.kizitonwose.calendar com.kizitonwose.calendarview
+CalendarView (Haibin) | com.haibin.calendarview
+CompactCalendarView | com.github.sundeepk.compactcalendarview
+Caldroid | com.roomorama.caldroid com.caldroid
+TimesSquare | com.squareup.timessquare
+Android-PickerView | com.bigkoo.pickerview com.contrarywind
+android-wheel | kankan.wheel
+NumberPicker | com.shawnlin.numberpicker
+Toasty | es.dmoral.toasty
+Toaster | com.hjq.toast
+FancyToast | com.shashank.sony.fancytoastlib
+StyleableToast | com.muddzdev.styleabletoast com.muddzdev.styleabletoastlibrary io.github.muddz.styleabletoast
+Crouton | de.keyboardsurfer.android.widget.crouton
+Alerter | com.tapadoo.alerter
+AppIntro | com.github.appintro com.github.paolorotolo.appintro
+Material Intro | com.heinrichreimersoftware.materialintro
+TapTargetView | com.getkeepsafe.taptargetview
+Material Tap Target Prompt | uk.co.samuelwall.materialtaptargetprompt
+ShowcaseView | com.github.amlcurran.showcaseview
+MaterialShowcaseView | uk.co.deanwild.materialshowcaseview
+ShortcutBadger | me.leolin.shortcutbadger
+BadgeView | q.rorbin.badgeview
+TextDrawable | com.amulyakhare.textdrawable
+AutoFitTextView | me.grantland.widget
+HtmlTextView | org.sufficientlysecure.htmltextview
+RichEditor | jp.wasabeef.richeditor
+Sora Editor | io.github.rosemoe.sora
+Emoji (vanniktech) | com.vanniktech.emoji
+Signature Pad | com.github.gcacace.signaturepad
+KeyboardVisibilityEvent | net.yslibrary.android.keyboardvisibilityevent
+EasyFloat | com.lzf.easyfloat
+Reorderable | sh.calvin.reorderable org.burnoutcrew.reorderable
+MaterialKolor | com.materialkolor
+Compose Icons | compose.icons
+MPAndroidChart | com.github.mikephil.charting
+AChartEngine | org.achartengine
+GraphView | com.jjoe64.graphview
+HelloCharts | lecho.lib.hellocharts
+Androidplot | com.androidplot
+AnyChart | com.anychart
+Vico | com.patrykandpatrick.vico
+EazeGraph | org.eazegraph.lib
+AAChartCore | com.github.aachartmodel
+AgentWeb | com.just.agentweb
+JsBridge | com.github.lzyzsd.jsbridge
+AdvancedWebView | im.delight.android.webview
+`,
+  images: `
+Glide | com.bumptech.glide
+Glide Transformations | jp.wasabeef.glide
+Picasso | com.squareup.picasso com.squareup.picasso3 com.jakewharton.picasso
+Picasso Transformations | jp.wasabeef.picasso
+Coil | coil coil3
+Fresco | com.facebook.fresco com.facebook.imagepipeline com.facebook.imagepipelinebase com.facebook.drawee com.facebook.imageformat com.facebook.imageutils +com.facebook.common +com.facebook.cache +com.facebook.datasource +com.facebook.binaryresource +com.facebook.animated +com.facebook.webpsupport +com.facebook.widget.text +com.facebook.callercontext +com.facebook.drawable +com.facebook.memory +com.facebook.middleware +com.facebook.nativefilters +com.facebook.nativeimagetranscoder libimagepipeline.so libnative-imagetranscoder.so libnative-filters.so libgifimage.so libstatic-webp.so libwebpimage.so
+Universal Image Loader | com.nostra13.universalimageloader
+Landscapist | com.skydoves.landscapist
+Sketch | com.github.panpf.sketch me.panpf.sketch
+Kamel | io.kamel
+PhotoView | uk.co.senab.photoview com.github.chrisbanes.photoview
+Subsampling Scale Image View | com.davemorrissey.labs.subscaleview
+TouchImageView | com.ortiz.touchview
+ImageViewZoom | it.sephiroth.android.library.imagezoom
+Telephoto | me.saket.telephoto
+CircleImageView | de.hdodenhof.circleimageview
+CircularImageView | com.mikhaellopez.circularimageview
+RoundedImageView | com.makeramen.roundedimageview
+Shape Image View | com.github.siyamed.shapeimageview
+android-gif-drawable | pl.droidsonroids.gif libpl_droidsonroids_gif*.so
+APNG4Android | com.github.penfeizhou.animation
+libavif | org.aomedia.avif libavif_android.so
+AndroidSVG | com.caverock.androidsvg
+uCrop | com.yalantis.ucrop libucrop.so
+Android Image Cropper | com.theartofdev.edmodo.cropper com.canhub.cropper
+android-crop | com.soundcloud.android.crop
+Matisse | com.zhihu.matisse
+PictureSelector | com.luck.picture
+ImagePicker (Dhaval) | com.github.dhaval2404.imagepicker
+Image Picker (Esa Firmansyah) | com.esafirm.imagepicker
+EasyImage | pl.aprilapps.easyphotopicker
+Compressor | id.zelory.compressor
+Luban | top.zibin.luban
+GPUImage | jp.co.cyberagent.android.gpuimage libgpuimage-library.so
+PhotoEditor | ja.burhanrashid52.photoeditor
+metadata-extractor | com.drew
+Adobe XMPCore | com.adobe.xmp com.adobe.internal.xmp
+Cloudinary | com.cloudinary
+Giphy | com.giphy.sdk
+libjpeg-turbo | libturbojpeg.so libjpeg-turbo.so
+libwebp | libwebp.so libwebpdemux.so libwebpmux.so libsharpyuv.so
+libyuv | libyuv.so
+`,
+  media: `
+ExoPlayer | com.google.android.exoplayer2 com.google.android.exoplayer
+ijkplayer | tv.danmaku.ijk libijk*.so
+LibVLC | org.videolan.libvlc libvlc.so libvlcjni.so
+mpv | dev.jdtech.mpv libmpv.so
+Vitamio | io.vov.vitamio libvinit.so
+GSYVideoPlayer | com.shuyu.gsyvideoplayer
+JiaoZiVideoPlayer | cn.jzvd fm.jiecao.jcvideoplayer_lib
+DKVideoPlayer | xyz.doikki.videoplayer com.dueeeke.videoplayer
+DanmakuFlameMaster | master.flame.danmaku
+AndroidVideoCache | com.danikula.videocache
+YouTube Android Player API | com.google.android.youtube.player
+android-youtube-player | com.pierfrancescosoffritti.androidyoutubeplayer
+NewPipe Extractor | org.schabi.newpipe.extractor
+youtubedl-android | com.yausername
+Brightcove | com.brightcove
+JW Player | com.jwplayer com.longtailvideo.jwplayer
+Bitmovin | com.bitmovin
+Amazon IVS | com.amazonaws.ivs
+Spotify SDK | com.spotify.sdk.android com.spotify.android.appremote com.spotify.protocol
+Aliyun Player | com.aliyun.player com.cicada.player libsaasCorePlayer.so libalivcffmpeg.so
+Tencent LiteAV | com.tencent.liteav com.tencent.rtmp com.tencent.trtc com.tencent.ugc libliteavsdk.so libtxffmpeg.so libtxsoundtouch.so
+FFmpeg | libavcodec*.so libavformat*.so libavutil*.so libavfilter*.so libavdevice*.so libswscale*.so libswresample*.so libffmpeg.so
+FFmpegKit | com.arthenica libffmpegkit*.so libmobileffmpeg*.so
+FFmpegMediaMetadataRetriever | wseemann.media libffmpeg_mediametadataretriever_jni.so
+GStreamer | org.freedesktop.gstreamer libgstreamer_android.so
+mp4parser | com.coremedia.iso com.googlecode.mp4parser org.mp4parser com.mp4parser
+JCodec | org.jcodec
+Transcoder | com.otaliastudios.transcoder
+RootEncoder | com.pedro.encoder com.pedro.rtmp com.pedro.rtsp com.pedro.rtplibrary com.pedro.library
+Jaudiotagger | org.jaudiotagger
+mp3agic | com.mpatric.mp3agic
+JLayer | javazoom.jl
+TarsosDSP | be.tarsos.dsp
+Oboe | liboboe.so
+LAME | libmp3lame.so
+Opus | libopus.so
+BASS | com.un4seen.bass libbass*.so
+CameraView | com.otaliastudios.cameraview
+CameraKit | com.camerakit com.wonderkiln.camerakit
+Fotoapparat | io.fotoapparat
+UVCCamera | com.serenegiant libUVCCamera.so
+`,
+};
