@@ -27,6 +27,9 @@ export interface Claim {
   deep: boolean;
 }
 
+/** The namespace that holds a class or another namespace. At the top it is empty. */
+export const parentOf = (name: string): string => name.slice(0, Math.max(0, name.lastIndexOf('.')));
+
 /** Names that are given whole, or by how they begin. */
 class NamePatterns {
   private readonly whole = new Map<string, Library>();
@@ -55,12 +58,25 @@ export class LibraryTable {
   /** How the names of the artifacts with no group begin, such as `play-` and `billing.`. */
   readonly clientWords = new Set<string>();
 
+  private above: Set<string> | undefined;
+
   constructor(subjects: LibraryLines[]) {
     for (const subject of subjects) {
       for (const [kind, lines] of Object.entries(subject)) {
         for (const line of lines.trim().split('\n')) this.addLine(line, kind as LibraryKind);
       }
     }
+  }
+
+  /** Whether libraries lie below this namespace, as with `com.google`. Such a one is nobody's own. */
+  isShared(path: string): boolean {
+    if (!this.above) {
+      this.above = new Set();
+      for (const prefix of this.claims.keys()) {
+        for (let at = parentOf(prefix); at !== '' && !this.above.has(at); at = parentOf(at)) this.above.add(at);
+      }
+    }
+    return this.above.has(path);
   }
 
   private addLine(line: string, kind: LibraryKind): void {

@@ -1,13 +1,25 @@
 import type { LibraryLines } from '../kinds';
 
-// AndroidX still ships a few classes under android.support, so those namespaces prove neither library.
+// AndroidX still ships a few classes under android.support, Play services a few under com.google.firebase, and
+// Firebase's parts each other's interfaces. So those namespaces prove nothing, and go to the first library found.
 export const ANDROID: LibraryLines = {
+  cloud: `
+Firebase | +com.google.firebase com.google.firebase.components com.google.firebase.provider com.google.firebase.encoders com.google.firebase.analytics.connector com.google.firebase.database.collection com.google.firebase.remoteconfig.interop :firebase-* :protolite-well-known-types libFirebaseCpp*.so
+Firebase > Installations | com.google.firebase.installations com.google.firebase.iid :firebase-installations* :firebase-iid*
+Firebase > Storage | com.google.firebase.storage :firebase-storage*
+Firebase > Remote Config | com.google.firebase.remoteconfig com.google.firebase.abt com.google.android.gms.internal.firebase_remote_config :firebase-config :firebase-config-ktx :firebase-abt
+Firebase > Functions | com.google.firebase.functions :firebase-functions*
+Firebase > Dynamic Links | com.google.firebase.dynamiclinks :firebase-dynamic-links*
+Firebase > App Check | +com.google.firebase.appcheck com.google.firebase.appcheck.internal com.google.firebase.appcheck.playintegrity :firebase-appcheck :firebase-appcheck-playintegrity
+Firebase > Sessions | com.google.firebase.sessions :firebase-sessions
+Firebase > App Indexing | com.google.firebase.appindexing com.google.android.gms.internal.icing :firebase-appindexing
+FirebaseUI | com.firebase.ui
+Google Play services > Drive | com.google.android.gms.drive com.google.android.gms.internal.drive :play-services-drive
+`,
   platform: `
-Android Support Library | +android.support com.android.support:*
+Android Support Library | android.support com.android.support:*
 Android Support Library > v4 | android.support.v4.view android.support.v4.content android.support.v4.util android.support.v4.widget android.support.v4.text android.support.compat android.support.coreui android.support.coreutils android.support.fragment android.support.mediacompat +android.support.v4 +android.support.v4.media com.android.support:support-*
-Android Support Library > AppCompat | android.support.v7 com.android.support:appcompat-v7
-Android Support Library > CardView | android.support.v7.cardview com.android.support:cardview-v7
-Android Support Library > RecyclerView | android.support.v7.recyclerview com.android.support:recyclerview-v7
+Android Support Library > v7 | android.support.v7 com.android.support:appcompat-v7 com.android.support:cardview-v7 com.android.support:recyclerview-v7
 Android Support Library > Preference | android.support.v7.preference android.support.v14.preference com.android.support:preference*
 Android Support Library > v13 | android.support.v13 com.android.support:support-v13
 Android Support Library > Leanback | android.support.v17 com.android.support:leanback-v17
@@ -25,9 +37,10 @@ Architecture Components > Room | android.arch.persistence
 Architecture Components > Paging | android.arch.paging
 Data Binding | android.databinding +com.android.databinding
 Wearable Support Library | android.support.wearable com.google.android.wearable
-AndroidX | androidx +android.support
+AndroidX | androidx
 AndroidX > Activity | androidx.activity
 AndroidX > Annotation | androidx.annotation
+AndroidX > Annotation Experimental | androidx.annotation.experimental androidx.annotation:annotation-experimental
 AndroidX > AppCompat | androidx.appcompat
 AndroidX > AppSearch | androidx.appsearch
 AndroidX > Arch Core | androidx.arch.core
@@ -100,7 +113,7 @@ AndroidX > Window | androidx.window
 AndroidX > WorkManager | androidx.work
 RenderScript Support | libRSSupport.so librsjni.so
 Google Play services | com.google.android.gms :play-services-*
-Google Play services > Base | com.google.android.gms.common com.google.android.gms.base com.google.android.gms.dynamic com.google.android.gms.dynamite com.google.android.gms.signin com.google.android.gms.internal.base com.google.android.gms.internal.common :play-services-base :play-services-basement
+Google Play services > Base | com.google.android.gms.common com.google.android.gms.base com.google.android.gms.dynamic com.google.android.gms.dynamite com.google.android.gms.signin com.google.android.gms.internal.base com.google.android.gms.internal.common com.google.android.gms.auth.api.signin =com.google.firebase :play-services-base :play-services-basement
 Google Play services > Tasks | com.google.android.gms.tasks :play-services-tasks
 Google Play services > Advertising ID | com.google.android.gms.ads.identifier com.google.android.gms.ads_identifier com.google.android.gms.internal.ads_identifier :play-services-ads-identifier
 Google Play services > App Set ID | com.google.android.gms.appset com.google.android.gms.internal.appset :play-services-appset
@@ -118,6 +131,7 @@ Google Play APK Expansion | com.google.android.vending.expansion com.android.ven
 Google Data Transport | com.google.android.datatransport :transport-*
 Google User Messaging Platform | com.google.android.ump com.google.android.gms.internal.consent_sdk com.google.ads.consent :user-messaging-platform
 Android Browser Helper | com.google.androidbrowserhelper
+Android API stubs and interfaces | android.accessibilityservice android.accounts android.adservices android.animation android.app android.appwidget android.bluetooth android.companion android.content android.credentials android.crypto android.database android.graphics android.hardware android.health android.icu android.location android.media android.net android.nfc android.opengl android.os android.print android.provider android.ranging android.se android.security android.service android.speech android.system android.telecom android.telephony android.text android.transition android.util android.view android.webkit android.widget android.window com.android.internal dalvik.annotation dalvik.system
 Instant Run | com.android.tools.fd com.android.tools.ir
 Huawei Mobile Services | com.huawei.hms com.huawei.hmf com.huawei.secure.android +com.huawei.hianalytics +com.huawei.updatesdk +com.huawei.android.hms +com.huawei.appmarket
 Huawei AppGallery Connect | com.huawei.agconnect
@@ -128,18 +142,17 @@ Shizuku | rikka.shizuku moe.shizuku rikka.sui
 Xposed API | de.robv.android.xposed io.github.libxposed
 `,
   language: `
-Kotlin | kotlin
-Kotlin > Reflection | kotlin.reflect.jvm
-Kotlin > Coroutines | kotlinx.coroutines _COROUTINE org.jetbrains.kotlinx:kotlinx-coroutines*
-Kotlin > Serialization | kotlinx.serialization
-Kotlin > DateTime | kotlinx.datetime
-Kotlin > Immutable Collections | kotlinx.collections.immutable
-Kotlin > AtomicFU | kotlinx.atomicfu
-Kotlin > IO | kotlinx.io
-Kotlin > HTML | kotlinx.html
-Kotlin > Metadata | kotlinx.metadata kotlin.metadata
-Kotlin > Parcelize and Android Extensions | kotlinx.parcelize kotlinx.android
-Core library desugaring | j$
+Kotlin | kotlin org.jetbrains.kotlin:*
+Kotlin Coroutines | kotlinx.coroutines _COROUTINE org.jetbrains.kotlinx:kotlinx-coroutines*
+Kotlin Serialization | kotlinx.serialization
+Kotlin DateTime | kotlinx.datetime
+Kotlin Immutable Collections | kotlinx.collections.immutable
+Kotlin AtomicFU | kotlinx.atomicfu
+Kotlin IO | kotlinx.io
+Kotlin HTML | kotlinx.html
+Kotlin Metadata | kotlinx.metadata kotlin.metadata
+Kotlin Parcelize and Android Extensions | kotlinx.parcelize kotlinx.android
+Core library desugaring | j$ +java.util +java.time +java.nio
 D8 and R8 helpers | com.android.tools.r8
 Desugar runtime | com.google.devtools.build.android.desugar
 streamsupport | java8 java9
@@ -167,7 +180,7 @@ JNA | com.sun.jna libjnidispatch.so
 JavaCPP | org.bytedeco
 `,
   interface: `
-Material Components | com.google.android.material
+Material Components | com.google.android.material android.support.design:material
 Jetpack Compose | androidx.compose
 Jetpack Compose > Runtime | androidx.compose.runtime
 Jetpack Compose > UI | androidx.compose.ui
@@ -195,19 +208,6 @@ AndroidX > DataStore | androidx.datastore libdatastore_shared_counter.so
 Firebase > Realtime Database | com.google.firebase.database com.google.android.gms.internal.firebase_database com.firebase.client +com.firebase.tubesock :firebase-database :firebase-database-ktx :firebase-database-connection
 Firebase > Firestore | com.google.firebase.firestore com.google.firestore +com.google.cloud.datastore :firebase-firestore*
 `,
-  cloud: `
-Firebase | com.google.firebase com.google.firebase.analytics.connector com.google.firebase.database.collection :firebase-* :protolite-well-known-types libFirebaseCpp*.so
-Firebase > Installations | com.google.firebase.installations com.google.firebase.iid :firebase-installations* :firebase-iid*
-Firebase > Storage | com.google.firebase.storage :firebase-storage*
-Firebase > Remote Config | com.google.firebase.remoteconfig com.google.firebase.abt com.google.android.gms.internal.firebase_remote_config :firebase-config* :firebase-abt
-Firebase > Functions | com.google.firebase.functions :firebase-functions*
-Firebase > Dynamic Links | com.google.firebase.dynamiclinks :firebase-dynamic-links*
-Firebase > App Check | com.google.firebase.appcheck :firebase-appcheck*
-Firebase > Sessions | com.google.firebase.sessions :firebase-sessions
-Firebase > App Indexing | com.google.firebase.appindexing com.google.android.gms.internal.icing :firebase-appindexing
-FirebaseUI | com.firebase.ui
-Google Play services > Drive | com.google.android.gms.drive com.google.android.gms.internal.drive :play-services-drive
-`,
   push: `
 Firebase > Cloud Messaging | com.google.firebase.messaging com.google.android.gms.internal.firebase_messaging :firebase-messaging*
 Firebase > In-App Messaging | com.google.firebase.inappmessaging com.google.internal.firebase.inappmessaging :firebase-inappmessaging*
@@ -215,8 +215,8 @@ Google Play services > Cloud Messaging | com.google.android.gms.gcm com.google.a
 Huawei Mobile Services > Push | com.huawei.hms.push com.huawei.hms.support.api.push com.huawei.android.pushagent
 `,
   accounts: `
-Firebase > Authentication | com.google.firebase.auth com.google.android.gms.internal.firebase_auth com.google.android.gms.internal.firebase-auth-api :firebase-auth :firebase-auth-ktx
-Google Play services > Auth | com.google.android.gms.auth com.google.android.gms.internal.auth com.google.android.gms.internal.auth-api com.google.android.gms.internal.auth-api-phone :play-services-auth*
+Firebase > Authentication | +com.google.firebase.auth com.google.firebase.auth.api com.google.android.gms.internal.firebase_auth com.google.android.gms.internal.firebase-auth-api :firebase-auth :firebase-auth-ktx
+Google Play services > Auth | com.google.android.gms.auth +com.google.android.gms.auth.api.signin com.google.android.gms.internal.auth com.google.android.gms.internal.auth-api com.google.android.gms.internal.auth-api-phone :play-services-auth*
 Google Play services > FIDO | com.google.android.gms.fido com.google.android.gms.internal.fido :play-services-fido
 Google Play services > Google+ | com.google.android.gms.plus :play-services-plus
 Sign in with Google | com.google.android.libraries.identity.googleid :googleid
@@ -224,7 +224,7 @@ Sign in with Google | com.google.android.libraries.identity.googleid :googleid
   maps: `
 Google Play services > Maps | com.google.android.gms.maps com.google.android.gms.internal.maps :play-services-maps
 Google Play services > Location | com.google.android.gms.location com.google.android.gms.internal.location :play-services-location
-Google Play services > Places | com.google.android.gms.location.places com.google.android.gms.internal.places :play-services-places*
+Google Play services > Places | +com.google.android.gms.location.places com.google.android.gms.location.places.ui com.google.android.gms.internal.places :play-services-places
 Google Places | com.google.android.libraries.places :places
 Google Maps Utilities and Compose | com.google.maps.android
 `,

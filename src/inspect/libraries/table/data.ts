@@ -106,9 +106,9 @@ Jaxen | org.jaxen
 Apache Xerces | org.apache.xerces +org.apache.xml.serialize +org.apache.html.dom +org.apache.wml
 Apache Xalan | org.apache.xalan org.apache.xpath +org.apache.xml.dtm +org.apache.xml.utils +org.apache.xml.serializer
 Apache XMLBeans | org.apache.xmlbeans
-Woodstox and StAX | com.ctc.wstx org.codehaus.stax2 com.fasterxml.aalto com.bea.xml.stream javax.xml.stream
+Woodstox and StAX | com.ctc.wstx org.codehaus.stax2 com.fasterxml.aalto com.bea.xml.stream +javax.xml.stream
 JAXB | javax.xml.bind jakarta.xml.bind com.sun.xml.bind
-XML APIs | org.w3c.dom org.xml.sax javax.xml
+XML APIs | org.w3c.dom org.xml.sax javax.xml org.apache.xmlcommons
 PsychoPath XPath | org.eclipse.wst.xml.xpath2
 jsoup | org.jsoup
 Ksoup | com.fleeksoft.ksoup
@@ -203,6 +203,9 @@ OpenPGP API | org.openintents.openpgp
 Nimbus JOSE and OAuth | com.nimbusds
 JJWT | io.jsonwebtoken
 jose4j | org.jose4j
+Google Play automatic protection | com.pairip libpairipcore.so
+StringFog | com.github.megatronking.stringfog
+Paranoid | io.michaelrocks.paranoid org.lsposed.lsparanoid
 RootBeer | com.scottyab.rootbeer libtoolChecker.so libtool-checker.so
 AESCrypt | com.scottyab.aescrypt
 freeRASP | com.aheaditec.talsec com.aheaditec.talsec_security

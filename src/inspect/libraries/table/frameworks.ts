@@ -156,9 +156,6 @@ APKProtect | libAPKProtect.so
 DexProtector | libdexprotector*.so
 AppSealing | com.inka.appsealing libcovault-appsec.so
 LIAPP | com.lockincomp.liapp
-Google Play automatic protection | com.pairip libpairipcore.so
 dpt-shell | com.luoyesiqiu.shell com.luoye.dpt libdpt.so
-StringFog | com.github.megatronking.stringfog
-Paranoid | io.michaelrocks.paranoid org.lsposed.lsparanoid
 `,
 };

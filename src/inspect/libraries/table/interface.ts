@@ -274,6 +274,7 @@ JW Player | com.jwplayer com.longtailvideo.jwplayer
 Bitmovin | com.bitmovin
 Amazon IVS | com.amazonaws.ivs
 Spotify SDK | com.spotify.sdk.android com.spotify.android.appremote com.spotify.protocol
+Spotify Web API (kaaes) | kaaes.spotify.webapi +com.spotify.webapi
 Aliyun Player | com.aliyun.player com.cicada.player libsaasCorePlayer.so libalivcffmpeg.so
 Tencent LiteAV | com.tencent.liteav com.tencent.rtmp com.tencent.trtc com.tencent.ugc libliteavsdk.so libtxffmpeg.so libtxsoundtouch.so
 FFmpeg | libavcodec*.so libavformat*.so libavutil*.so libavfilter*.so libavdevice*.so libswscale*.so libswresample*.so libffmpeg.so

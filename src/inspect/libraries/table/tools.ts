@@ -138,7 +138,7 @@ FindBugs annotations | edu.umd.cs.findbugs
 JCIP annotations | net.jcip.annotations
 Google Auto | com.google.auto autovalue.shaded
 Infer annotations | com.facebook.infer.annotation com.facebook.proguard.annotations
-Android annotations | android.annotation com.google.android.annotations
+Android annotations | android.annotation com.google.android.annotations com.google.android.apps.common.proguard
 Lombok | lombok
 Bean Validation | javax.validation jakarta.validation
 Swagger annotations | io.swagger.annotations io.swagger.v3.oas.annotations

@@ -1,0 +1,47 @@
+import { libraryTable, parentOf, type Claim, type Library } from './libraryTable';
+
+export const OWN = 'own';
+
+/** Says whose a namespace is. Callers first show it all that there is, since some claims hold only once proved. */
+export class Attribution {
+  private readonly table = libraryTable();
+  private readonly own: Set<string>;
+  private readonly proved = new Set<string>();
+  private readonly nearestAbove = new Map<string, string>();
+
+  constructor(ownNamespaces: string[]) {
+    this.own = new Set(ownNamespaces);
+  }
+
+  /** The longest prefix of a namespace that the app or any library claims. Empty where there is none. */
+  prefixOf(path: string): string {
+    if (path === '' || this.table.claims.has(path) || this.own.has(path)) return path;
+    const parent = parentOf(path);
+    let prefix = this.nearestAbove.get(parent);
+    if (prefix === undefined) this.nearestAbove.set(parent, (prefix = this.prefixOf(parent)));
+    return prefix;
+  }
+
+  prove({ name, family }: Library): void {
+    this.proved.add(name);
+    if (family) this.proved.add(family);
+  }
+
+  /** Notes that there is code under a prefix. */
+  see(prefix: string): void {
+    const claim = this.own.has(prefix) ? undefined : this.table.claims.get(prefix)?.find(({ proves }) => proves);
+    if (claim) this.prove(claim.library);
+  }
+
+  /** The owner of a prefix's own classes, or with `below` of those in the namespaces under it. */
+  ownerOf(prefix: string, below: boolean): Claim | { library: typeof OWN; prefix: string } | null {
+    if (prefix === '') return null;
+    if (this.own.has(prefix)) return { library: OWN, prefix };
+    const claims = this.table.claims.get(prefix)?.filter(({ deep }) => deep || !below) ?? [];
+    return (
+      claims.find(({ proves, library }) => !proves && this.proved.has(library.name)) ??
+      claims.find(({ proves }) => proves) ??
+      this.ownerOf(this.prefixOf(parentOf(prefix)), true)
+    );
+  }
+}
