@@ -1,3 +1,4 @@
+import { describeAside } from './BundleWords';
 import type { BundleItem } from './inspect/model';
 import { formatSize } from './inspect/text';
 import { openInnerApk } from './Opening';
@@ -11,16 +12,22 @@ const NO_ITEMS: BundleItem[] = [];
 export function BundleContents({ navigation }: ScreenProps<'BundleContents'>) {
   const { opened, report, packageId } = usePackage();
 
-  function renderItem({ path, entry, role, splitName, sizeBytes, note, waiting }: BundleItem) {
+  function renderItem({ entry, role, splitName, aside }: BundleItem) {
     const isObb = role === 'obb';
     return (
       <Row
         opens
-        title={path}
+        title={entry.path}
         tone="accent"
-        value={formatSize(sizeBytes)}
-        details={[splitName && `Split name: ${splitName}`, note, isObb && 'Expansion data. Tap to extract it.']}
-        pills={[!waiting && { text: isObb ? 'OBB' : role, tone: role === 'base' ? 'accent' : 'neutral' }]}
+        value={formatSize(entry.sizeBytes)}
+        details={[
+          splitName && `Split name: ${splitName}`,
+          aside && describeAside(aside),
+          isObb && 'Expansion data. Tap to extract it.',
+        ]}
+        pills={[
+          aside?.why !== 'waiting' && { text: isObb ? 'OBB' : role, tone: role === 'base' ? 'accent' : 'neutral' },
+        ]}
         onPress={() =>
           isObb ? navigation.navigate('Extract', { packageId, entries: [entry.index] }) : openInnerApk(opened, entry)
         }

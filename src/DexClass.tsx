@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import { describeDuplicate } from './DexDuplicates';
-import { placeOf } from './DexFileFlags';
+import { describeNotLoaded, placeOf } from './DexFileFlags';
 import { IndexProgress, RENAMED_HINT, UnindexedFiles, useIndexing, type Indexing } from './DexIndexing';
 import { DexMemberRow } from './DexMemberRow';
 import { EmptyState } from './ui/EmptyState';
@@ -61,7 +61,9 @@ function ClassHeader({ row, contents }: { row: ClassRow; contents: ClassContents
         </View>
       </View>
       {duplicate && <Callout caution text={`More than one DEX file defines this class. ${duplicate.explanation}`} />}
-      {row.file.notLoaded && <Callout caution text={`Its file is not loaded. ${row.file.notLoaded}`} />}
+      {row.file.notLoaded && (
+        <Callout caution text={`Its file is not loaded. ${describeNotLoaded(row.file.notLoaded)}`} />
+      )}
       <Facts
         facts={[
           { label: 'Source file', value: contents.sourceFile || 'Not recorded' },

@@ -1,17 +1,17 @@
 import { useEffect, useMemo } from 'react';
 import { Bar } from './ui/Bar';
 import { Callout } from './ui/Callout';
-import { flagsOf } from './DexFileFlags';
+import { androidNeededFor, flagsOf } from './DexFileFlags';
 import { IndexProgress, useIndexing } from './DexIndexing';
 import { DexSectionsBar } from './DexSectionsBar';
 import { EmptyState } from './ui/EmptyState';
 import { Facts } from './ui/Facts';
 import { Figures } from './ui/Figures';
-import type { DexTableName } from './formats/dex/dexHeader';
+import type { DexHeader, DexTableName } from './formats/dex/dexHeader';
 import type { CompilerMarker } from './formats/dex/dexMarkers';
 import { STORED } from './formats/zip/zipDirectory';
 import { useLoaded } from './ui/Hooks';
-import { androidNeededFor, fullestCount, REFERENCE_LIMIT, totalCount } from './inspect/dex/dexFiles';
+import { fullestCount, REFERENCE_LIMIT, totalCount } from './inspect/dex/dexFiles';
 import type { DexIndex, DexSummary } from './inspect/dex/dexIndex';
 import type { DexFile } from './inspect/model';
 import { formatCount, formatShare, formatSize, sentence } from './inspect/text';
@@ -26,23 +26,23 @@ const describeMarker = ({ tool, version, mode, minApi }: CompilerMarker) =>
 
 function LimitRow({
   title,
-  file,
+  headers,
   table,
   defined,
 }: {
   title: string;
-  file: DexFile;
+  headers: DexHeader[];
   table: DexTableName;
   defined: string | null;
 }) {
-  const fullest = fullestCount(file.headers, table);
-  const where = file.headers.length > 1 ? ' in the fullest DEX' : '';
+  const fullest = fullestCount(headers, table);
+  const where = headers.length > 1 ? ' in the fullest DEX' : '';
   const room = fullest <= REFERENCE_LIMIT ? `, ${formatCount(REFERENCE_LIMIT - fullest)} left` : '';
   const share = `${formatShare(fullest, REFERENCE_LIMIT)} of limit${where}${room}`;
   return (
     <Row
       title={title}
-      value={`${formatCount(totalCount(file.headers, table))} referenced`}
+      value={`${formatCount(totalCount(headers, table))} referenced`}
       details={[defined ? `${defined} · ${share}` : share]}
     >
       <Bar share={fullest / REFERENCE_LIMIT} tone="neutral" />
@@ -79,7 +79,7 @@ function Build({ index, file, summary }: { index: DexIndex; file: DexFile; summa
   const { markers, sections } = summary;
   return (
     <>
-      <SectionTitle title="Where the bytes go" value={`${formatCount(file.sizeBytes)} bytes`} />
+      <SectionTitle title="Where the bytes go" value={`${formatCount(file.entry.sizeBytes)} bytes`} />
       {sections ? <DexSectionsBar sections={sections} /> : <Callout caution text="Its section map is damaged." />}
       <SectionTitle title="Build" />
       <Row
@@ -99,7 +99,7 @@ function Build({ index, file, summary }: { index: DexIndex; file: DexFile; summa
 export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
   const { report, packageId } = usePackage();
   const { index, results } = useIndexing();
-  const file = report.dexFiles.find(({ id }) => id === route.params.fileId);
+  const file = report.dexFiles.found.find(({ id }) => id === route.params.fileId);
   useEffect(() => file && index?.prefer(file), [index, file]);
   if (!file) {
     return (
@@ -113,17 +113,18 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
     );
   }
 
-  const { headers, version, entry, inner } = file;
+  const { version, entry, apk } = file;
+  const headers = file.headers.value ?? [];
   const result = results.get(file.id);
   const summary = result?.summary;
   const defined = (count: number | undefined) => (count === undefined ? null : `${formatCount(count)} defined`);
   const count = (table: DexTableName) => formatCount(totalCount(headers, table));
   return (
-    <PackageScreen title={file.name} {...(inner && { subtitle: inner.entry.path })}>
+    <PackageScreen title={entry.path} {...(apk && { subtitle: apk.path })}>
       <Page>
         <Figures
           figures={[
-            { label: 'Size', value: formatSize(file.sizeBytes) },
+            { label: 'Size', value: formatSize(file.entry.sizeBytes) },
             {
               label: 'Compressed',
               value: formatSize(entry.compressedBytes),
@@ -138,7 +139,7 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
         {headers.length > 1 && (
           <Callout text={`A container of ${headers.length} DEX files. The counts are their totals.`} />
         )}
-        {!file.fault && !result?.fault && (
+        {headers.length > 0 && !result?.fault && (
           <Row
             opens
             icon="apartment"
@@ -150,9 +151,9 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
         {headers.length > 0 && (
           <>
             <SectionTitle title="Against the limit" value="65,536 of each" />
-            <LimitRow title="Methods" file={file} table="methods" defined={defined(summary?.definedMethods)} />
-            <LimitRow title="Fields" file={file} table="fields" defined={defined(summary?.definedFields)} />
-            <LimitRow title="Types" file={file} table="types" defined={defined(totalCount(headers, 'classes'))} />
+            <LimitRow title="Methods" headers={headers} table="methods" defined={defined(summary?.definedMethods)} />
+            <LimitRow title="Fields" headers={headers} table="fields" defined={defined(summary?.definedFields)} />
+            <LimitRow title="Types" headers={headers} table="types" defined={defined(totalCount(headers, 'classes'))} />
             <Facts
               facts={[
                 { label: 'Classes', value: count('classes') },

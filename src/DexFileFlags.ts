@@ -1,6 +1,7 @@
-import { versionProblem } from './inspect/dex/dexFiles';
+import { androidRelease } from './AndroidWords';
+import { API_LEVEL_OF_VERSION, versionProblem } from './inspect/dex/dexFiles';
 import type { DexResult } from './inspect/dex/dexIndex';
-import type { DexFile, PackageReport } from './inspect/model';
+import type { DexFile, NotLoaded, PackageReport } from './inspect/model';
 import { sentence } from './inspect/text';
 import type { PillSpec } from './ui/Pill';
 
@@ -9,17 +10,40 @@ export interface DexFileFlag extends PillSpec {
   explanation: string;
 }
 
+export function describeNotLoaded(notLoaded: NotLoaded): string {
+  switch (notLoaded.why) {
+    case 'gap':
+      return `Android stops at the first gap in the numbering, and ${notLoaded.missing} is missing.`;
+    case 'sameName':
+      return 'Another file has the same name.';
+    case 'ignoredName':
+      return 'Android loads only classes.dex, classes2.dex, classes3.dex and so on.';
+  }
+}
+
+export function androidNeededFor(version: string): string {
+  const apiLevel = API_LEVEL_OF_VERSION[version];
+  if (apiLevel === undefined) return 'No known Android loads it';
+  return apiLevel === 1 ? 'Any Android' : `${androidRelease(apiLevel)} or later`;
+}
+
 export function flagsOf(file: DexFile, report: PackageReport, result: DexResult | undefined): DexFileFlag[] {
-  const fault = file.fault ?? result?.fault;
-  const tooNew = versionProblem(file, report.declared);
+  const { headers, version, notLoaded } = file;
+  const problem = versionProblem(file, report.details);
   const flags: DexFileFlag[] = [];
-  if (fault && file.headers.length === 0)
-    flags.push({ text: 'Unknown', tone: 'caution', explanation: `Bad header: ${fault}.` });
-  else if (fault) flags.push({ text: 'Damaged', tone: 'bad', explanation: sentence(fault) });
-  if (file.notLoaded) flags.push({ text: 'Not loaded', tone: 'caution', explanation: file.notLoaded });
-  if (tooNew) flags.push({ text: 'Version problem', tone: 'bad', explanation: tooNew });
+  if (headers.unread)
+    flags.push({ text: 'Unknown', tone: 'caution', explanation: `Bad header: ${headers.unread.cause}.` });
+  else if (result?.fault) flags.push({ text: 'Damaged', tone: 'bad', explanation: sentence(result.fault) });
+  if (notLoaded) flags.push({ text: 'Not loaded', tone: 'caution', explanation: describeNotLoaded(notLoaded) });
+  if (problem) {
+    const explanation =
+      problem.needs === null
+        ? `No known Android loads DEX version ${version}.`
+        : `DEX ${version} needs ${androidRelease(problem.needs)}, but the package installs from ${androidRelease(problem.from)}.`;
+    flags.push({ text: 'Version problem', tone: 'bad', explanation });
+  }
   return flags;
 }
 
 /** In a bundle, several APKs can each have a classes.dex. */
-export const placeOf = ({ name, inner }: DexFile): string => (inner ? `${name} in ${inner.entry.path}` : name);
+export const placeOf = ({ entry, apk }: DexFile): string => (apk ? `${entry.path} in ${apk.path}` : entry.path);

@@ -4,15 +4,18 @@ import { AppText } from './ui/AppText';
 import { Bar } from './ui/Bar';
 import { flagsOf } from './DexFileFlags';
 import { IndexProgress, NoCode, useIndexing, type Indexing } from './DexIndexing';
-import { dexListingLines, dexTotals } from './DexListing';
+import { definedMethodsIn, dexListingLines } from './DexListing';
 import { DexSearchResults } from './DexSearch';
 import { Figures } from './ui/Figures';
 import { useBackStep } from './ui/Hooks';
-import { fullestCount, REFERENCE_LIMIT } from './inspect/dex/dexFiles';
+import { countIn, fullestCount, REFERENCE_LIMIT } from './inspect/dex/dexFiles';
 import type { DexResult } from './inspect/dex/dexIndex';
 import type { DexFile } from './inspect/model';
 import { countOf, formatCount, formatShare, formatSize } from './inspect/text';
 import { copyLines } from './ui/Notices';
+import { reportTotals } from './inspect/totals';
+import { MissingRows } from './PackageGaps';
+import { describeTotal } from './PartWords';
 import { PackageScreen, usePackage } from './PackageScreen';
 import { useStack } from './Routes';
 import { Row } from './ui/Row';
@@ -22,7 +25,13 @@ import { SearchField } from './ui/SearchField';
 import { SectionTitle } from './ui/SectionTitle';
 import { SortMenu } from './ui/SortMenu';
 
-const SORTS = { order: 'Numeric order', sizeBytes: 'Size', classCount: 'Classes', methodCount: 'Methods' };
+const SORTS = { order: 'Numeric order', size: 'Size', classes: 'Classes', methods: 'Methods' };
+
+function measure(file: DexFile, sort: keyof typeof SORTS): number {
+  if (sort === 'order') return 0;
+  return sort === 'size' ? file.entry.sizeBytes : (countIn(file, sort).value ?? -1);
+}
+
 const LIMIT_HINT =
   'Bars show method references, calls into Android included, against the limit of 65,536. ' +
   'The limit is per file, and full files are normal in a multidex app.';
@@ -40,29 +49,30 @@ function describeBuild({ index, results }: Indexing): string | null {
 function Totals({ indexing }: { indexing: Indexing }) {
   const navigation = useStack();
   const { report, packageId } = usePackage();
-  const { classes, references, definedMethods, sizeBytes, compressedBytes } = dexTotals(
-    report.dexFiles,
-    indexing.results,
-  );
+  const { dexFiles, classes, methodReferences, dexBytes, dexCompressedBytes } = reportTotals(report);
+  const definedMethods = definedMethodsIn(report, indexing.results);
   return (
     <View>
       <Figures
         figures={[
-          { label: report.dexFiles.length === 1 ? 'File' : 'Files', value: formatCount(report.dexFiles.length) },
-          { label: 'Classes', value: formatCount(classes) },
+          { label: dexFiles.value === 1 ? 'File' : 'Files', value: describeTotal(dexFiles) },
+          { label: 'Classes', value: describeTotal(classes) },
           {
             label: 'Method refs',
-            value: formatCount(references),
-            note: `${definedMethods === null ? '…' : formatCount(definedMethods)} defined`,
+            value: describeTotal(methodReferences),
+            note: definedMethods === null ? null : `${formatCount(definedMethods)} defined`,
           },
-          { label: 'Unpacked', value: formatSize(sizeBytes) },
+          { label: 'Unpacked', value: describeTotal(dexBytes, formatSize) },
           {
             label: 'In package',
-            value: formatSize(compressedBytes),
-            note: `${formatShare(compressedBytes, report.apkBytes)} of the whole`,
+            value: describeTotal(dexCompressedBytes, formatSize),
+            note: dexCompressedBytes.unread
+              ? null
+              : `${formatShare(dexCompressedBytes.value, report.apkBytes)} of the whole`,
           },
         ]}
       />
+      <MissingRows listing={report.dexFiles} />
       <Row
         opens
         icon="apartment"
@@ -82,7 +92,9 @@ function Totals({ indexing }: { indexing: Indexing }) {
 function DexFileRow({ file, result }: { file: DexFile; result: DexResult | undefined }) {
   const navigation = useStack();
   const { report, packageId } = usePackage();
-  const { headers, classCount, methodCount, inner } = file;
+  const { entry, apk } = file;
+  const headers = file.headers.value ?? [];
+  const [classCount = null, methodCount = null] = [countIn(file, 'classes').value, countIn(file, 'methods').value];
   const flags = flagsOf(file, report, result);
   const fullest = fullestCount(headers, 'methods');
   const defined = result?.summary ? `, ${formatCount(result.summary.definedMethods)} defined` : '';
@@ -91,11 +103,11 @@ function DexFileRow({ file, result }: { file: DexFile; result: DexResult | undef
   return (
     <Row
       opens
-      title={file.name}
+      title={entry.path}
       tone="accent"
-      value={formatSize(file.sizeBytes)}
+      value={formatSize(entry.sizeBytes)}
       details={[
-        inner && `In ${inner.entry.path}`,
+        apk && `In ${apk.path}`,
         classCount === null
           ? 'Classes and methods: Unknown'
           : `Version ${file.version}${container} · ${countOf(classCount, 'class', 'classes')}`,
@@ -120,7 +132,7 @@ export function DexFiles() {
   const [sort, setSort] = useState<keyof typeof SORTS>('order');
   const [query, setQuery] = useState('');
   const files = useMemo(
-    () => (sort === 'order' ? report.dexFiles : [...report.dexFiles].sort((a, b) => (b[sort] ?? -1) - (a[sort] ?? -1))),
+    () => [...report.dexFiles.found].sort((a, b) => measure(b, sort) - measure(a, sort)),
     [report.dexFiles, sort],
   );
   useBackStep(query ? () => setQuery('') : null);

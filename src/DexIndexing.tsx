@@ -6,7 +6,8 @@ import { useLive } from './ui/Hooks';
 import { ownPackagePath } from './inspect/dex/classRows';
 import type { DexIndex, DexResult } from './inspect/dex/dexIndex';
 import { countOf, formatCount, nameSome } from './inspect/text';
-import { NothingFound, usePackage } from './PackageScreen';
+import { describeUnchecked, NothingFound } from './PackageGaps';
+import { usePackage } from './PackageScreen';
 import { Progress } from './ui/Progress';
 
 export interface Indexing {
@@ -27,7 +28,7 @@ export const RENAMED_HINT = 'Many names here look obfuscated, so a class may hav
 export function useIndexing(): Indexing {
   const { opened, report } = usePackage();
   const index = opened.dexIndex();
-  const { packageName } = report.declared;
+  const packageName = report.details.packageName.value ?? '';
   const results = useSyncExternalStore(
     index?.state.subscribe ?? noUpdates,
     () => index?.state.getState().results ?? NO_RESULTS,
@@ -58,7 +59,7 @@ export function IndexProgress({ index }: { index: DexIndex }) {
 
 /** Names the files whose classes are missing from a tree or a search. */
 export function UnindexedFiles({ indexing: { index, results } }: { indexing: Indexing }) {
-  const names = index?.files.filter((file) => results.get(file.id)?.fault).map((file) => file.name) ?? [];
+  const names = index?.files.filter((file) => results.get(file.id)?.fault).map((file) => file.entry.path) ?? [];
   return names.length > 0 ? (
     <Callout caution text={`Left out, because they could not be read: ${nameSome(names)}.`} />
   ) : null;
@@ -67,5 +68,14 @@ export function UnindexedFiles({ indexing: { index, results } }: { indexing: Ind
 export function NoCode() {
   const { report } = usePackage();
   const hint = report.partial ? 'This part of the app has no DEX files.' : 'This package has no DEX files.';
-  return <NothingFound icon="code" title="No code" hint={hint} />;
+  const unchecked = describeUnchecked(report.unchecked.dexFiles);
+  return (
+    <NothingFound
+      listing={report.dexFiles}
+      unreadTitle="DEX files could not be read"
+      icon="code"
+      title={unchecked ? 'No classes.dex' : 'No code'}
+      hint={unchecked ?? hint}
+    />
+  );
 }

@@ -4,16 +4,18 @@ import { SegmentedButtons } from 'react-native-paper';
 import { ManifestSummary } from './ManifestSummary';
 import { ManifestXml } from './ManifestXml';
 import { copyLines } from './ui/Notices';
-import { PackageScreen, UndecodedManifest, usePackage } from './PackageScreen';
+import { Unread } from './PackageGaps';
+import { PackageScreen, usePackage } from './PackageScreen';
 import { HeaderAction } from './ui/Screen';
 
 export function Manifest() {
   const { opened, report } = usePackage();
   const [view, setView] = useState('summary');
-  if (report.manifestFault && report.components.length === 0) {
+  const { unread } = report.details.packageName;
+  if (unread && report.components.found.length === 0) {
     return (
       <PackageScreen title="Manifest">
-        <UndecodedManifest fault={report.manifestFault} />
+        <Unread title="Manifest could not be decoded" gap={unread} />
       </PackageScreen>
     );
   }
@@ -30,7 +32,9 @@ export function Manifest() {
           { value: 'xml', label: 'XML', labelStyle: styles.label },
         ]}
       />
-      {view === 'xml' ? <ManifestXml xml={xml} /> : <ManifestSummary />}
+      {view === 'summary' && <ManifestSummary />}
+      {view === 'xml' && unread && <Unread title="Manifest could not be decoded" gap={unread} />}
+      {xml && <ManifestXml xml={xml} />}
     </PackageScreen>
   );
 }

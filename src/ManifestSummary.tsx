@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 import { effectiveExport } from './inspect/manifest/androidVersions';
 import type { Component, ComponentType, DeclaredPermission, PackageReport } from './inspect/model';
-import { NothingFound, usePackage } from './PackageScreen';
+import { NothingFound } from './PackageGaps';
+import { usePackage } from './PackageScreen';
+import { describePart } from './PartWords';
 import type { PillSpec } from './ui/Pill';
 import { QualifiedName } from './ui/QualifiedName';
 import { useStack } from './Routes';
@@ -16,10 +18,9 @@ const TYPE_TITLES: Record<ComponentType, string> = {
 };
 
 function exportPill(component: Component, report: PackageReport): PillSpec {
-  const { exported, why } = effectiveExport(component, report.declared);
-  if (exported === null) return { text: 'export not declared', tone: 'neutral' };
-  const text = exported ? 'exported' : 'not exported';
-  return { text: why ? `${text} (${why})` : text, tone: exported ? 'caution' : 'neutral' };
+  const { value: exported, unread } = effectiveExport(component, report.details);
+  if (unread || exported === null) return { text: 'export unknown', tone: 'caution' };
+  return { text: exported ? 'exported' : 'not exported', tone: exported ? 'caution' : 'neutral' };
 }
 
 export function ManifestSummary() {
@@ -30,17 +31,18 @@ export function ManifestSummary() {
       ...Object.entries(TYPE_TITLES).flatMap(([type, title]) =>
         section<Component | DeclaredPermission>(
           title,
-          report.components.filter((component) => component.type === type),
+          report.components.found.filter((component) => component.type === type),
         ),
       ),
-      ...section('Declared permissions', report.declaredPermissions),
+      ...section('Declared permissions', report.declaredPermissions.found),
     ],
     [report],
   );
 
   function renderRow(row: Component | DeclaredPermission) {
     const title = <QualifiedName name={row.name} />;
-    if ('protectionLevel' in row) return <Row title={title} pills={[{ text: row.protectionLevel, tone: 'neutral' }]} />;
+    if ('protectionLevel' in row)
+      return <Row title={title} pills={[{ text: describePart(row.protectionLevel), tone: 'neutral' }]} />;
     const { className } = row;
     return (
       <Row
@@ -60,6 +62,8 @@ export function ManifestSummary() {
       renderRow={renderRow}
       empty={
         <NothingFound
+          listing={report.components}
+          unreadTitle="Manifest could not be decoded"
           icon="appstore"
           title="No components"
           hint="It declares no activity, service, receiver or provider."

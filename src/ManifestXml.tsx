@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import type { ManifestXml as XmlText } from './inspect/manifest/manifestXml';
-import { NothingFound } from './PackageScreen';
 import { SERIES_COLORS } from './Palette';
 import { RowList } from './ui/RowList';
 import { useAppTheme } from './Theme';
@@ -37,18 +36,11 @@ function XmlLine({ line }: { line: string }) {
   );
 }
 
-export function ManifestXml({ xml }: { xml: XmlText | null }) {
-  if (!xml)
-    return (
-      <NothingFound
-        icon="file-exclamation"
-        title="Manifest could not be decoded"
-        hint="The bundle has no readable base APK."
-      />
-    );
+export function ManifestXml({ xml }: { xml: XmlText }) {
   return (
     <>
       {xml.truncated && <Callout caution text="The XML is truncated: only its first 2 MB is shown and copied." />}
+      {xml.unresolvedCause && <Callout caution text={`Some references show as ids: ${xml.unresolvedCause}.`} />}
       <RowList oneColumn rows={xml.lines} renderRow={(line) => <XmlLine line={line} />} />
     </>
   );

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './ui/AppText';
 import { Icon } from './ui/Icon';
 import type { NativeLib } from './inspect/model';
-import { PAGE_BYTES } from './inspect/native/nativeLibs';
 import { baseName, formatCount, formatSize, sentence } from './inspect/text';
 import { Row } from './ui/Row';
 import { useAppTheme } from './Theme';
@@ -20,10 +19,10 @@ interface Check {
 const describeAlignment = (bytes: number) =>
   bytes > 0 && bytes % 1024 === 0 ? `${formatCount(bytes / 1024)} KB` : `${bytes} B`;
 
-function loadCheck({ minLoadAlign }: NativeLib): Check {
-  if (minLoadAlign === null) return { passed: null, result: 'LOAD segments could not be read.' };
-  const result = `LOAD segments are aligned to ${describeAlignment(minLoadAlign)}`;
-  if (minLoadAlign >= PAGE_BYTES) return { passed: true, result: `${result}.` };
+function loadCheck({ elf, tests }: NativeLib): Check {
+  if (elf.unread || tests.segments.unread) return { passed: null, result: 'LOAD segments could not be read.' };
+  const result = `LOAD segments are aligned to ${describeAlignment(elf.value.minLoadAlign)}`;
+  if (tests.segments.value) return { passed: true, result: `${result}.` };
   return {
     passed: false,
     result: `${result}, not 16 KB.`,
@@ -32,10 +31,10 @@ function loadCheck({ minLoadAlign }: NativeLib): Check {
   };
 }
 
-function zipCheck({ zipAligned16k, stored }: NativeLib): Check {
-  if (zipAligned16k === null && stored) return { passed: null, result: 'Its place in the APK could not be read.' };
-  if (zipAligned16k === null) return { passed: true, result: 'Compressed, so its place in the APK does not matter.' };
-  if (zipAligned16k) return { passed: true, result: 'Stored on a 16 KB boundary in the APK.' };
+function zipCheck({ storedAt, tests }: NativeLib): Check {
+  if (storedAt.unread) return { passed: null, result: 'Its place in the APK could not be read.' };
+  if (storedAt.value === null) return { passed: true, result: 'Compressed, so its place in the APK does not matter.' };
+  if (tests.place.value) return { passed: true, result: 'Stored on a 16 KB boundary in the APK.' };
   return {
     passed: false,
     result: 'Stored uncompressed, but not on a 16 KB boundary in the APK.',
@@ -44,9 +43,9 @@ function zipCheck({ zipAligned16k, stored }: NativeLib): Check {
   };
 }
 
-function relroCheck({ relroSafe }: NativeLib): Check {
-  if (relroSafe === null) return { passed: null, result: 'RELRO could not be read.' };
-  if (relroSafe) return { passed: true, result: 'RELRO shares no 16 KB page with writable data.' };
+function relroCheck({ tests }: NativeLib): Check {
+  if (tests.relro.unread) return { passed: null, result: 'RELRO could not be read.' };
+  if (tests.relro.value) return { passed: true, result: 'RELRO shares no 16 KB page with writable data.' };
   return {
     passed: false,
     result: 'RELRO shares a 16 KB page with writable data.',
@@ -84,14 +83,17 @@ function CheckLine({ passed, result, remedy, flag }: Check) {
 }
 
 export function NativeLibraryRow({ lib }: { lib: NativeLib }) {
-  const { verdict, minLoadAlign, inner, fault } = lib;
-  const alignment = `Alignment ${minLoadAlign === null ? 'unknown' : describeAlignment(minLoadAlign)}`;
+  const { verdict, elf, apk, entry, tests } = lib;
+  const alignment = `Alignment ${elf.unread ? 'unknown' : describeAlignment(elf.value.minLoadAlign)}`;
   return (
     <Row
-      title={baseName(lib.path)}
+      title={baseName(entry.path)}
       tone="accent"
-      value={formatSize(lib.sizeBytes)}
-      details={[inner ? `${alignment} · in ${inner.entry.path}` : alignment, fault && sentence(fault)]}
+      value={formatSize(entry.sizeBytes)}
+      details={[
+        apk ? `${alignment} · in ${apk.path}` : alignment,
+        tests.segments.unread && sentence(tests.segments.unread.cause),
+      ]}
       pills={[badgeOf(lib)]}
     >
       {(verdict === 'not_aligned' || verdict === 'unknown') &&

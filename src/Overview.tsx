@@ -1,7 +1,9 @@
 import { Facts } from './ui/Facts';
 import { Figures, type Figure } from './ui/Figures';
-import { describeApiLevel, effectiveExport } from './inspect/manifest/androidVersions';
-import { sumOf } from './inspect/lists';
+import { describeApiLevel } from './AndroidWords';
+import { mapPart } from './inspect/part';
+import { abisOf, reportTotals } from './inspect/totals';
+import { describePart, describeTotal, totalWithNoun } from './PartWords';
 import type { PackageReport } from './inspect/model';
 import { countOf, formatCount } from './inspect/text';
 import { OverviewHeader } from './OverviewHeader';
@@ -15,19 +17,6 @@ import { VERDICTS } from './Verdicts';
 type CardRoute = 'Permissions' | 'Manifest' | 'DexFiles' | 'NativeLibraries' | 'FileBrowser' | 'BundleContents';
 type Card = Figure & { route: CardRoute };
 
-const abisOf = (report: PackageReport) => [...new Set(report.nativeLibs.map((lib) => lib.abi))].sort();
-
-function permissionNote({ permissions, components }: PackageReport): Pick<Figure, 'note' | 'noteTone'> {
-  const sensitive = permissions.filter((permission) => permission.sensitive).length;
-  const special =
-    permissions.filter((permission) => permission.specialAccess).length +
-    new Set(components.flatMap((component) => component.capability ?? [])).size;
-  return {
-    note: `${formatCount(sensitive)} sensitive${special > 0 ? `, ${formatCount(special)} special` : ''}`,
-    noteTone: sensitive + special > 0 ? 'caution' : undefined,
-  };
-}
-
 function pageSizeFigure({ complete, pageSizeVerdict, partial }: PackageReport): Omit<Figure, 'label'> {
   // One failure settles it, but a pass needs every APK.
   if (!complete && pageSizeVerdict !== 'not_aligned') return { value: '…', tone: 'neutral' };
@@ -38,30 +27,38 @@ function pageSizeFigure({ complete, pageSizeVerdict, partial }: PackageReport): 
 }
 
 function cardsOf(report: PackageReport): Card[] {
-  const { complete, components, dexFiles, nativeLibs, items } = report;
-  const counted = (count: number, note: Partial<Figure>) =>
-    complete ? { value: formatCount(count), ...note } : { value: count > 0 ? `${formatCount(count)}+` : '…' };
-  const fromManifest = (count: number, note: Partial<Figure>) =>
-    report.manifestFault && count === 0 ? { value: 'Unknown', tone: 'caution' as const } : counted(count, note);
-  const exported = components.filter((component) => effectiveExport(component, report.declared).exported).length;
-  const classes = sumOf(dexFiles, (file) => file.classCount ?? 0);
+  const { items } = report;
+  const totals = reportTotals(report);
   const abis = abisOf(report).length;
+  const special = totals.special.value !== 0 && totalWithNoun(totals.special, 'special', 'special');
   const cards: Card[] = [
-    { route: 'Permissions', label: 'Permissions', ...fromManifest(report.permissions.length, permissionNote(report)) },
+    {
+      route: 'Permissions',
+      label: 'Permissions',
+      value: describeTotal(totals.permissions),
+      note: [totalWithNoun(totals.sensitive, 'sensitive', 'sensitive'), special].filter(Boolean).join(', '),
+      noteTone: totals.sensitive.value !== 0 || special ? 'caution' : undefined,
+    },
     {
       route: 'Manifest',
       label: 'Components',
-      ...fromManifest(components.length, { note: `${formatCount(exported)} exported` }),
+      value: describeTotal(totals.components),
+      note: totalWithNoun(totals.exported, 'exported', 'exported'),
     },
     {
       route: 'DexFiles',
       label: 'DEX files',
-      ...counted(dexFiles.length, { note: dexFiles.length > 0 ? countOf(classes, 'class', 'classes') : 'No code' }),
+      value: describeTotal(totals.dexFiles),
+      note:
+        totals.dexFiles.value === 0 && report.unchecked.dexFiles.length === 0
+          ? 'No code'
+          : totalWithNoun(totals.classes, 'class', 'classes'),
     },
     {
       route: 'NativeLibraries',
       label: 'Native libraries',
-      ...counted(nativeLibs.length, { note: abis > 0 ? countOf(abis, 'ABI') : null }),
+      value: describeTotal(totals.nativeLibs),
+      note: abis > 0 ? countOf(abis, 'ABI') : null,
     },
     { route: 'NativeLibraries', label: '16KB', ...pageSizeFigure(report) },
     { route: 'FileBrowser', label: 'Files', value: formatCount(report.fileCount) },
@@ -70,15 +67,9 @@ function cardsOf(report: PackageReport): Card[] {
   return cards;
 }
 
-function describeDebuggable({ debuggable, manifest, splitName }: PackageReport): string {
-  if (debuggable) return 'Yes';
-  if (!manifest) return 'Unknown';
-  return debuggable === null && splitName !== null ? 'Not declared' : 'No';
-}
-
 export function Overview({ navigation }: ScreenProps<'Overview'>) {
   const { opened, report, packageId } = usePackage();
-  const { warnings, compileSdk, manifest } = report;
+  const { warnings, details } = report;
   const cards = cardsOf(report).map((card) => ({
     ...card,
     onPress: () => navigation.navigate(card.route, { packageId }),
@@ -104,10 +95,18 @@ export function Overview({ navigation }: ScreenProps<'Overview'>) {
           facts={[
             {
               label: 'Compile SDK',
-              value: compileSdk === null ? (manifest ? 'Not declared' : 'Unknown') : describeApiLevel(compileSdk),
+              value: describePart(details.compileSdk, describeApiLevel),
             },
-            { label: 'Debuggable', value: describeDebuggable(report), tone: report.debuggable ? 'caution' : undefined },
-            { label: 'ABIs', value: abisOf(report).join(', ') || (report.complete ? 'None' : 'Unknown'), long: true },
+            {
+              label: 'Debuggable',
+              value: describePart(mapPart(details.debuggable, (on) => (on ? 'Yes' : 'No'))),
+              tone: details.debuggable.value ? 'caution' : undefined,
+            },
+            {
+              label: 'ABIs',
+              value: abisOf(report).join(', ') || (report.nativeLibs.gaps.length > 0 ? 'Unknown' : 'None'),
+              long: true,
+            },
             { label: 'File', value: opened.name, long: true },
           ]}
         />

@@ -2,7 +2,10 @@ import { View } from 'react-native';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import { Facts } from './ui/Facts';
-import { describeSdk } from './inspect/manifest/androidVersions';
+import { describeSdk } from './AndroidWords';
+import { shownDetails } from './inspect/bundle/xapkManifest';
+import { describePart } from './PartWords';
+import { describeConflict } from './WarningWords';
 import { formatExactSize } from './inspect/text';
 import { copyValue } from './ui/Notices';
 import { OverviewIcon } from './OverviewIcon';
@@ -14,10 +17,11 @@ import { Touchable } from './ui/Touchable';
 export function OverviewHeader() {
   const styles = useStyles();
   const { opened, report } = usePackage();
-  const { packageName, sizeBytes } = report;
+  const { sizeBytes } = report;
+  const shown = shownDetails(report);
+  const packageName = shown.packageName.value ?? '';
   const title = titleOf(report, opened);
   const partial = describePartial(report);
-  const absent = report.manifest || report.splitName ? 'Not declared' : 'Unknown';
   return (
     <View style={styles.panel}>
       <Touchable
@@ -25,7 +29,7 @@ export function OverviewHeader() {
         onPress={() => copyValue(packageName ? 'Package name' : 'File name', packageName || title)}
         style={styles.identity}
       >
-        <OverviewIcon icon={report.icon} name={report.label ?? (packageName.split('.').pop() || title)} />
+        <OverviewIcon icon={report.icon} name={shown.label.value ?? (packageName.split('.').pop() || title)} />
         <View style={styles.names}>
           <AppText variant="title" tone="accent" numberOfLines={4} style={styles.label}>
             {title}
@@ -33,20 +37,20 @@ export function OverviewHeader() {
           {packageName !== '' && packageName !== title && <AppText>{packageName}</AppText>}
           <View style={styles.pills}>
             <Pill text={report.kind.toUpperCase()} tone="accent" />
-            {report.debuggable && <Pill text="debuggable" tone="caution" />}
+            {shown.debuggable.value && <Pill text="debuggable" tone="caution" />}
           </View>
         </View>
       </Touchable>
       {partial && <Callout caution text={partial} />}
-      {report.conflicts.map(({ text, isWarning }) => (
-        <Callout key={text} caution={isWarning} text={text} />
+      {report.conflicts.map((conflict) => (
+        <Callout key={conflict.field} caution={conflict.isWarning} text={describeConflict(conflict)} />
       ))}
       <Facts
         facts={[
-          { label: 'Version name', value: report.versionName ?? absent },
-          { label: 'Version code', value: report.versionCodeText ?? absent },
-          { label: 'Min SDK', value: describeSdk(report, 'min') },
-          { label: 'Target SDK', value: describeSdk(report, 'target') },
+          { label: 'Version name', value: describePart(shown.versionName) },
+          { label: 'Version code', value: describePart(shown.versionCode) },
+          { label: 'Min SDK', value: describeSdk(shown, 'min') },
+          { label: 'Target SDK', value: describeSdk(shown, 'target') },
           { label: 'Size', value: formatExactSize(sizeBytes), long: true },
         ]}
       />

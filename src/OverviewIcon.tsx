@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { AppText } from './ui/AppText';
-import type { PackageIcon } from './inspect/model';
+import type { PackageIcon } from './inspect/icon/icon';
 import { themedStyles } from './Theme';
 
 const SIZE = 64;

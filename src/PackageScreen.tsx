@@ -1,10 +1,10 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { ThemeProvider } from 'react-native-paper';
-import { EmptyState, type EmptyStateProps } from './ui/EmptyState';
 import { useLive } from './ui/Hooks';
+import { shownDetails } from './inspect/bundle/xapkManifest';
 import type { PackageReport } from './inspect/model';
 import type { OpenPackage } from './inspect/open/openPackage';
-import { formatShare, sentence } from './inspect/text';
+import { formatShare, trimSpaces } from './inspect/text';
 import { shelf } from './Packages';
 import { colorOfPackage } from './Palette';
 import { Progress } from './ui/Progress';
@@ -19,7 +19,7 @@ export function PackageScope({ packageId, children }: { packageId: string; child
   const [opened] = useState(() => shelf.get(packageId));
   if (!opened) throw new Error('This package has been closed.');
   const { scheme } = useAppTheme();
-  const packageName = useLive(opened.report, (report) => report.packageName);
+  const packageName = useLive(opened.report, (report) => shownDetails(report).packageName.value ?? '');
   return (
     <PackageContext value={opened}>
       <ThemeProvider theme={themeFor(scheme, colorOfPackage(packageName))}>{children}</ThemeProvider>
@@ -33,8 +33,10 @@ export function usePackage(): { opened: OpenPackage; report: PackageReport; pack
   return { opened, report: useLive(opened.report), packageId: opened.id };
 }
 
-export const titleOf = (report: PackageReport, opened: OpenPackage): string =>
-  report.label?.trim() || report.packageName || opened.name;
+export function titleOf(report: PackageReport, opened: OpenPackage): string {
+  const { label, packageName } = shownDetails(report);
+  return trimSpaces(label.value ?? '') || packageName.value || opened.name;
+}
 
 /** A screen of an open package. It names the package, and says while a bundle is still being read. */
 export function PackageScreen({ children, ...frame }: FrameProps) {
@@ -57,17 +59,8 @@ function BundleProgress({ opened }: { opened: OpenPackage }) {
   );
 }
 
-/** Says that there is nothing only once that is known. */
-export function NothingFound(props: EmptyStateProps) {
-  if (usePackage().report.complete) return <EmptyState {...props} />;
-  return <EmptyState icon="hourglass" title="Still reading" hint="This fills in as the bundle’s APKs are read." />;
-}
-
-export function UndecodedManifest({ fault }: { fault: string }) {
-  return <EmptyState icon="file-exclamation" title="Manifest could not be decoded" hint={sentence(fault)} />;
-}
-
-export function describePartial({ partial, splitName }: PackageReport): string | null {
-  if (partial === 'split') return `Only part of an app: this is the split “${splitName}”, without its base.`;
+export function describePartial({ partial, details }: PackageReport): string | null {
+  if (partial === 'split')
+    return `Only part of an app: this is the split “${details.splitName.value}”, without its base.`;
   return partial && 'Only part of an app: this base needs split APKs that are not here.';
 }

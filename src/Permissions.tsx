@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 import { Callout } from './ui/Callout';
 import { EmptyState } from './ui/EmptyState';
-import { describeApiLevel } from './inspect/manifest/androidVersions';
+import { describeApiLevel } from './AndroidWords';
 import { groupBy } from './inspect/lists';
 import type { Capability, Component, PackageReport, Permission, PermissionGroup } from './inspect/model';
 import { describePermission } from './inspect/permissions/permissions';
 import { compareText, nameSome } from './inspect/text';
-import { describePartial, NothingFound, PackageScreen, UndecodedManifest, usePackage } from './PackageScreen';
+import { describePartial, PackageScreen, usePackage } from './PackageScreen';
+import { MissingRows, NothingFound } from './PackageGaps';
 import { QualifiedName } from './ui/QualifiedName';
 import { Row } from './ui/Row';
 import { RowList, section } from './ui/RowList';
@@ -46,10 +47,13 @@ function rowsOf({ permissions, components }: PackageReport, query: string) {
       .toLowerCase()
       .replace(/[\s_]+/g, ' ');
   const matches = (name: string) => plain(name).includes(plain(query));
-  const capabilities = [...groupBy(components, (component) => component.capability)].flatMap(([capability, members]) =>
-    capability && matches(CAPABILITIES[capability].title) ? [{ ...CAPABILITIES[capability], components: members }] : [],
+  const capabilities = [...groupBy(components.found, (component) => component.capability)].flatMap(
+    ([capability, members]) =>
+      capability && matches(CAPABILITIES[capability].title)
+        ? [{ ...CAPABILITIES[capability], components: members }]
+        : [],
   );
-  const sorted = permissions
+  const sorted = permissions.found
     .filter(({ name }) => matches(name))
     .sort((a, b) => weight(b) - weight(a) || compareText(a.name, b.name));
   return [
@@ -86,8 +90,8 @@ export function Permissions() {
       <Row
         title={<QualifiedName name={name} />}
         details={[
-          describePermission(name, report.declaredPermissions),
-          maxSdkVersion !== null && `Only up to SDK ${describeApiLevel(maxSdkVersion)}`,
+          describePermission(name, report.declaredPermissions.found),
+          typeof maxSdkVersion.value === 'number' && `Only up to SDK ${describeApiLevel(maxSdkVersion.value)}`,
         ]}
         pills={[
           sensitive && { text: 'sensitive', tone: 'bad' },
@@ -99,8 +103,15 @@ export function Permissions() {
 
   function emptyState() {
     if (query) return <EmptyState icon="search" title="No matches" hint="No permission has that in its name." />;
-    if (report.manifestFault) return <UndecodedManifest fault={report.manifestFault} />;
-    return <NothingFound icon="safety" title="No permissions" hint="This package requests none." />;
+    return (
+      <NothingFound
+        listing={report.permissions}
+        unreadTitle="Manifest could not be decoded"
+        icon="safety"
+        title="No permissions"
+        hint="This package requests none."
+      />
+    );
   }
 
   return (
@@ -112,7 +123,12 @@ export function Permissions() {
         startOverOn={query}
         rows={rows}
         renderRow={renderRow}
-        header={partial ? <Callout caution text={partial} /> : null}
+        header={
+          <>
+            {partial && <Callout caution text={partial} />}
+            <MissingRows listing={report.permissions} />
+          </>
+        }
         empty={emptyState()}
       />
     </PackageScreen>

@@ -1,4 +1,5 @@
 import type { NativeLib, PageSizeVerdict } from './inspect/model';
+import { is64bitAbi } from './inspect/native/nativeLibs';
 import type { PillSpec } from './ui/Pill';
 
 export const VERDICTS: Record<PageSizeVerdict, PillSpec> = {
@@ -8,5 +9,7 @@ export const VERDICTS: Record<PageSizeVerdict, PillSpec> = {
   unknown: { text: 'Unknown', tone: 'caution' },
 };
 
-export const badgeOf = ({ verdict, is64bit }: NativeLib): PillSpec =>
-  verdict === 'not_required' && !is64bit ? { text: 'Not required (32-bit)', tone: 'neutral' } : VERDICTS[verdict];
+export const badgeOf = ({ verdict, abi }: NativeLib): PillSpec =>
+  verdict === 'not_required' && !is64bitAbi(abi)
+    ? { text: 'Not required (32-bit)', tone: 'neutral' }
+    : VERDICTS[verdict];

@@ -2,6 +2,7 @@ import { Callout } from './ui/Callout';
 import { PackageScreen, usePackage } from './PackageScreen';
 import { Row } from './ui/Row';
 import { RowList } from './ui/RowList';
+import { describeWarning } from './WarningWords';
 
 export function Warnings() {
   return (
@@ -9,7 +10,7 @@ export function Warnings() {
       <RowList
         rows={usePackage().report.warnings}
         header={<Callout text="The rest of the package was read as usual." />}
-        renderRow={(warning) => <Row icon="warning" title={warning} />}
+        renderRow={(warning) => <Row icon="warning" title={describeWarning(warning)} />}
       />
     </PackageScreen>
   );

@@ -82,10 +82,10 @@ export async function checkSurvives(bytes: Uint8Array) {
   if (unexpected) throw new Error(unexpected[0]);
   if ('error' in plain) return null;
 
-  const { directory, report } = await inspectPackage(sourceOf(bytes), 'damaged.apk', newJob());
-  if (report.manifest) renderManifestXml(report.manifest);
+  const { directory, report, manifest } = await inspectPackage(sourceOf(bytes), 'damaged.apk', newJob());
+  if (manifest) renderManifestXml(manifest);
   await buildFileTree(directory, newJob());
-  const index = new DexIndex(report.dexFiles, async (inflated) => inflated);
+  const index = new DexIndex(report.dexFiles.found, async (inflated) => inflated);
   await index.build(await archiveOf(bytes));
   const { tree, files } = index;
   let listed = 0;
@@ -98,5 +98,5 @@ export async function checkSurvives(bytes: Uint8Array) {
   for (const hit of searchClasses(tree, files, 'a', null)) {
     if (!hit.defined) throw new Error('A search hit is not a defined class');
   }
-  return report;
+  return plain;
 }

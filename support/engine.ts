@@ -1,4 +1,4 @@
-import { jobWithoutScreen } from './plainReport';
+import { flatten, jobWithoutScreen } from './plainReport';
 import { MemoryDevice } from '../src/device/memory';
 import { sourceOf, type ByteSource } from '../src/formats/bytes';
 import { ZipArchive } from '../src/formats/zip/zipArchive';
@@ -13,6 +13,9 @@ export const archiveOf = (bytes: Uint8Array) => ZipArchive.read(sourceOf(bytes),
 
 export const reportOf = async (bytes: Uint8Array, name = 'app.apk') =>
   (await inspectPackage(sourceOf(bytes), name, newJob())).report;
+
+/** The report in the flat keys that `npm run inspect` prints. */
+export const flatReportOf = async (bytes: Uint8Array) => flatten(await reportOf(bytes));
 
 export function countingSource(bytes: Uint8Array): ByteSource & { bytesRead: number } {
   return {

@@ -1,33 +1,131 @@
+import { describeAside } from '../src/BundleWords';
+import { describeNotLoaded } from '../src/DexFileFlags';
 import type { ByteSource } from '../src/formats/bytes';
 import { Job } from '../src/formats/job';
 import { ZipArchive } from '../src/formats/zip/zipArchive';
+import { shownDetails } from '../src/inspect/bundle/xapkManifest';
+import { countIn } from '../src/inspect/dex/dexFiles';
 import { inspectPackage } from '../src/inspect/inspectPackage';
+import { requiresSplits } from '../src/inspect/manifest/splitNeeds';
+import type { BundleItem, Declared, DexFile, NativeLib, PackageReport, SdkLevel } from '../src/inspect/model';
+import { is64bitAbi } from '../src/inspect/native/nativeLibs';
 import { asRefusal } from '../src/inspect/open/packageShelf';
+import type { Part } from '../src/inspect/part';
 import { describeRefusal } from '../src/RefusalWords';
+import { describeConflict, describeWarning } from '../src/WarningWords';
 import { describeDexFiles } from './plainDex';
+
+export const jobWithoutScreen = (): Job => new Job(() => Promise.resolve());
 
 export const plainRefusal = (error: unknown) => ({ error: describeRefusal(asRefusal(error)).join('. ') });
 
-export const jobWithoutScreen = (): Job => new Job(() => Promise.resolve());
+const orNull = <T>({ value }: Part<T>) => value ?? null;
+const levelOf = ({ value }: Declared<SdkLevel>) => (typeof value === 'number' ? value : null);
+const codenameOf = ({ value }: Declared<SdkLevel>) => (typeof value === 'string' ? value : null);
+
+const plainLib = ({ entry, apk, abi, storedAt, elf, tests, verdict }: NativeLib) => ({
+  path: entry.path,
+  apk: apk?.path,
+  abi,
+  sizeBytes: entry.sizeBytes,
+  is64bit: elf.value?.is64bit ?? is64bitAbi(abi),
+  minLoadAlign: elf.value?.minLoadAlign ?? null,
+  stored: storedAt.unread ? null : storedAt.value !== null,
+  zipAligned16k: storedAt.value === null ? null : orNull(tests.place),
+  relroSafe: orNull(tests.relro),
+  verdict,
+  fault: tests.segments.unread?.cause ?? null,
+});
+
+const plainDexFile = (file: DexFile) => ({
+  name: file.entry.path,
+  apk: file.apk?.path,
+  sizeBytes: file.entry.sizeBytes,
+  version: file.version,
+  classCount: orNull(countIn(file, 'classes')),
+  methodCount: orNull(countIn(file, 'methods')),
+  fieldCount: orNull(countIn(file, 'fields')),
+  stringCount: orNull(countIn(file, 'strings')),
+  fault: file.headers.unread?.cause ?? null,
+  notLoaded: file.notLoaded && describeNotLoaded(file.notLoaded),
+});
+
+const plainItem = ({ entry, role, splitName, aside }: BundleItem) => ({
+  path: entry.path,
+  role,
+  splitName,
+  sizeBytes: entry.sizeBytes,
+  note: aside && describeAside(aside),
+  waiting: aside?.why === 'waiting',
+});
+
+/** A report in the flat keys of the spec's data model. What is unread is null, and `unread` has the causes. */
+export function flatten(report: PackageReport) {
+  const { kind, sizeBytes, apkBytes, fileCount, partial, pageSizeVerdict, unchecked, complete, splitNeeds } = report;
+  const { permissions, components, nativeLibs, dexFiles } = report;
+  const shown = shownDetails(report);
+  const versionCodeText = orNull(shown.versionCode);
+  const gaps = Object.entries({ permissions, components, nativeLibs, dexFiles }).map(
+    ([key, listing]) => [key, listing.gaps[0]] as const,
+  );
+  const unread = [
+    ...Object.entries<Part<unknown>>({ ...shown }).map(([key, part]) => [key, part.unread] as const),
+    ...gaps,
+  ];
+  return {
+    kind,
+    sizeBytes,
+    apkBytes,
+    fileCount,
+    packageName: shown.packageName.value ?? '',
+    label: orNull(shown.label),
+    versionName: orNull(shown.versionName),
+    versionCode: versionCodeText === null ? null : Number(versionCodeText),
+    versionCodeText,
+    minSdk: levelOf(shown.minSdk),
+    minSdkCodename: codenameOf(shown.minSdk),
+    targetSdk: levelOf(shown.targetSdk),
+    targetSdkCodename: codenameOf(shown.targetSdk),
+    compileSdk: levelOf(shown.compileSdk),
+    debuggable: orNull(shown.debuggable),
+    splitName: orNull(shown.splitName),
+    requiresSplits: splitNeeds.value ? requiresSplits(splitNeeds.value) : null,
+    requiredSplitTypes: splitNeeds.value?.requiredTypes ?? [],
+    splitTypes: splitNeeds.value?.providedTypes ?? [],
+    partial,
+    manifestFault: report.details.packageName.unread?.cause ?? null,
+    iconPath: report.icon?.path ?? null,
+    permissions: permissions.found.map((row) => ({ ...row, maxSdkVersion: orNull(row.maxSdkVersion) })),
+    declaredPermissions: report.declaredPermissions.found.map((row) => ({
+      ...row,
+      protectionLevel: orNull(row.protectionLevel),
+    })),
+    components: components.found.map((row) => ({ ...row, exported: orNull(row.exported) })),
+    nativeLibs: nativeLibs.found.map(plainLib),
+    pageSizeVerdict,
+    dexFiles: dexFiles.found.map(plainDexFile),
+    unchecked,
+    items: report.items?.map(plainItem),
+    conflicts: report.conflicts.map((conflict) => ({
+      text: describeConflict(conflict),
+      isWarning: conflict.isWarning,
+    })),
+    warnings: report.warnings.map(describeWarning),
+    unread: Object.fromEntries(unread.flatMap(([key, gap]) => (gap ? [[key, gap.cause]] : []))),
+    complete,
+  };
+}
 
 /** A package's report as plain JSON values, from the same code that the screens use. */
 export async function plainReport(source: ByteSource, fileName: string, withClasses: boolean) {
   const job = jobWithoutScreen();
   try {
     const { directory, report } = await inspectPackage(source, fileName, job);
-    const { declared, manifest, icon, nativeLibs, dexFiles, items, ...fields } = report;
-    const deep = withClasses ? await describeDexFiles(new ZipArchive(source, directory, job), dexFiles) : [];
-    return {
-      ...fields,
-      iconPath: icon?.path ?? null,
-      nativeLibs: nativeLibs.map(({ inner, ...lib }) => ({ ...lib, apk: inner?.entry.path })),
-      dexFiles: dexFiles.map(({ id, inner, entry, headers, ...file }, i) => ({
-        ...file,
-        apk: inner?.entry.path,
-        ...deep[i],
-      })),
-      items: items?.map(({ entry, ...item }) => item),
-    };
+    const flat = flatten(report);
+    const deep = withClasses
+      ? await describeDexFiles(new ZipArchive(source, directory, job), report.dexFiles.found)
+      : [];
+    return { ...flat, dexFiles: flat.dexFiles.map((file, i) => ({ ...file, ...deep[i] })) };
   } catch (error) {
     return plainRefusal(error);
   }

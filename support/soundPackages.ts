@@ -5,10 +5,10 @@ import { writeDex, writeDexContainer } from './writers/dex';
 import { writeElf } from './writers/elf';
 import { writePng } from './writers/png';
 import { reference, writeResourceTable } from './writers/resources';
-import { writeZip } from './writers/zip';
+import { writeZip, type ZipFile } from './writers/zip';
 
-/** Small packages that between them use every parser and its rarer forms. */
-export function soundPackages(): Record<string, Uint8Array> {
+/** The entries of a small APK that uses every parser. */
+export function soundFiles(): ZipFile[] {
   const table = writeResourceTable(
     [
       { type: 'string', name: 'label', value: 'Größe' },
@@ -26,7 +26,7 @@ export function soundPackages(): Record<string, Uint8Array> {
     ],
     strings: ['~~R8{"version":"8"}'],
   };
-  const files = apkFiles({
+  return apkFiles({
     permissions: ['CAMERA'],
     application: { label: resource('string/label'), icon: resource('mipmap/icon') },
     components: [element('activity', { name: '.Main', configChanges: 0xa0 })],
@@ -46,6 +46,11 @@ export function soundPackages(): Record<string, Uint8Array> {
       { path: 'lib/x86/liba.so', data: writeElf({ is64bit: false }) },
     ],
   });
+}
+
+/** Small packages that between them use every parser and its rarer forms. */
+export function soundPackages(): Record<string, Uint8Array> {
+  const files = soundFiles();
   return {
     'plain.apk': writeZip(files),
     'zip64.apk': writeZip(files, { zip64: true, dataDescriptors: true }),

@@ -13,15 +13,15 @@ export async function fullReport(source: ByteSource, name: string) {
   const plain = await plainReport(source, name, true);
   if ('error' in plain) return plain;
   const job = jobWithoutScreen();
-  const { directory, report } = await inspectPackage(source, name, job);
-  const index = new DexIndex(report.dexFiles, async (inflated) => inflated);
+  const { directory, report, manifest } = await inspectPackage(source, name, job);
+  const index = new DexIndex(report.dexFiles.found, async (inflated) => inflated);
   await index.build(new ZipArchive(source, directory, job));
   const { tree, files } = index;
   const rows = [...treeRows(tree, files, tree.root, { file: null, withReferenced: true, sort: 'size' })];
   return {
     ...plain,
     icon: report.icon,
-    xml: report.manifest && renderManifestXml(report.manifest),
+    xml: manifest && renderManifestXml(manifest),
     files: [...folderRows((await buildFileTree(directory, job)).root)].map((node) => [node.name, node.sizeBytes]),
     packages: rows.map((row) => row.kind === 'package' && [row.label, row.totals]),
     hits: [...searchClasses(tree, files, 'Activity', null)].map(qualifiedName),

@@ -1,92 +1,112 @@
-import { parseBinaryXml, type XmlElement } from '../formats/resources/binaryXml';
-import { FormatError } from '../formats/errors';
-import { ResourceTable } from '../formats/resources/resourceTable';
-import { isReference } from '../formats/resources/resourceValue';
-import type { ZipArchive } from '../formats/zip/zipArchive';
-import type { ZipDirectory } from '../formats/zip/zipDirectory';
-import { NO_DETAILS, readAppDetails } from './manifest/appDetails';
-import { AttributeReader } from './manifest/attributeReader';
-import { dexEntries, inLoadOrder, readDexFile } from './dex/dexFiles';
-import { findIcon, type ResourceHolder } from './icon/icon';
+import { enforce, MB, type Limit } from '../formats/limits';
+import { firstWithin, inOnePass, type Visit } from '../formats/zip/onePass';
+import type { ZipArchive, ZipReader } from '../formats/zip/zipArchive';
+import { bytesInArchive, type ZipDirectory, type ZipEntry } from '../formats/zip/zipDirectory';
+import { inLoadOrder, isDexFile, readDexFile } from './dex/dexFiles';
 import { MANIFEST_PATH } from './kind';
-import type { AppDetails, DecodedManifest, DexFile, InnerApk, NativeLib, PackageIcon } from './model';
-import { libraryEntries, readNativeLib } from './native/nativeLibs';
-import { nameSome } from './text';
-import type { Warnings } from './warnings';
+import { groupBy } from './lists';
+import type { ManifestFacts } from './manifest/manifestFacts';
+import { readManifest, TABLE_PATH, type DecodedManifest } from './manifest/readManifest';
+import type { DexFile, NativeLib, PackageReport, Place } from './model';
+import { isNativeLib, readNativeLib } from './native/nativeLibs';
+import { mapPart, type Gap, type Part } from './part';
+import type { Warning, Warnings } from './warnings';
 
-const TABLE_PATH = 'resources.arsc';
+const RESOURCE_FILE_BYTES = 16 * MB;
 
-export interface ApkManifest {
-  details: AppDetails;
+/** Everything that one APK says, as plain data. */
+export interface ApkReading {
+  /** Its entry in a bundle. */
+  entry: ZipEntry | null;
+  manifest: Part<ManifestFacts>;
+  dexFiles: Part<DexFile[]>;
+  nativeLibs: Part<NativeLib[]>;
+  unchecked: PackageReport['unchecked'];
+  warnings: Warning[];
+}
+
+/** What the icon and the XML are later read with. It can be large, so few are kept. */
+export interface ApkParsers {
+  archive: ZipArchive;
   manifest: DecodedManifest | null;
-  manifestFault: string | null;
 }
 
-export interface ApkCode {
-  dexFiles: DexFile[];
-  nativeLibs: NativeLib[];
-  /** The libraries were too many to read. */
-  libsUnread: boolean;
+export function unreadApk(entry: ZipEntry | null, gap: Gap, warnings: Warning[] = []): ApkReading {
+  const unread = { unread: gap };
+  const unchecked = { dexFiles: [], nativeLibs: [] };
+  return { entry, manifest: unread, dexFiles: unread, nativeLibs: unread, unchecked, warnings };
 }
-
-const hasReference = (element: XmlElement): boolean =>
-  element.attributes.some(isReference) || element.children.some(hasReference);
 
 export function warnOfIrregularZip(directory: ZipDirectory, warnings: Warnings): void {
   const duplicates = directory.duplicatePaths();
-  if (duplicates.length > 0) {
-    warnings.add(`Android rejects an archive with duplicate names: ${nameSome(duplicates)}.`);
-  }
-  if (directory.irregular.length > 0) {
-    const paths = directory.irregular.map((index) => directory.entry(index).path);
-    warnings.add(`Marked as encrypted or with an unusual compression method: ${nameSome(paths)}.`);
-  }
+  const irregular = directory.irregular.map((index) => directory.entry(index).path);
+  if (duplicates.length > 0) warnings.add({ code: 'duplicateNames', paths: duplicates });
+  if (irregular.length > 0) warnings.add({ code: 'irregularEntries', paths: irregular });
 }
 
-export async function readResources(archive: ZipArchive, warnings: Warnings): Promise<ResourceTable | null> {
-  const entry = archive.directory.find(TABLE_PATH);
-  if (!entry) return null;
-  return warnings.attempt(TABLE_PATH, async () => new ResourceTable(await archive.readWhole(entry, 'tableBytes')));
+/** Which files a manifest leads to is known only after the pass, so the likeliest and then the smallest are held. */
+async function resourceFiles({ directory, job }: ZipArchive): Promise<ZipEntry[]> {
+  const files = (await directory.allEntries(job)).filter(({ path }) => !/^(assets|lib|META-INF)\/|\.dex$/.test(path));
+  const bySize = files.sort((a, b) => bytesInArchive(a) - bytesInArchive(b));
+  const likely = groupBy(bySize, ({ path }) => /mipmap|launcher|\.xml$/.test(path));
+  return firstWithin(
+    [true, false].flatMap((isLikely) => likely.get(isLikely) ?? []),
+    RESOURCE_FILE_BYTES,
+  );
 }
 
-/** Details, permissions, components and label. */
-export async function readApkManifest(archive: ZipArchive, warnings: Warnings): Promise<ApkManifest> {
-  try {
-    const entry = archive.directory.find(MANIFEST_PATH);
-    if (!entry) throw new FormatError('it is missing');
-    const document = parseBinaryXml(await archive.readWhole(entry, 'xmlBytes'));
-    const resources = hasReference(document.root) ? await readResources(archive, warnings) : null;
-    const details = readAppDetails(document.root, new AttributeReader(resources, warnings));
-    return { details, manifest: { document, resources }, manifestFault: null };
-  } catch (error) {
-    return { details: NO_DETAILS, manifest: null, manifestFault: warnings.failed(MANIFEST_PATH, error) };
-  }
-}
-
-/** `splits` are searched too, where the bitmap may have moved to one of them. */
-export async function readApkIcon(
-  archive: ZipArchive,
-  manifest: DecodedManifest | null,
+/** Reads an APK, alone or in a bundle, in one pass over its entries. */
+export async function readApk(
+  zip: ZipArchive,
+  apk: ZipEntry | null,
   warnings: Warnings,
-  splits: ResourceHolder[] = [],
-): Promise<PackageIcon | null> {
-  if (!manifest?.resources) return null;
-  const { document, resources } = manifest;
-  return warnings.attempt('The icon', () => findIcon(document.root, [{ archive, resources }, ...splits]));
-}
+): Promise<{ reading: ApkReading; parsers: ApkParsers }> {
+  const { directory } = zip;
+  const visits: Visit[] = [];
 
-/** The headers of every DEX file and library. */
-export async function readApkCode(archive: ZipArchive, inner: InnerApk | null, warnings: Warnings): Promise<ApkCode> {
-  const { directory } = archive;
-  const dex = await warnings.attempt('The DEX files', async () => dexEntries(directory));
-  const libs = await warnings.attempt('The native libraries', async () => libraryEntries(directory));
-  const entries = [...(dex ?? []), ...(libs ?? [])];
-  const dexFiles: DexFile[] = [];
-  const nativeLibs: NativeLib[] = [];
-  // In file order, a deflated inner APK takes one pass.
-  for (const entry of entries.sort((a, b) => a.headerOffset - b.headerOffset)) {
-    if (entry.path.endsWith('.so')) nativeLibs.push(await readNativeLib(archive, entry, inner, warnings));
-    else dexFiles.push(await readDexFile(archive, entry, inner, warnings));
+  /** Plans a visit to each file that Android loads. The rows fill in during the pass. */
+  async function planCode<T>(
+    part: string,
+    limit: Limit,
+    entries: ZipEntry[],
+    isLoaded: (entry: ZipEntry) => boolean,
+    readRow: (reader: ZipReader, place: Place, warnings: Warnings) => Promise<T>,
+  ) {
+    const loaded = entries.filter(isLoaded);
+    const rows = await warnings.attempt(part, () => {
+      enforce(limit, loaded.length);
+      const read: T[] = [];
+      for (const entry of loaded) {
+        visits.push({ entry, read: async (reader) => void read.push(await readRow(reader, { entry, apk }, warnings)) });
+      }
+      return read;
+    });
+    return { rows, elsewhere: entries.filter((entry) => !isLoaded(entry)).map(({ path }) => path) };
   }
-  return { dexFiles: inLoadOrder(dexFiles), nativeLibs, libsUnread: !libs };
+
+  warnOfIrregularZip(directory, warnings);
+  const dex = await planCode('The DEX files', 'dexFiles', directory.endingWith('.dex'), isDexFile, readDexFile);
+  const libs = await planCode(
+    'The native libraries',
+    'libraries',
+    directory.endingWith('.so'),
+    isNativeLib,
+    readNativeLib,
+  );
+  const archive = await inOnePass(zip, visits, async () => [
+    ...[MANIFEST_PATH, TABLE_PATH].flatMap((path) => directory.find(path) ?? []),
+    ...(await resourceFiles(zip)),
+  ]);
+  const manifest = await readManifest(archive, warnings);
+  return {
+    reading: {
+      entry: apk,
+      manifest: mapPart(manifest, ({ facts }) => facts),
+      dexFiles: mapPart(dex.rows, inLoadOrder),
+      nativeLibs: libs.rows,
+      unchecked: { dexFiles: dex.elsewhere, nativeLibs: libs.elsewhere },
+      warnings: warnings.list,
+    },
+    parsers: { archive, manifest: manifest.value?.decoded ?? null },
+  };
 }

@@ -1,22 +1,29 @@
 import type { ByteSource } from '../formats/bytes';
 import { FormatError } from '../formats/errors';
 import type { Job } from '../formats/job';
-import { ZipArchive } from '../formats/zip/zipArchive';
-import type { ZipDirectory } from '../formats/zip/zipDirectory';
-import { readApkCode, readApkIcon, readApkManifest, warnOfIrregularZip } from './apk';
-import { inspectBundle } from './bundle/bundle';
-import { partialState } from './bundle/bundleRoles';
-import { detectKind } from './kind';
+import { enforce } from '../formats/limits';
+import { INNER_ARCHIVE_KEEP_BYTES, ZipArchive } from '../formats/zip/zipArchive';
+import { STORED, type ZipDirectory, type ZipEntry } from '../formats/zip/zipDirectory';
+import { readApk, unreadApk, warnOfIrregularZip, type ApkParsers, type ApkReading } from './apk';
+import { assignRoles, splitNameOf, type Roles } from './bundle/bundleRoles';
+import { readClaims } from './bundle/xapkManifest';
+import { densestSplitName, findIcon, readIconFile, type PackageIcon } from './icon/icon';
+import { detectKind, isApkEntry, isObbEntry } from './kind';
+import { sumOf } from './lists';
+import { readResources, type DecodedManifest } from './manifest/readManifest';
 import type { PackageReport } from './model';
-import { overallVerdict } from './native/nativeLibs';
 import { Refusal } from './refusal';
+import { composeReport } from './report';
+import { baseName } from './text';
 import { Warnings } from './warnings';
 
 const MAX_FILE_BYTES = 2 ** 32;
 
+/** A report, with the parsers that its open package keeps. */
 export interface Inspection {
-  directory: ZipDirectory;
   report: PackageReport;
+  directory: ZipDirectory;
+  manifest: DecodedManifest | null;
 }
 
 export function checkFileSize(sizeBytes: number): void {
@@ -32,40 +39,87 @@ export async function inspectPackage(
 ): Promise<Inspection> {
   checkFileSize(source.size);
   try {
-    const archive = await ZipArchive.read(source, job);
-    const { directory } = archive;
-    const shell = { kind: await detectKind(archive), sizeBytes: source.size, fileCount: directory.fileCount };
-    const warnings = new Warnings();
-    warnOfIrregularZip(directory, warnings);
-    if (shell.kind !== 'apk') {
-      const report = await inspectBundle(archive, shell, warnings, (early) => publish({ directory, report: early }));
-      return { directory, report };
-    }
-
-    const { details, manifest, manifestFault } = await readApkManifest(archive, warnings);
-    const icon = await readApkIcon(archive, manifest, warnings);
-    const { dexFiles, nativeLibs, libsUnread } = await readApkCode(archive, null, warnings);
-    const report: PackageReport = {
-      ...details,
-      ...shell,
-      declared: details,
-      apkBytes: source.size,
-      manifest,
-      manifestFault,
-      icon,
-      partial: partialState(details, []),
-      nativeLibs,
-      pageSizeVerdict: overallVerdict(nativeLibs, libsUnread),
-      dexFiles,
-      items: null,
-      conflicts: [],
-      warnings: warnings.list,
-      complete: true,
-    };
-    return { directory, report };
+    return await readPackage(await ZipArchive.read(source, job), publish);
   } catch (error) {
     if (!(error instanceof FormatError)) throw error;
     const hint = /\.apkm$/i.test(fileName) ? '. Older APKM files are encrypted, and are not supported' : '';
     throw new Refusal({ code: 'invalid', cause: error.message + hint });
   }
+}
+
+// Names only set the order of reading, so that the base's fields show first.
+const looksLikeSplit = ({ path }: ZipEntry) => /^(split_|config\.|base-(?!master))/.test(baseName(path));
+
+/** A deflated APK takes one pass to reach its directory, and another unless all of it can be kept. */
+function bytesToInflate(apk: ZipEntry | null): number {
+  if (!apk || apk.method === STORED) return 0;
+  return apk.sizeBytes * (apk.sizeBytes > INNER_ARCHIVE_KEEP_BYTES ? 2 : 1);
+}
+
+/** The APKs that may hold a piece of the icon. */
+function iconApks({ lead, splits }: Roles): ApkReading[] {
+  const densest = densestSplitName(splits.map(splitNameOf));
+  return [lead, ...splits.filter((split) => split !== lead && splitNameOf(split) === densest)];
+}
+
+async function readPackage(archive: ZipArchive, publish: (early: Inspection) => void): Promise<Inspection> {
+  const { source, directory, job } = archive;
+  const kind = await detectKind(archive);
+  const isBundle = kind !== 'apk';
+  const warnings = new Warnings();
+  const entries = isBundle ? await directory.allEntries(job) : [];
+  const apks = isBundle
+    ? entries.filter(isApkEntry).sort((a, b) => Number(looksLikeSplit(a)) - Number(looksLikeSplit(b)))
+    : [null];
+  enforce('innerApks', apks.length);
+  if (isBundle) warnOfIrregularZip(directory, warnings);
+  const claims = kind === 'xapk' ? await readClaims(archive, warnings) : {};
+  const { iconPath } = claims;
+  const claimedIcon = iconPath ? (await warnings.attempt(iconPath, () => readIconFile(archive, iconPath))).value : null;
+
+  const readings = apks.map((apk) =>
+    unreadApk(apk, { part: 'The APK', apk: apk?.path ?? null, cause: 'the bundle is still being read', waiting: true }),
+  );
+  const parsers = new Map<ApkReading, ApkParsers>();
+  let roles = assignRoles(readings, claims.packageName);
+  const inspection = (icon?: PackageIcon | null): Inspection => {
+    const file = { kind, sizeBytes: source.size, fileCount: directory.fileCount, obbs: entries.filter(isObbEntry) };
+    const wrapping = { ...file, claims, icon: icon ?? claimedIcon ?? null, warnings: warnings.list };
+    return { report: composeReport(wrapping, roles), directory, manifest: parsers.get(roles.lead)?.manifest ?? null };
+  };
+
+  let factsHeld = 0;
+  async function readOne(apk: ZipEntry | null, own: Warnings) {
+    if (!apk) return readApk(archive, null, own);
+    enforce('bundleFacts', factsHeld);
+    const read = await readApk(await ZipArchive.read((await archive.inner(apk)).source, job), apk, own);
+    factsHeld += JSON.stringify(read.reading).length;
+    return read;
+  }
+
+  job.plan(sumOf(apks, bytesToInflate));
+  for (const [i, apk] of apks.entries()) {
+    job.step(bytesToInflate(apk));
+    if (bytesToInflate(apk) > 0) publish(inspection());
+    const own = new Warnings(apk?.path);
+    const read = await own.attempt('The APK', () => readOne(apk, own));
+    readings[i] = read.unread ? unreadApk(apk, read.unread, own.list) : read.value.reading;
+    if (read.value) parsers.set(readings[i], read.value.parsers);
+    roles = assignRoles(readings, claims.packageName);
+    // Until all are read, a split may yet turn out to be the lead.
+    const needed = [...iconApks(roles), roles.splits[0]];
+    for (const reading of parsers.keys()) if (!needed.includes(reading)) parsers.delete(reading);
+  }
+  const [lead, ...splits] = iconApks(roles).map((apk) => parsers.get(apk));
+  return inspection(lead && (await readIcon(lead, splits, warnings)));
+}
+
+async function readIcon({ archive, manifest }: ApkParsers, splits: (ApkParsers | undefined)[], warnings: Warnings) {
+  if (!manifest?.resources.value) return null;
+  const holders = [{ archive, resources: manifest.resources.value }];
+  for (const split of splits) {
+    const resources = split && (await readResources(split.archive, warnings)).value;
+    if (resources) holders.push({ archive: split.archive, resources });
+  }
+  return (await warnings.attempt('The icon', () => findIcon(manifest.document.root, holders))).value;
 }

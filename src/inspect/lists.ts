@@ -14,6 +14,9 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K,
   return groups;
 }
 
+export const onceEach = <T>(items: T[], keyOf: (item: T) => unknown): T[] =>
+  [...groupBy(items, keyOf).values()].map(([first]) => first);
+
 /** Sorts only as far as it is read, so the first screen of a long list costs one pass. It takes over `items`. */
 export function* inOrder<T>(items: T[], compare: (a: T, b: T) => number): Generator<T> {
   const heap = new TinyQueue(items, compare);

@@ -1,9 +1,31 @@
-import type { XmlDocument } from '../formats/resources/binaryXml';
 import type { DexHeader } from '../formats/dex/dexHeader';
-import type { ResourceTable } from '../formats/resources/resourceTable';
-import type { ZipDirectory, ZipEntry } from '../formats/zip/zipDirectory';
+import type { ZipEntry } from '../formats/zip/zipDirectory';
+import type { Claims, Conflict } from './bundle/xapkManifest';
+import type { PackageIcon } from './icon/icon';
+import type { SplitNeeds } from './manifest/splitNeeds';
+import type { Listing, Part } from './part';
+import type { Warning } from './warnings';
 
 export type PackageKind = 'apk' | 'xapk' | 'apks';
+
+/** A value of the manifest. Null is "not declared"; a reference that leads nowhere is unread. */
+export type Declared<T> = Part<T | null>;
+
+/** A level, or the codename of a preview. */
+export type SdkLevel = number | string;
+
+export interface AppDetails {
+  packageName: Part<string>;
+  splitName: Declared<string>;
+  label: Declared<string>;
+  versionName: Declared<string>;
+  /** In digits, since a major version can take it past 2^53. */
+  versionCode: Declared<string>;
+  minSdk: Declared<SdkLevel>;
+  targetSdk: Declared<SdkLevel>;
+  compileSdk: Declared<SdkLevel>;
+  debuggable: Declared<boolean>;
+}
 
 export type PermissionGroup = 'network' | 'storage' | 'camera' | 'location' | 'contacts' | 'phone' | 'other';
 
@@ -12,12 +34,13 @@ export interface Permission {
   group: PermissionGroup;
   sensitive: boolean;
   specialAccess: boolean;
-  maxSdkVersion: number | null;
+  maxSdkVersion: Declared<number>;
 }
 
 export interface DeclaredPermission {
   name: string;
-  protectionLevel: string;
+  /** As XML has it, such as "signature|privileged". */
+  protectionLevel: Part<string>;
 }
 
 export type ComponentType = 'activity' | 'service' | 'receiver' | 'provider';
@@ -30,128 +53,79 @@ export interface Component {
   name: string;
   /** Differs from the name for an activity alias. */
   className: string;
-  exported: boolean | null;
+  exported: Declared<boolean>;
   hasIntentFilter: boolean;
   capability: Capability | null;
 }
 
-/** What a manifest declares. Null is "not declared": defaults are applied only where they are shown. */
-export interface AppDetails {
-  packageName: string;
-  label: string | null;
-  versionName: string | null;
-  versionCode: number | null;
-  /** Exact, also where a major version takes the code past 2^53. */
-  versionCodeText: string | null;
-  minSdk: number | null;
-  minSdkCodename: string | null;
-  targetSdk: number | null;
-  targetSdkCodename: string | null;
-  compileSdk: number | null;
-  debuggable: boolean | null;
-  splitName: string | null;
-  requiresSplits: boolean;
-  requiredSplitTypes: string[];
-  splitTypes: string[];
-  permissions: Permission[];
-  declaredPermissions: DeclaredPermission[];
-  components: Component[];
-}
-
-export interface DecodedManifest {
-  document: XmlDocument;
-  resources: ResourceTable | null;
-}
-
-export interface PackageIcon {
-  path: string;
-  uri: string;
-  /** An adaptive icon's foreground, which has a wide margin and needs its background. */
-  adaptive: boolean;
-  backgroundUri: string | null;
-  backgroundColor: string | null;
-}
-
-/** An APK inside a bundle. */
-export interface InnerApk {
+/** An entry, and the APK of a bundle that it is in. */
+export interface Place {
   entry: ZipEntry;
-  directory: ZipDirectory;
+  apk: ZipEntry | null;
 }
 
 export type PageSizeVerdict = 'ok' | 'not_aligned' | 'not_required' | 'unknown';
+export type PageSizeTest = 'segments' | 'place' | 'relro';
 
-export interface NativeLib {
-  path: string;
-  inner: InnerApk | null;
+export interface NativeLib extends Place {
   abi: string;
-  sizeBytes: number;
-  is64bit: boolean;
-  minLoadAlign: number | null;
-  stored: boolean;
-  /** Null for a compressed library, which Android unpacks. */
-  zipAligned16k: boolean | null;
-  relroSafe: boolean | null;
+  /** Where it begins in its APK. Null for a compressed library. */
+  storedAt: Part<number | null>;
+  elf: Part<{ is64bit: boolean; minLoadAlign: number }>;
+  /** Whether it passes each. */
+  tests: Record<PageSizeTest, Part<boolean>>;
   verdict: PageSizeVerdict;
-  fault: string | null;
 }
 
-export interface DexFile {
+export type NotLoaded = { why: 'gap'; missing: string } | { why: 'sameName' | 'ignoredName' };
+
+export interface DexFile extends Place {
   /** Unique in its package. */
   id: string;
-  name: string;
-  inner: InnerApk | null;
-  entry: ZipEntry;
-  sizeBytes: number;
-  /** Empty for a bad header, several for a container. */
-  headers: DexHeader[];
+  /** Several for a container. Unread where a header is bad, or its tables do not fit the file. */
+  headers: Part<DexHeader[]>;
+  /** Null where not even that could be read. */
   version: string | null;
-  classCount: number | null;
-  methodCount: number | null;
-  fieldCount: number | null;
-  stringCount: number | null;
-  /** Why the header is bad, or why its tables cannot be followed. */
-  fault: string | null;
-  /** Why Android does not load it. */
-  notLoaded: string | null;
+  notLoaded: NotLoaded | null;
 }
 
 export interface BundleItem {
-  path: string;
   entry: ZipEntry;
   role: 'base' | 'split' | 'obb' | 'other';
   splitName: string | null;
-  sizeBytes: number;
   /** Why an APK is `other`. */
-  note: string | null;
-  /** An APK whose role is not known yet. */
-  waiting: boolean;
+  aside: { why: 'waiting' | 'unreadable' | 'alternative' } | { why: 'foreign'; packageName: string } | null;
 }
 
-/** A field on which an XAPK's manifest.json and its base APK disagree. */
-export interface Conflict {
-  text: string;
-  isWarning: boolean;
-}
-
-export interface PackageReport extends AppDetails {
-  /** What the APK itself declares, whatever an XAPK claims. This is what Android goes by. */
-  declared: AppDetails;
+/** Facts and nothing else: no parser, handle or finished sentence. */
+export interface PackageReport {
   kind: PackageKind;
   sizeBytes: number;
   /** The APK's size, or the total of a bundle's base and splits. */
   apkBytes: number;
   fileCount: number;
-  manifest: DecodedManifest | null;
-  manifestFault: string | null;
+  /** What the APK itself declares, which is what Android goes by. */
+  details: AppDetails;
+  claims: Claims;
+  /** What history keeps. The name is empty while it is unknown. */
+  packageName: string;
+  versionName: string | null;
+  conflicts: Conflict[];
   icon: PackageIcon | null;
+  splitNeeds: Part<SplitNeeds>;
   /** Set when this is only part of an app. */
   partial: 'split' | 'needsSplits' | null;
-  nativeLibs: NativeLib[];
+  permissions: Listing<Permission>;
+  declaredPermissions: Listing<DeclaredPermission>;
+  components: Listing<Component>;
+  nativeLibs: Listing<NativeLib>;
+  /** Null with no libraries. */
   pageSizeVerdict: PageSizeVerdict | null;
-  dexFiles: DexFile[];
+  dexFiles: Listing<DexFile>;
+  /** Paths of code that lies where Android does not load it from, which the app itself still can. */
+  unchecked: { dexFiles: string[]; nativeLibs: string[] };
   items: BundleItem[] | null;
-  conflicts: Conflict[];
-  warnings: string[];
+  warnings: Warning[];
   /** False while a bundle is still being read. */
   complete: boolean;
 }

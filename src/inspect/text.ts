@@ -11,6 +11,9 @@ export const codeOf = (character: string): string =>
 /** Spells out the characters that could disguise a name, such as the override that turns "gpj.exe" into "exe.jpg". */
 export const visibleText = (text: string): string => replaceHidden(text, (character) => `\\u${codeOf(character)}`);
 
+/** `trim` would also take U+FEFF, which is all that tells some names from others. */
+export const trimSpaces = (text: string): string => /[^ \t\r\n](?:[^]*[^ \t\r\n])?/.exec(text)?.[0] ?? '';
+
 // Intl is slow to start on the phone, and the app's words are English anyway.
 export const formatCount = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 

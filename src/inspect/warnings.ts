@@ -1,30 +1,48 @@
 import { causeOf } from '../formats/errors';
+import type { Conflict } from './bundle/xapkManifest';
+import type { Gap, Part } from './part';
+
+export interface NamedApk {
+  path: string;
+  packageName: string;
+}
+
+export type Finding =
+  /** A damaged part was read all the same. */
+  | { code: 'unread' | 'damaged'; part: string; cause: string }
+  | { code: 'duplicateNames' | 'irregularEntries'; paths: string[] }
+  | { code: 'unusableClaim'; key: string }
+  | { code: 'conflict'; conflict: Conflict }
+  | { code: 'noBase' | 'foreignApks'; apks: NamedApk[] };
+
+export type Warning = Finding & { apk: string | null };
 
 /** Collects the parts that failed, so that one of them never takes the others with it. */
 export class Warnings {
-  private readonly messages = new Set<string>();
+  private readonly distinct = new Map<string, Warning>();
 
-  get list(): string[] {
-    return [...this.messages];
+  /** `apk` is the path of the bundle's APK that is being read. */
+  constructor(readonly apk: string | null = null) {}
+
+  get list(): Warning[] {
+    return [...this.distinct.values()];
   }
 
-  add(message: string): void {
-    this.messages.add(message);
+  add(finding: Finding): void {
+    this.distinct.set(JSON.stringify(finding), { ...finding, apk: this.apk });
   }
 
-  /** Notes the failure and returns its cause. */
-  failed(part: string, error: unknown): string {
+  failed(part: string, error: unknown): Gap {
     const cause = causeOf(error);
-    this.add(`${part} could not be read: ${cause}.`);
-    return cause;
+    this.add({ code: 'unread', part, cause });
+    return { part, apk: this.apk, cause };
   }
 
-  async attempt<T>(part: string, read: () => Promise<T>): Promise<T | null> {
+  async attempt<T>(part: string, read: () => Promise<T> | T): Promise<Part<T>> {
     try {
-      return await read();
+      return { value: await read() };
     } catch (error) {
-      this.failed(part, error);
-      return null;
+      return { unread: this.failed(part, error) };
     }
   }
 }

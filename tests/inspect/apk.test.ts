@@ -1,17 +1,20 @@
-import { describeSdk, effectiveExport } from '../../src/inspect/manifest/androidVersions';
+import { describeSdk } from '../../src/AndroidWords';
+import { effectiveExport } from '../../src/inspect/manifest/androidVersions';
 import { inspectPackage } from '../../src/inspect/inspectPackage';
-import { countingSource, newJob, reportOf } from '../../support/engine';
-import { plainRefusal } from '../../support/plainReport';
+import { reportTotals } from '../../src/inspect/totals';
+import { describeTotal } from '../../src/PartWords';
+import { countingSource, flatReportOf, newJob, patched, reportOf } from '../../support/engine';
+import { flatten, plainRefusal } from '../../support/plainReport';
 import { apkFiles, intentFilter, writeApk, writeSplit, type ApkSpec } from '../../support/writers/apk';
-import { element, writeBinaryXml } from '../../support/writers/binaryXml';
+import { element } from '../../support/writers/binaryXml';
 import { noise, utf8 } from '../../support/writers/byteWriter';
 import { writeDex } from '../../support/writers/dex';
 import { writeElf } from '../../support/writers/elf';
-import { writePng } from '../../support/writers/png';
 import { reference, writeResourceTable, type Resource } from '../../support/writers/resources';
 import { writeZip, type ZipFile } from '../../support/writers/zip';
 
 const inspect = (spec: ApkSpec) => reportOf(writeApk(spec));
+const inspectFlat = (spec: ApkSpec) => flatReportOf(writeApk(spec));
 const tableFile = (resources: Resource[]) => ({
   path: 'resources.arsc',
   data: writeResourceTable(resources).bytes,
@@ -24,6 +27,20 @@ describe('what is not a package', () => {
     ['It is not a zip archive', utf8('a renamed text file')],
     ['cut short', writeApk().subarray(0, 300)],
     ['no AndroidManifest.xml and no APK', writeZip([{ path: 'notes.txt', data: 'x' }])],
+    [
+      'Android library',
+      writeZip([
+        { path: 'AndroidManifest.xml', data: '\ufeff<?xml?><manifest/>' },
+        { path: 'classes.jar', data: '' },
+      ]),
+    ],
+    [
+      'Android library',
+      writeZip([
+        { path: 'AndroidManifest.xml', data: '<manifest/>' },
+        { path: 'R.txt', data: '' },
+      ]),
+    ],
     ['Android App Bundle', writeZip([{ path: 'base/manifest/AndroidManifest.xml', data: 'x' }])],
   ])('is refused with "%s"', async (cause, bytes) => {
     const { error } = await reportOf(bytes).catch(plainRefusal);
@@ -49,7 +66,7 @@ describe('details', () => {
       application: { label: reference(0x7f010000), debuggable: reference(0x7f030000) },
       files: [tableFile(resources)],
     });
-    expect(report).toMatchObject({
+    expect(flatten(report)).toMatchObject({
       kind: 'apk',
       label: 'Named',
       versionName: '3.0',
@@ -58,7 +75,10 @@ describe('details', () => {
       debuggable: true,
       warnings: [],
     });
-    expect([describeSdk(report, 'min'), describeSdk(report, 'target')]).toEqual(['23 (Android 6)', '34 (Android 14)']);
+    expect([describeSdk(report.details, 'min'), describeSdk(report.details, 'target')]).toEqual([
+      '23 (Android 6)',
+      '34 (Android 14)',
+    ]);
   });
 
   test('have no label, and an id for a version, where the table is missing', async () => {
@@ -66,11 +86,50 @@ describe('details', () => {
       manifest: { versionName: reference(0x7f010001) },
       application: { label: reference(0x7f010000) },
     });
-    expect(report).toMatchObject({ label: null, versionName: '@0x7f010001', icon: null, warnings: [] });
+    expect(flatten(report)).toMatchObject({ label: null, versionName: '@0x7f010001', iconPath: null, warnings: [] });
+  });
+
+  test('are unread, and not a default, behind a reference that leads nowhere', async () => {
+    const nowhere = reference(0x7f010000);
+    const report = await inspect({
+      manifest: { versionCode: nowhere },
+      sdk: { minSdkVersion: nowhere },
+      application: { debuggable: nowhere },
+      components: [element('activity', { name: 'A', exported: nowhere })],
+      elements: [element('uses-permission', { name: nowhere })],
+    });
+    expect(Object.keys(flatten(report).unread)).toEqual(['versionCode', 'minSdk', 'debuggable', 'permissions']);
+    expect([describeSdk(report.details, 'min'), describeSdk(report.details, 'target')]).toEqual(['Unknown', 'Unknown']);
+    expect(reportTotals(report).exported.unread?.cause).toContain('@0x7f010000');
+  });
+
+  test('take the package, the split and an action from the raw string, and the rest from the typed one', async () => {
+    const both = (raw: string, typed: string) => ({ raw, typed });
+    const action = element('action', { name: both('android.view.InputMethod', 'decoy') });
+    const report = await inspectFlat({
+      manifest: {
+        ':package': both('org.real', 'org.decoy'),
+        ':split': both('real', 'decoy'),
+        versionName: both('decoy', '2'),
+      },
+      components: [element('service', { name: both('Decoy', 'Real') }, element('intent-filter', {}, action))],
+    });
+    expect(report).toMatchObject({ packageName: 'org.real', splitName: 'real', versionName: '2' });
+    expect(report.components).toMatchObject([{ name: 'org.real.Real', capability: 'keyboard' }]);
+  });
+
+  test('keep a leading U+FEFF, so that a decoy permission is not the real one', async () => {
+    const { permissions } = await inspectFlat({
+      permissions: ['\ufeffandroid.permission.CAMERA'],
+      xml: { utf8: true },
+    });
+    expect(permissions).toMatchObject([{ name: '\ufeffandroid.permission.CAMERA', sensitive: false }]);
   });
 
   test('keep a version code with a major part exact', async () => {
-    expect((await inspect({ manifest: { versionCodeMajor: 0x7fffffff } })).versionCodeText).toBe('9223372032559808533');
+    expect((await inspectFlat({ manifest: { versionCodeMajor: 0x7fffffff } })).versionCodeText).toBe(
+      '9223372032559808533',
+    );
   });
 
   test.each<[ApkSpec, string, string]>([
@@ -80,7 +139,7 @@ describe('details', () => {
     [{ sdk: {}, manifest: { ':split': 'config.en' } }, 'Not declared', 'Not declared'],
   ])('say what Android assumes of SDK levels: %j', async (spec, min, target) => {
     const report = await inspect(spec);
-    expect([describeSdk(report, 'min'), describeSdk(report, 'target')]).toEqual([min, target]);
+    expect([describeSdk(report.details, 'min'), describeSdk(report.details, 'target')]).toEqual([min, target]);
   });
 
   test('say when the package is only part of an app', async () => {
@@ -109,7 +168,13 @@ describe('components', () => {
       ],
     });
     expect(
-      report.components.map((c) => [c.type, c.name, c.className, c.exported, effectiveExport(c, report).exported]),
+      report.components.found.map((c) => [
+        c.type,
+        c.name,
+        c.className,
+        c.exported.value,
+        effectiveExport(c, report.details).value,
+      ]),
     ).toEqual([
       ['activity', 'org.example.app.Main', 'org.example.app.Main', null, true],
       ['activity', 'org.example.app.Alias', 'org.example.app.Main', false, false],
@@ -119,7 +184,7 @@ describe('components', () => {
   });
 
   test('show the powers that need no permission request', async () => {
-    const { components } = await inspect({
+    const { components } = await inspectFlat({
       components: [
         element('service', { name: 'A', permission: 'android.permission.BIND_ACCESSIBILITY_SERVICE' }),
         element('service', { name: 'B', permission: 'android.permission.BIND_NOTIFICATION_LISTENER_SERVICE' }),
@@ -140,53 +205,6 @@ describe('components', () => {
   });
 });
 
-describe('the icon', () => {
-  const iconOf = async (resources: Resource[], files: ZipFile[]) =>
-    (await inspect({ application: { icon: reference(0x7f010000) }, files: [tableFile(resources), ...files] })).icon;
-  const variant = (value: string, density: number): Resource => ({ type: 'mipmap', name: 'icon', value, density });
-  const adaptive = (foreground: number) => ({
-    path: 'any.xml',
-    data: writeBinaryXml(
-      element(
-        'adaptive-icon',
-        {},
-        element('background', { drawable: reference(0x7f020000) }),
-        element('foreground', {}, element('inset', { drawable: reference(foreground) })),
-      ),
-    ),
-  });
-
-  test('is the densest bitmap, whatever its name', async () => {
-    const files = [{ path: 'a', data: writePng(2) }, { path: 'b', data: writePng(4) }, adaptive(0)];
-    const icon = await iconOf(
-      [variant('a', 160), variant('any.xml', 0xfffe), variant('b', 480), variant('gone', 640)],
-      files,
-    );
-    expect(icon).toMatchObject({
-      path: 'b',
-      adaptive: false,
-      uri: `data:image/png;base64,${Buffer.from(writePng(4)).toString('base64')}`,
-    });
-  });
-
-  test('is found behind an adaptive icon, with its background', async () => {
-    const resources = [
-      variant('any.xml', 0xfffe),
-      { type: 'color', name: 'back', value: { type: 0x1d, data: 0xff112233 } },
-      { type: 'drawable', name: 'front', value: 'front' },
-    ];
-    const icon = await iconOf(resources, [adaptive(0x7f030000), { path: 'front', data: writePng(2) }]);
-    expect(icon).toMatchObject({ path: 'front', adaptive: true, backgroundColor: '#112233ff' });
-  });
-
-  test('is absent for a vector, and for a drawable that names itself', async () => {
-    expect(
-      await iconOf([variant('v.xml', 0)], [{ path: 'v.xml', data: writeBinaryXml(element('vector')) }]),
-    ).toBeNull();
-    expect(await iconOf([variant('any.xml', 0)], [adaptive(0x7f010000)])).toBeNull();
-  });
-});
-
 describe('a bad part', () => {
   const code = [
     { path: 'classes.dex', data: writeDex({ classes: [{ descriptor: 'LA;' }] }) },
@@ -194,10 +212,10 @@ describe('a bad part', () => {
   ];
 
   test('in the manifest leaves the code', async () => {
-    const report = await reportOf(writeZip([{ path: 'AndroidManifest.xml', data: '<manifest/>' }, ...code]));
+    const report = await flatReportOf(writeZip([{ path: 'AndroidManifest.xml', data: '<manifest/>' }, ...code]));
     expect(report).toMatchObject({
       packageName: '',
-      manifest: null,
+      manifestFault: 'it is not compiled Android XML',
       pageSizeVerdict: 'ok',
       dexFiles: [{ classCount: 1 }],
     });
@@ -205,7 +223,7 @@ describe('a bad part', () => {
   });
 
   test('in the table leaves the manifest', async () => {
-    const report = await inspect({
+    const report = await inspectFlat({
       application: { label: reference(0x7f010000) },
       files: [{ path: 'resources.arsc', data: noise(99) }],
     });
@@ -218,12 +236,34 @@ describe('a bad part', () => {
 
   test('past a limit is refused at once, naming the limit', async () => {
     const [manifest] = apkFiles();
-    const { warnings } = await reportOf(writeZip([{ ...manifest, claims: { size: 2 ** 30 } }]));
+    const { warnings } = await flatReportOf(writeZip([{ ...manifest, claims: { size: 2 ** 30 } }]));
     expect(warnings).toEqual(['AndroidManifest.xml could not be read: it is over the limit of 16 MB for an XML file.']);
   });
 
+  test.each([{ crc: 1 }, { crc: 1, flags: 1 }])(
+    'that Android puts up with is read and warned of: %j',
+    async (claims) => {
+      const report = await flatReportOf(writeZip([{ ...apkFiles({ permissions: ['CAMERA'] })[0], claims }]));
+      expect(report.permissions).toHaveLength(1);
+      expect(report.warnings).toContain('AndroidManifest.xml was read, but its contents do not match its CRC.');
+    },
+  );
+
+  test('in a DEX header gives no count, and the total is only a floor', async () => {
+    const absurd = { path: 'classes2.dex', data: patched(code[0].data, 0x60, 0xffffffff) };
+    const classesIn = async (...files: ZipFile[]) => describeTotal(reportTotals(await inspect({ files })).classes);
+    expect([await classesIn(absurd), await classesIn(code[0], absurd)]).toEqual(['Unknown', '1+']);
+  });
+
+  test('past the limit on DEX files is not "no code"', async () => {
+    const files = Array.from({ length: 1001 }, (_, i) => ({ path: `classes${i + 2}.dex`, data: '' }));
+    expect(reportTotals(await inspect({ files })).dexFiles.unread?.cause).toContain('limit of 1000 DEX files');
+  });
+
   test('in the zip itself is a warning', async () => {
-    const { warnings } = await inspect({ files: [...code, code[0], { path: 'x', data: 'x', claims: { flags: 1 } }] });
+    const { warnings } = await inspectFlat({
+      files: [...code, code[0], { path: 'x', data: 'x', claims: { flags: 1 } }],
+    });
     expect(warnings).toEqual([
       expect.stringMatching(/duplicate names: classes.dex/),
       expect.stringMatching(/encrypted.*: x/),
@@ -240,4 +280,12 @@ test('reads only the start of large DEX files and libraries', async () => {
   const source = countingSource(writeApk({ files }));
   expect((await inspectPackage(source, 'app.apk', newJob())).report.pageSizeVerdict).toBe('ok');
   expect(source.bytesRead).toBeLessThan(10_000);
+});
+
+test('names the code that lies elsewhere, which was not checked', async () => {
+  const files = ['assets/payload.dex', 'assets/lib/x86_64/liba.so', 'res/raw/index'].map((path) => ({
+    path,
+    data: '',
+  }));
+  expect((await inspect({ files })).unchecked).toEqual({ dexFiles: [files[0].path], nativeLibs: [files[1].path] });
 });

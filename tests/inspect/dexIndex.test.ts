@@ -9,11 +9,12 @@ import {
 } from '../../src/inspect/dex/classRows';
 import { searchClasses } from '../../src/inspect/dex/classSearch';
 import type { PackageNode } from '../../src/inspect/dex/classTree';
-import { versionProblem } from '../../src/inspect/dex/dexFiles';
+import { flagsOf } from '../../src/DexFileFlags';
+import { countIn } from '../../src/inspect/dex/dexFiles';
 import type { DexIndex } from '../../src/inspect/dex/dexIndex';
 import { classKind, fieldSignature, methodSignature } from '../../src/inspect/dex/javaNames';
 import { sumOf } from '../../src/inspect/lists';
-import { indexed, newJob, openInMemory, patched, reportOf, until } from '../../support/engine';
+import { flatReportOf, indexed, newJob, openInMemory, patched, reportOf, until } from '../../support/engine';
 import { writeApk } from '../../support/writers/apk';
 import { noise } from '../../support/writers/byteWriter';
 import { writeDex, writeDexContainer, type DexSpec } from '../../support/writers/dex';
@@ -69,7 +70,7 @@ describe('the files', () => {
       'classes4.dex',
       'assets/classes3.dex',
     ];
-    const { dexFiles } = await reportOf(apkOf(Object.fromEntries(names.map((name) => [name, dexOf([])]))));
+    const { dexFiles } = await flatReportOf(apkOf(Object.fromEntries(names.map((name) => [name, dexOf([])]))));
     const [gap, ignored] = [expect.stringContaining('classes3.dex is missing'), expect.stringContaining('loads only')];
     expect(dexFiles.map((file) => [file.name, file.notLoaded])).toEqual([
       ['classes.dex', null],
@@ -87,14 +88,15 @@ describe('the files', () => {
     ['036', 'No known Android loads DEX version 036.'],
   ])('of version %s, with a minimum SDK of 24', async (version, problem) => {
     const report = await reportOf(apkOf({ 'classes.dex': writeDex({ classes: [], version }) }));
-    expect(versionProblem(report.dexFiles[0], report)).toBe(problem);
+    expect(flagsOf(report.dexFiles.found[0], report, undefined)[0]?.explanation ?? null).toBe(problem);
   });
 
   test('count every DEX of a container', async () => {
     const index = await indexOf({
       'classes.dex': writeDexContainer([specOf(['a.One']), specOf(['a.Two', 'b.Three'])]),
     });
-    expect(index.files).toMatchObject([{ version: '041', classCount: 3, methodCount: 4 }]);
+    const [file] = index.files;
+    expect([file.version, countIn(file, 'classes').value, countIn(file, 'methods').value]).toEqual(['041', 3, 4]);
     expect((await index.readClass(index.tree.definitionsOf('b.Three')[0])).methods).toHaveLength(2);
     expect(await index.checksumHolds(index.files[0], newJob())).toBe(true);
   });
@@ -140,8 +142,8 @@ describe('the tree', () => {
 
       const files = index.files.filter((_, i) => view.file === null || i === view.file);
       expect(totalsOf(index.tree.root, view.file)).toMatchObject({
-        classes: sumOf(files, (file) => file.classCount!),
-        references: sumOf(files, (file) => file.methodCount!),
+        classes: sumOf(files, (file) => countIn(file, 'classes').value!),
+        references: sumOf(files, (file) => countIn(file, 'methods').value!),
         methods: sumOf(files, (file) => index.state.getState().results.get(file.id)!.summary!.definedMethods),
       });
     },
@@ -172,7 +174,9 @@ describe('the tree', () => {
     await indexed(index);
     expect([...index.state.getState().results.keys()][0]).toBe(index.files[2].id);
     const used = (name: string) =>
-      index.tree.definitionsOf(name).map((record) => classRow(index.tree, index.files, record).duplicate?.used?.name);
+      index.tree
+        .definitionsOf(name)
+        .map((record) => classRow(index.tree, index.files, record).duplicate?.used?.entry.path);
     expect(used('org.example.app.Shared')).toEqual(['classes.dex', 'classes.dex', 'classes.dex']);
     expect(used('com.other.Late')).toEqual(['classes2.dex', 'classes2.dex']);
     expect(used('org.example.app.Main')).toEqual([undefined]);

@@ -2,13 +2,16 @@
 import { causeOf } from '../../src/formats/errors';
 import { ResourceTable } from '../../src/formats/resources/resourceTable';
 import { Extractor } from '../../src/inspect/files/extraction';
-import { indexed, openInMemory, patched, reportOf } from '../../support/engine';
+import { inspectPackage } from '../../src/inspect/inspectPackage';
+import { countingSource, indexed, newJob, openInMemory, patched, flatReportOf } from '../../support/engine';
 import { writeApk } from '../../support/writers/apk';
 import { element } from '../../support/writers/binaryXml';
-import { ByteWriter } from '../../support/writers/byteWriter';
+import { ByteWriter, noise } from '../../support/writers/byteWriter';
 import { writeDex, writeDexContainer } from '../../support/writers/dex';
 import { writeElf } from '../../support/writers/elf';
 import { chunk, reference, writeResourceTable } from '../../support/writers/resources';
+import { writePng } from '../../support/writers/png';
+import { writeZip } from '../../support/writers/zip';
 
 const apkWith = (path: string, data: Uint8Array) => writeApk({ files: [{ path, data }] });
 
@@ -40,15 +43,37 @@ test('many references into a type with many configurations', async () => {
   const components = Array.from({ length: 2000 }, () =>
     element('activity', { name: 'A', exported: reference(0x7f010001) }),
   );
-  const report = await reportOf(writeApk({ components, files: [{ path: 'resources.arsc', data: table.bytes }] }));
+  const report = await flatReportOf(writeApk({ components, files: [{ path: 'resources.arsc', data: table.bytes }] }));
   expect([report.components.length, report.warnings]).toEqual([
     2000,
     [expect.stringContaining('configurations searched')],
   ]);
 });
 
+test('a small bundle of APKs that each say a great deal', async () => {
+  const components = Array.from({ length: 2000 }, () => element('activity', { name: `a.${'A'.repeat(4000)}` }));
+  const data = writeApk({ components });
+  const report = await flatReportOf(writeZip(['a', 'b', 'c', 'd'].map((name) => ({ path: `${name}.apk`, data }))));
+  expect(report.items!.map(({ role, note }) => note ?? role)).toEqual(['base', ...Array(3).fill(expect.any(String))]);
+  expect(report.warnings).toEqual(Array(2).fill(expect.stringContaining('characters of facts about the APKs')));
+});
+
+test('a bundle makes the icon of its base alone', async () => {
+  const table = writeResourceTable([{ type: 'mipmap', name: 'icon', value: 'icon.png' }]);
+  const icon = { path: 'icon.png', data: Buffer.concat([writePng(2), noise(300_000)]), stored: true };
+  const data = writeApk({
+    application: { icon: reference(0x7f010000) },
+    files: [{ path: 'resources.arsc', data: table.bytes }, icon],
+  });
+  const source = countingSource(
+    writeZip(Array.from({ length: 25 }, (_, i) => ({ path: `${i}.apk`, data, stored: true }))),
+  );
+  expect((await inspectPackage(source, 'a.apks', newJob())).report.icon?.path).toBe('icon.png');
+  expect(source.bytesRead).toBeLessThan(2 * data.length);
+});
+
 test('a library with 65,535 program headers', async () => {
-  const { nativeLibs } = await reportOf(
+  const { nativeLibs } = await flatReportOf(
     apkWith('lib/x86_64/a.so', patched(writeElf({ sizeBytes: 4_000_000 }), 0x38, 0xffff)),
   );
   expect(nativeLibs[0].fault).toContain('limit of 2000 ELF program headers');

@@ -1,17 +1,18 @@
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import * as fc from 'fast-check';
-import { MAX_XML_CHARACTERS, renderManifestXml } from '../../src/inspect/manifest/manifestXml';
-import { reportOf } from '../../support/engine';
+import { MAX_XML_CHARACTERS } from '../../src/inspect/manifest/manifestXml';
+import { openInMemory } from '../../support/engine';
 import { writeApk, type ApkSpec } from '../../support/writers/apk';
 import { element } from '../../support/writers/binaryXml';
 import { reference, writeResourceTable } from '../../support/writers/resources';
 
 async function xmlOf(spec: ApkSpec) {
-  const { lines, truncated } = renderManifestXml((await reportOf(writeApk(spec))).manifest!);
+  const { lines, truncated, unresolvedCause } = (await openInMemory(writeApk(spec))).opened.manifestXml()!;
   const text = lines.join('\n');
   return {
     text,
     truncated,
+    unresolvedCause,
     parsed: new DOMParser({ onError: onWarningStopParsing }).parseFromString(text, 'text/xml'),
   };
 }
@@ -51,6 +52,27 @@ test('is indented, with references resolved and flags named', async () => {
     <a android:value="1" />
   </application>
 </manifest>`);
+});
+
+test('shows what Android reads: the raw package, and the current value of one that varies', async () => {
+  const versions = [{ value: 'old--' }, { value: 'new', apiLevel: 26 }];
+  const table = writeResourceTable(versions.map((version) => ({ type: 'string', name: 'label', ...version })));
+  const { text } = await xmlOf({
+    manifest: { ':package': { raw: 'org.real', typed: 'org.decoy' } },
+    application: { label: reference(table.idOf('string/label')) },
+    files: [{ path: 'resources.arsc', data: table.bytes }],
+  });
+  expect(text).toContain('package="org.real"');
+  expect(text).toContain(`<!-- android:label varies by version: old- - from API 1, new from API 26 -->
+  <application android:label="new" />`);
+});
+
+test('names the limit that left a reference as its id', async () => {
+  const table = writeResourceTable([{ type: 'style', name: 'Loop', value: reference(0x7f010000) }]);
+  const files = [{ path: 'resources.arsc', data: table.bytes }];
+  const { text, unresolvedCause } = await xmlOf({ application: { theme: reference(0x7f010000) }, files });
+  expect(text).toContain('android:theme="@0x7f010000"');
+  expect(unresolvedCause).toContain('limit of 32 resource references');
 });
 
 test('is well-formed whatever the names and values, and shows hidden characters', () => {

@@ -1,4 +1,4 @@
-import { reportOf } from '../../support/engine';
+import { flatReportOf } from '../../support/engine';
 import { writeApk } from '../../support/writers/apk';
 import { writeElf, type ElfOptions } from '../../support/writers/elf';
 import type { ZipFile } from '../../support/writers/zip';
@@ -8,7 +8,7 @@ const lib = (elf: ElfOptions, zip: Partial<ZipFile> = {}, abi = 'arm64-v8a'): Zi
   data: writeElf(elf),
   ...zip,
 });
-const inspect = (...files: ZipFile[]) => reportOf(writeApk({ files }));
+const inspect = (...files: ZipFile[]) => flatReportOf(writeApk({ files }));
 
 test.each<[string, ZipFile, object]>([
   ['16 KB, deflated', lib({}), { verdict: 'ok', minLoadAlign: 16384, zipAligned16k: null }],
@@ -41,6 +41,11 @@ test.each<[string, ZipFile, object]>([
     { verdict: 'ok' },
   ],
   ['32-bit', lib({ is64bit: false, align: 4096 }, {}, 'armeabi-v7a'), { verdict: 'not_required', is64bit: false }],
+  [
+    '32-bit in a 64-bit folder',
+    lib({ is64bit: false }),
+    { verdict: 'unknown', fault: 'it is a 32-bit library in a 64-bit folder' },
+  ],
   ['another 64-bit ABI', lib({ align: 4096 }, {}, 'riscv64'), { verdict: 'not_required', is64bit: true }],
   ['not ELF', lib({}, { data: 'text' }), { verdict: 'unknown', minLoadAlign: null, fault: 'it is not an ELF file' }],
 ])('a library that is %s', async (_, file, expected) => {

@@ -36,7 +36,7 @@ test('a size that was unknown is checked after the copy', async () => {
 test('reopening reads the original again, and says when it is gone', async () => {
   const { device, shelf } = await openInMemory(apk);
   const rebuilt = device.offer('app.apk', writeApk({ manifest: { versionCode: 22 } }));
-  expect((await shelf.openFile(rebuilt, newJob())).report.getState().versionCode).toBe(22);
+  expect((await shelf.openFile(rebuilt, newJob())).report.getState().details.versionCode.value).toBe('22');
   device.originals.clear();
   await expect(shelf.openFile(rebuilt, newJob())).rejects.toMatchObject({ reason: { code: 'unavailable' } });
 });
@@ -63,7 +63,7 @@ test('a copy that cannot be removed does not keep its package open', async () =>
 test('leftovers make way for a new copy', async () => {
   const device = Object.assign(new MemoryDevice(), { cacheCapacity: apk.length });
   device.cached.set('leftover', { bytes: noise(9), modifiedAt: Date.now() });
-  expect((await openInMemory(apk, device)).opened.report.getState().versionCode).toBe(21);
+  expect((await openInMemory(apk, device)).opened.report.getState().details.versionCode.value).toBe('21');
 });
 
 test('an inner APK is unpacked only when it is opened, and then stands alone', async () => {

@@ -5,7 +5,7 @@ import {
   NORMAL_PERMISSIONS,
   SPECIAL_ACCESS_PERMISSIONS,
 } from '../../src/inspect/permissions/permissionTable';
-import { reportOf } from '../../support/engine';
+import { flatReportOf } from '../../support/engine';
 import { writeApk } from '../../support/writers/apk';
 import { element } from '../../support/writers/binaryXml';
 
@@ -26,7 +26,7 @@ test.each([
   ['health.WRITE_DEVICE_UDI', 'other', false],
   ['MADE_UP_CAMERA', 'other', false],
 ])('%s is in %s (sensitive: %s)', (name, group, sensitive) => {
-  expect(classifyPermission(`android.permission.${name}`, null)).toMatchObject({ group, sensitive });
+  expect(classifyPermission(`android.permission.${name}`)).toMatchObject({ group, sensitive });
 });
 
 test('the table has every level of API 37', () => {
@@ -36,13 +36,13 @@ test('the table has every level of API 37', () => {
 
 test('special access is marked, is not sensitive, and says where it is granted', () => {
   const name = 'android.permission.SYSTEM_ALERT_WINDOW';
-  expect(classifyPermission(name, null)).toMatchObject({ specialAccess: true, sensitive: false });
+  expect(classifyPermission(name)).toMatchObject({ specialAccess: true, sensitive: false });
   expect(describePermission(name, [])).toBe('Draw over other apps. You grant it in Settings.');
 });
 
 test('a name that only looks like one of Android’s is not taken for it', () => {
   for (const name of ['CAMERA', 'evil.permission.CAMERA', 'constructor']) {
-    expect(classifyPermission(name, null)).toMatchObject({ group: 'other', sensitive: false });
+    expect(classifyPermission(name)).toMatchObject({ group: 'other', sensitive: false });
     expect(describePermission(name, [])).toContain('not known');
   }
 });
@@ -55,7 +55,7 @@ test('a repeated request is one row with the widest reach, and a declaration is 
     element('uses-permission', { name: 'a.B', maxSdkVersion: 28 }),
     element('permission', { name: 'own.P', protectionLevel: 2 }),
   ];
-  const report = await reportOf(writeApk({ elements }));
+  const report = await flatReportOf(writeApk({ elements }));
   expect(report.permissions.map((p) => [p.name, p.maxSdkVersion])).toEqual([
     [name, null],
     ['a.B', 28],

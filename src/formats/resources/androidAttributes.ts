@@ -1,5 +1,6 @@
 import type { XmlAttribute, XmlElement } from './binaryXml';
 
+export const ANDROID_NAMESPACE = 'http://schemas.android.com/apk/res/android';
 const FRAMEWORK_ATTRIBUTE = 0x01010000;
 
 /** Ids of the framework's attributes that manifests and icons commonly use, less 0x01010000. */
@@ -24,8 +25,8 @@ const ATTRIBUTE_IDS = {
   directBootAware: 0x505, networkSecurityConfig: 0x527, roundIcon: 0x52c, appCategory: 0x545, isFeatureSplit: 0x55b,
   compileSdkVersion: 0x572, compileSdkVersionCodename: 0x573, versionCodeMajor: 0x576, appComponentFactory: 0x57a,
   isSplitRequired: 0x591, foregroundServiceType: 0x599, hasFragileUserData: 0x59a,
-  requestLegacyExternalStorage: 0x603, dataExtractionRules: 0x63e, requiredSplitTypes: 0x64e, splitTypes: 0x64f,
-  pageSizeCompat: 0x6ab,
+  requestLegacyExternalStorage: 0x603, pathSuffix: 0x61e, pathAdvancedPattern: 0x620, dataExtractionRules: 0x63e,
+  requiredSplitTypes: 0x64e, splitTypes: 0x64f, pageSizeCompat: 0x6ab,
 };
 
 export type AndroidAttribute = keyof typeof ATTRIBUTE_IDS;

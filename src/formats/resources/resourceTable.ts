@@ -2,7 +2,7 @@ import { checkRange, viewOf } from '../bytes';
 import { FormatError } from '../errors';
 import { enforce } from '../limits';
 import { childChunks, chunkAt, STRING_POOL, StringPool, type Chunk } from './resourceChunks';
-import { isReference, ValueType, type ResourceValue } from './resourceValue';
+import { formatValue, isReference, ValueType, type ResourceValue } from './resourceValue';
 
 const TABLE = 0x0002;
 const PACKAGE = 0x0200;
@@ -86,6 +86,21 @@ export class ResourceTable {
       const value = entry === null ? null : this.valueAt(entry);
       return value ? [{ ...this.configOf(config), value }] : [];
     });
+  }
+
+  /** The values, oldest first, of the first resource along a reference's way that differs by Android version alone. */
+  versionsOf(reference: ResourceValue): ResourceVariant[] {
+    let current: ResourceValue | undefined = reference;
+    for (let hops = 1; current && isReference(current); hops++) {
+      enforce('referenceChain', hops);
+      const plain: ResourceVariant[] = this.variants(current.data).filter(
+        (each) => !each.language && !each.density && !each.narrowed,
+      );
+      if (new Set(plain.map(({ value }) => formatValue(value))).size > 1)
+        return plain.sort((a, b) => a.apiLevel - b.apiLevel);
+      current = plain[0]?.value;
+    }
+    return [];
   }
 
   /** Such as `{ type: 'mipmap', name: 'ic_launcher' }`. */

@@ -1,77 +1,99 @@
 import type { ZipEntry } from '../../formats/zip/zipDirectory';
-import type { ApkCode, ApkManifest } from '../apk';
-import { groupBy } from '../lists';
-import type { AppDetails, BundleItem, InnerApk, PackageIcon, PackageReport } from '../model';
+import type { ApkReading } from '../apk';
+import { groupBy, onceEach } from '../lists';
+import type { BundleItem, NativeLib } from '../model';
 import { compareText } from '../text';
-import type { Warnings } from '../warnings';
 
-/** One APK of a bundle, filled in as it is read. */
-export interface BundlePart extends ApkManifest, ApkCode {
-  entry: ZipEntry;
-  state: 'waiting' | 'read' | 'unreadable';
-  inner: InnerApk | null;
-  icon: PackageIcon | null;
-  warnings: Warnings;
-}
-
-export interface BundleRoles {
-  base: BundlePart | undefined;
-  splits: BundlePart[];
+/** What each APK of a package is to the app. A lone APK is the lead, and all else is empty. */
+export interface Roles {
+  /** The one whose details are shown: the base, or else the nearest thing to it. */
+  lead: ApkReading;
+  base: ApkReading | undefined;
+  splits: ApkReading[];
+  /** Those whose manifest is not read. Any of them may be part of the app. */
+  unknown: ApkReading[];
+  /** The base, the splits and the unknown ones. */
+  counted: ApkReading[];
+  /** The app's APKs for other devices, the nearest to a current phone first. */
+  alternatives: ApkReading[];
   /** APKs of a package other than the base's. */
-  foreign: BundlePart[];
+  foreign: ApkReading[];
 }
 
-/** Of the APKs with one split name, or with none, the one for the newest Android counts. */
-export function assignRoles(parts: BundlePart[], claimedPackage: string | undefined): BundleRoles {
-  const ranked = parts
-    .filter((part) => part.state === 'read')
-    .sort((a, b) => (b.details.minSdk ?? 0) - (a.details.minSdk ?? 0) || compareText(a.entry.path, b.entry.path));
-  const bases = ranked.filter((part) => part.details.splitName === null);
-  const base: BundlePart | undefined = bases.find((part) => part.details.packageName === claimedPackage) ?? bases[0];
-  const isOwn = (part: BundlePart) => part.details.packageName === (base ?? ranked[0]).details.packageName;
-  const ownSplits = ranked.filter((part) => isOwn(part) && part.details.splitName !== null);
-  return {
-    base,
-    splits: [...groupBy(ownSplits, (part) => part.details.splitName).values()]
-      .map(([best]) => best)
-      .sort((a, b) => compareText(a.entry.path, b.entry.path)),
-    foreign: ranked.filter((part) => !isOwn(part)),
-  };
-}
+const pathOf = ({ entry }: ApkReading) => entry?.path ?? '';
+export const packageOf = ({ manifest }: ApkReading) => manifest.value?.details.packageName.value;
+export const splitNameOf = ({ manifest }: ApkReading) => manifest.value?.details.splitName.value ?? null;
+const abisOf = ({ nativeLibs }: ApkReading) => nativeLibs.value?.map((lib) => lib.abi) ?? [];
+const isInstant = (apk: ApkReading) => /(^|\/)instant\//.test(pathOf(apk));
 
-export function listItems(parts: BundlePart[], obbs: ZipEntry[], { base, splits, foreign }: BundleRoles): BundleItem[] {
-  const item = (entry: ZipEntry, role: BundleItem['role'], splitName: string | null, note: string | null = null) => ({
-    path: entry.path,
-    entry,
-    role,
-    splitName,
-    sizeBytes: entry.sizeBytes,
-    note,
-    waiting: false,
-  });
-  const counted = new Set(base ? [base, ...splits] : splits);
-  const noteOn = (part: BundlePart) => {
-    if (part.state === 'waiting') return 'Not read yet.';
-    if (part.state === 'unreadable') return 'Could not be read.';
-    if (foreign.includes(part)) return `Belongs to ${part.details.packageName}. In no total.`;
-    return 'An alternative for other devices. In no total.';
-  };
+/** bundletool's order of what a current phone gets, in which each number decides only where the earlier ones tie. */
+function fitOf(apk: ApkReading): number[] {
+  const path = pathOf(apk);
+  const minSdk = apk.manifest.value?.details.minSdk.value;
   return [
-    ...[...counted].map((part) => item(part.entry, part === base ? 'base' : 'split', part.details.splitName)),
-    ...obbs.map((entry) => item(entry, 'obb', null)),
-    ...parts
-      .filter((part) => !counted.has(part))
-      .map((part) => ({
-        ...item(part.entry, 'other', part.details.splitName, noteOn(part)),
-        waiting: part.state === 'waiting',
-      })),
+    Number(/(^|\/)(splits|asset-slices)\//.test(path)) - Number(isInstant(apk)),
+    typeof minSdk === 'number' ? minSdk : 0,
+    // The variants for newer Android end in _2, _3 and so on.
+    Number(/_(\d+)\.apk$/i.exec(path.replace('x86_64', ''))?.[1] ?? 1),
+    Number(abisOf(apk).includes('arm64-v8a')),
   ];
 }
 
-/** Whether an APK, with the splits at hand, is only part of an app. */
-export function partialState(app: AppDetails, splits: AppDetails[]): PackageReport['partial'] {
-  if (app.splitName !== null) return 'split';
-  if (splits.length === 0) return app.requiresSplits ? 'needsSplits' : null;
-  const provided = [app, ...splits].flatMap((split) => split.splitTypes);
-  return provided.length > 0 && app.requiredSplitTypes.some((type) => !provided.includes(type)) ? 'needsSplits' : null;
+function bestFirst(apks: ApkReading[]): ApkReading[] {
+  const fits = apks.map((apk) => ({ apk, fit: fitOf(apk) }));
+  fits.sort(
+    (a, b) => a.fit.reduce((order, own, i) => order || b.fit[i] - own, 0) || compareText(pathOf(a.apk), pathOf(b.apk)),
+  );
+  return fits.map(({ apk }) => apk);
+}
+
+/** Of the APKs with one split name, or with none, the one that a current phone would get counts. */
+export function assignRoles(apks: ApkReading[], claimedPackage: string | undefined): Roles {
+  const ranked = bestFirst(apks.filter((apk) => apk.manifest.value));
+  const unknown = apks.filter((apk) => apk.manifest.unread);
+  const bases = ranked.filter((apk) => splitNameOf(apk) === null);
+  const base: ApkReading | undefined = bases.find((apk) => packageOf(apk) === claimedPackage) ?? bases[0];
+  const first = base ?? ranked[0];
+  const own = ranked.filter((apk) => packageOf(apk) === packageOf(first));
+  const installable = own.filter((apk) => splitNameOf(apk) !== null && isInstant(apk) === isInstant(first));
+  const splits = onceEach(installable, splitNameOf).sort((a, b) => compareText(pathOf(a), pathOf(b)));
+  const chosen = new Set(base ? [base, ...splits] : splits);
+  return {
+    lead: base ?? unknown.find((apk) => apk.manifest.unread?.waiting) ?? unknown[0] ?? splits[0],
+    base,
+    splits,
+    unknown,
+    counted: [...chosen, ...unknown],
+    alternatives: own.filter((apk) => !chosen.has(apk)),
+    foreign: ranked.filter((apk) => packageOf(apk) !== packageOf(first)),
+  };
+}
+
+/** The libraries that phones of other ABIs would get, where only an alternative has them. */
+export function libsOfOtherAbis({ counted, alternatives }: Roles): NativeLib[] {
+  const covered = new Set(counted.flatMap(abisOf));
+  const sets = alternatives.flatMap((apk) =>
+    [...groupBy(apk.nativeLibs.value ?? [], (lib) => lib.abi)].map(([abi, libs]) => ({
+      abi,
+      libs,
+      split: splitNameOf(apk),
+    })),
+  );
+  const lacking = sets.filter(({ abi }) => !covered.has(abi));
+  return onceEach(lacking, ({ abi, split }) => `${abi}/${split}`).flatMap(({ libs }) => libs);
+}
+
+export function listItems({ base, splits, unknown, alternatives, foreign }: Roles, obbs: ZipEntry[]): BundleItem[] {
+  const items = (apks: ApkReading[], role: BundleItem['role'], asideOf?: (apk: ApkReading) => BundleItem['aside']) =>
+    apks.flatMap((apk) =>
+      apk.entry ? [{ entry: apk.entry, role, splitName: splitNameOf(apk), aside: asideOf?.(apk) ?? null }] : [],
+    );
+  return [
+    ...items(base ? [base] : [], 'base'),
+    ...items(splits, 'split'),
+    ...obbs.map((entry): BundleItem => ({ entry, role: 'obb', splitName: null, aside: null })),
+    ...items(unknown, 'other', (apk) => ({ why: apk.manifest.unread?.waiting ? 'waiting' : 'unreadable' })),
+    ...items(alternatives, 'other', () => ({ why: 'alternative' })),
+    ...items(foreign, 'other', (apk) => ({ why: 'foreign', packageName: packageOf(apk) ?? '' })),
+  ];
 }

@@ -1,13 +1,40 @@
 import { FormatError } from '../../formats/errors';
-import type { AppDetails, Conflict } from '../model';
+import type { ZipArchive } from '../../formats/zip/zipArchive';
+import { XAPK_MANIFEST_PATH } from '../kind';
+import type { AppDetails } from '../model';
+import { trimSpaces } from '../text';
+import type { Warnings } from '../warnings';
 
 /** What an XAPK's manifest.json says. It is only a claim: Android goes by the APK inside. */
-export interface XapkClaims {
-  fields: Partial<AppDetails>;
-  iconPath: string | null;
+export interface Claims {
+  packageName?: string;
+  label?: string;
+  versionName?: string;
+  versionCode?: string;
+  minSdk?: number;
+  targetSdk?: number;
+  iconPath?: string;
 }
 
-export const NO_CLAIMS: XapkClaims = { fields: {}, iconPath: null };
+/** Packers often write a translated name, or levels of their own, so those are shown but not warned of. */
+const IS_WARNED_OF = {
+  packageName: true,
+  versionName: true,
+  versionCode: true,
+  label: false,
+  minSdk: false,
+  targetSdk: false,
+};
+
+export type ClaimedField = keyof typeof IS_WARNED_OF;
+
+/** A field on which manifest.json and the base APK disagree. */
+export interface Conflict {
+  field: ClaimedField;
+  claimed: string;
+  actual: string;
+  isWarning: boolean;
+}
 
 function parseObject(bytes: Uint8Array): Record<string, unknown> {
   let json: unknown;
@@ -21,50 +48,48 @@ function parseObject(bytes: Uint8Array): Record<string, unknown> {
   return json as Record<string, unknown>;
 }
 
-/** `skip` is told of each field that has a value of the wrong kind. */
-export function parseXapkManifest(bytes: Uint8Array, skip: (key: string) => void): XapkClaims {
+function parseClaims(bytes: Uint8Array, warnings: Warnings): Claims {
   const json = parseObject(bytes);
   // Any number may be written as a string, and a version name as a number.
-  const text = (key: string, pattern = /./): string | null => {
+  const text = (key: string, pattern = /./): string | undefined => {
     const value = json[key] ?? '';
-    const trimmed = typeof value === 'object' || typeof value === 'boolean' ? null : String(value).trim();
+    const trimmed = typeof value === 'object' || typeof value === 'boolean' ? null : trimSpaces(String(value));
     if (trimmed !== null && pattern.test(trimmed)) return trimmed;
-    if (trimmed !== '') skip(key);
-    return null;
+    if (trimmed !== '') warnings.add({ code: 'unusableClaim', key });
+    return undefined;
   };
-  const whole = (key: string) => text(key, /^\d{1,19}$/)?.replace(/^0+(?=\d)/, '') ?? null;
-  const number = (digits: string | null) => (digits === null ? null : Number(digits));
-  const versionCodeText = whole('version_code');
-  const fields: Partial<Record<keyof AppDetails, unknown>> = {
+  const whole = (key: string) => text(key, /^\d{1,19}$/)?.replace(/^0+(?=\d)/, '');
+  return {
     packageName: text('package_name'),
     label: text('name'),
     versionName: text('version_name'),
-    versionCode: number(versionCodeText),
-    versionCodeText,
+    versionCode: whole('version_code'),
     // Packers write 0 for a level that they do not know.
-    minSdk: number(whole('min_sdk_version')) || null,
-    targetSdk: number(whole('target_sdk_version')) || null,
-  };
-  return {
-    fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null)),
+    minSdk: Number(whole('min_sdk_version')) || undefined,
+    targetSdk: Number(whole('target_sdk_version')) || undefined,
     iconPath: text('icon'),
   };
 }
 
-/** Packers often write a translated name, or levels of their own, so those are shown but not warned of. */
-const COMPARED = [
-  ['packageName', 'Package', true],
-  ['versionName', 'Version name', true],
-  ['versionCodeText', 'Version code', true],
-  ['label', 'Name', false],
-  ['minSdk', 'Min SDK', false],
-  ['targetSdk', 'Target SDK', false],
-] as const;
+export async function readClaims(archive: ZipArchive, warnings: Warnings): Promise<Claims> {
+  const entry = archive.directory.find(XAPK_MANIFEST_PATH);
+  if (!entry) return {};
+  const read = async () => parseClaims(await archive.readWhole(entry, 'jsonBytes'), warnings);
+  return (await warnings.attempt(XAPK_MANIFEST_PATH, read)).value ?? {};
+}
 
-export function findConflicts({ fields }: XapkClaims, base: AppDetails): Conflict[] {
-  return COMPARED.flatMap(([key, field, isWarning]) => {
-    const [claimed, actual] = [fields[key], base[key]].map((value) => String(value ?? '').trim());
-    if (!claimed || !actual || claimed === actual) return [];
-    return [{ text: `${field}: manifest.json says ${claimed}, but the APK inside says ${actual}.`, isWarning }];
+export function findConflicts(claims: Claims, base: AppDetails): Conflict[] {
+  return (Object.keys(IS_WARNED_OF) as ClaimedField[]).flatMap((field) => {
+    const [claimed, actual] = [claims[field], base[field].value].map((value) => trimSpaces(String(value ?? '')));
+    return claimed && actual && claimed !== actual ? [{ field, claimed, actual, isWarning: IS_WARNED_OF[field] }] : [];
   });
+}
+
+/** The fields of the header: manifest.json's where it has them, and otherwise the APK's. */
+export function shownDetails({ details, claims }: { details: AppDetails; claims: Claims }): AppDetails {
+  const claimed = Object.keys(IS_WARNED_OF).flatMap((field) => {
+    const value = claims[field as ClaimedField];
+    return value === undefined ? [] : [[field, { value }]];
+  });
+  return { ...details, ...Object.fromEntries(claimed) };
 }

@@ -1,17 +1,19 @@
 import { dexLayoutFault, readDexHeaders, type DexHeader, type DexTableName } from '../../formats/dex/dexHeader';
-import { enforce } from '../../formats/limits';
-import type { ZipArchive } from '../../formats/zip/zipArchive';
-import type { ZipDirectory, ZipEntry } from '../../formats/zip/zipDirectory';
-import { androidRelease, effectiveSdk } from '../manifest/androidVersions';
+import { FormatError } from '../../formats/errors';
+import type { ZipReader } from '../../formats/zip/zipArchive';
+import type { ZipEntry } from '../../formats/zip/zipDirectory';
 import { sumOf } from '../lists';
-import type { AppDetails, DexFile, InnerApk } from '../model';
+import { effectiveSdk } from '../manifest/androidVersions';
+import type { AppDetails, DexFile, NotLoaded, Place } from '../model';
+import { mapPart, type Part } from '../part';
 import { compareText } from '../text';
 import type { Warnings } from '../warnings';
 
 /** One DEX can refer to this many methods, and as many fields and types. */
 export const REFERENCE_LIMIT = 65536;
 
-const API_LEVEL_OF_VERSION: Partial<Record<string, number>> = {
+/** The first Android that loads each. */
+export const API_LEVEL_OF_VERSION: Partial<Record<string, number>> = {
   '035': 1,
   '037': 24,
   '038': 26,
@@ -23,64 +25,40 @@ const API_LEVEL_OF_VERSION: Partial<Record<string, number>> = {
 const nameOfNumber = (number: number) => `classes${number === 1 ? '' : number}.dex`;
 
 /** Infinity for a name that Android never looks for, such as classes1.dex or classes02.dex. */
-function numberOf(name: string): number {
-  const number = Number(name.slice('classes'.length, -'.dex'.length) || 1);
-  return Number.isInteger(number) && number > 0 && nameOfNumber(number) === name ? number : Infinity;
+function numberOf({ entry: { path } }: DexFile): number {
+  const number = Number(path.slice('classes'.length, -'.dex'.length) || 1);
+  return Number.isInteger(number) && number > 0 && nameOfNumber(number) === path ? number : Infinity;
 }
 
-export function dexEntries(directory: ZipDirectory): ZipEntry[] {
-  const entries = directory.startingWith('classes').filter(({ path }) => /^classes[^/]*\.dex$/.test(path));
-  enforce('dexFiles', entries.length);
-  return entries;
-}
+export const isDexFile = ({ path }: ZipEntry): boolean => /^classes[^/]*\.dex$/.test(path);
 
-export async function readDexFile(
-  archive: ZipArchive,
-  entry: ZipEntry,
-  inner: InnerApk | null,
-  warnings: Warnings,
-): Promise<DexFile> {
-  let headers: DexHeader[] = [];
-  let fault: string | null;
-  try {
-    headers = await readDexHeaders((await archive.open(entry)).data);
-    fault = dexLayoutFault(headers, entry.sizeBytes);
-    if (fault) warnings.add(`${entry.path} is damaged: ${fault}.`);
-  } catch (error) {
-    fault = warnings.failed(entry.path, error);
-  }
-  const count = (table: DexTableName) => (headers.length > 0 ? totalCount(headers, table) : null);
-  return {
-    id: `${inner?.entry.index ?? ''}/${entry.index}`,
-    name: entry.path,
-    inner,
-    entry,
-    sizeBytes: entry.sizeBytes,
-    headers,
-    version: headers[0]?.version ?? null,
-    classCount: count('classes'),
-    methodCount: count('methods'),
-    fieldCount: count('fields'),
-    stringCount: count('strings'),
-    fault,
-    notLoaded: null,
-  };
+export async function readDexFile(reader: ZipReader, { entry, apk }: Place, warnings: Warnings): Promise<DexFile> {
+  let version: string | null = null;
+  const headers = await warnings.attempt(entry.path, async () => {
+    const read = await readDexHeaders((await reader.open(entry)).data);
+    version = read[0].version;
+    // Counts that do not fit the file are no counts.
+    const fault = dexLayoutFault(read, entry.sizeBytes);
+    if (fault) throw new FormatError(fault);
+    return read;
+  });
+  return { id: `${apk?.index ?? ''}/${entry.index}`, entry, apk, headers, version, notLoaded: null };
 }
 
 /** Puts one APK's files in numeric order, and marks those that Android passes over. */
 export function inLoadOrder(files: DexFile[]): DexFile[] {
   let next = 1;
   return [...files]
-    .sort((a, b) => numberOf(a.name) - numberOf(b.name) || compareText(a.name, b.name))
+    .sort((a, b) => numberOf(a) - numberOf(b) || compareText(a.entry.path, b.entry.path))
     .map((file) => {
-      const number = numberOf(file.name);
+      const number = numberOf(file);
       if (number === next) {
         next++;
         return file;
       }
-      let notLoaded = `Android stops at the first gap in the numbering, and ${nameOfNumber(next)} is missing.`;
-      if (number < next) notLoaded = 'Another file has the same name.';
-      if (number === Infinity) notLoaded = 'Android loads only classes.dex, classes2.dex, classes3.dex and so on.';
+      let notLoaded: NotLoaded = { why: 'gap', missing: nameOfNumber(next) };
+      if (number < next) notLoaded = { why: 'sameName' };
+      if (number === Infinity) notLoaded = { why: 'ignoredName' };
       return { ...file, notLoaded };
     });
 }
@@ -88,22 +66,21 @@ export function inLoadOrder(files: DexFile[]): DexFile[] {
 export const totalCount = (headers: DexHeader[], table: DexTableName): number =>
   sumOf(headers, (header) => header[table].count);
 
+export const countIn = (file: DexFile, table: DexTableName): Part<number> =>
+  mapPart(file.headers, (headers) => totalCount(headers, table));
+
 /** The count that the limit applies to: in a container, that of its fullest DEX. */
 export const fullestCount = (headers: DexHeader[], table: DexTableName): number =>
   headers.reduce((most, header) => Math.max(most, header[table].count), 0);
 
-export function androidNeededFor(version: string): string {
-  const apiLevel = API_LEVEL_OF_VERSION[version];
-  if (apiLevel === undefined) return 'No known Android loads it';
-  return apiLevel === 1 ? 'Any Android' : `${androidRelease(apiLevel)} or later`;
-}
-
-/** Says so where a phone that can install the package cannot load this file. */
-export function versionProblem({ version }: DexFile, app: AppDetails): string | null {
+/** Set where a phone that can install the package cannot load this file. A null `needs` is no known Android. */
+export function versionProblem(
+  { version }: DexFile,
+  app: AppDetails,
+): { needs: null } | { needs: number; from: number } | null {
   if (version === null) return null;
-  const apiLevel = API_LEVEL_OF_VERSION[version];
-  if (apiLevel === undefined) return `No known Android loads DEX version ${version}.`;
-  const { min } = effectiveSdk(app);
-  if (min === null || apiLevel <= min) return null;
-  return `DEX ${version} needs ${androidRelease(apiLevel)}, but the package installs from ${androidRelease(min) ?? `API ${min}`}.`;
+  const needs = API_LEVEL_OF_VERSION[version];
+  if (needs === undefined) return { needs: null };
+  const from = effectiveSdk(app).min.value;
+  return typeof from === 'number' && from < needs ? { needs, from } : null;
 }

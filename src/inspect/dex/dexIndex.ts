@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { readWhole, sourceOf, windowOn, type ByteSource } from '../../formats/bytes';
 import { adler32Of } from '../../formats/checksums';
 import { readDexClass, type DexClass } from '../../formats/dex/dexClass';
+import type { DexHeader } from '../../formats/dex/dexHeader';
 import { readCompilerMarkers, type CompilerMarker } from '../../formats/dex/dexMarkers';
 import { measureSections, type DexSection } from '../../formats/dex/dexSections';
 import { DexTables } from '../../formats/dex/dexTables';
@@ -11,10 +12,11 @@ import type { Job } from '../../formats/job';
 import { enforce } from '../../formats/limits';
 import { PagedBytes } from '../../formats/dex/pagedBytes';
 import type { ZipReader } from '../../formats/zip/zipArchive';
+import type { ZipEntry } from '../../formats/zip/zipDirectory';
 import { ClassTree, Column } from './classTree';
 import { totalCount } from './dexFiles';
 import { sumOf } from '../lists';
-import type { DexFile, InnerApk } from '../model';
+import type { DexFile } from '../model';
 
 /** Keeps an inflated file outside memory, and gives it back as a source. */
 export type Spill = (source: ByteSource, job: Job) => Promise<ByteSource>;
@@ -46,7 +48,7 @@ export class DexIndex {
   private readonly sources = new Map<DexFile, ByteSource | Error>();
   private nameCharacters = 0;
   private lastRead: { file: DexFile; pages: PagedBytes } | undefined;
-  private lastInner: { inner: InnerApk; archive: ZipReader } | undefined;
+  private lastInner: { apk: ZipEntry; archive: ZipReader } | undefined;
 
   constructor(
     readonly files: DexFile[],
@@ -58,10 +60,10 @@ export class DexIndex {
   /** Resolves when every file is done, or the archive's job is cancelled. */
   async build(archive: ZipReader): Promise<void> {
     const { job } = archive;
-    job.plan(sumOf(this.files, (file) => file.sizeBytes));
+    job.plan(sumOf(this.files, (file) => file.entry.sizeBytes));
     try {
       for (let file; (file = this.waiting.shift());) {
-        job.step(file.sizeBytes);
+        job.step(file.entry.sizeBytes);
         const result = await this.indexFile(archive, file).then(
           (summary): DexResult => ({ summary }),
           (error): DexResult => ({ fault: causeOf(error) }),
@@ -87,14 +89,14 @@ export class DexIndex {
     if (this.lastRead?.file !== file) this.lastRead = { file, pages: new PagedBytes(this.sourceFor(file)) };
     return readDexClass(
       this.lastRead.pages,
-      file.headers[tree.cell(record, Column.part)],
+      headersOf(file)[tree.cell(record, Column.part)],
       tree.cell(record, Column.classDef),
     );
   }
 
   /** For a file that has been indexed. */
   async checksumHolds(file: DexFile, job: Job): Promise<boolean> {
-    for (const { start, end, checksum } of file.headers) {
+    for (const { start, end, checksum } of headersOf(file)) {
       const covered = windowOn(this.sourceFor(file), start + CHECKSUM_START, end - start - CHECKSUM_START);
       if ((await adler32Of(covered, job)) !== checksum) return false;
     }
@@ -107,17 +109,17 @@ export class DexIndex {
     return source;
   }
 
-  private async holderOf(outer: ZipReader, { inner }: DexFile): Promise<ZipReader> {
-    if (!inner) return outer;
+  private async holderOf(outer: ZipReader, { apk }: DexFile): Promise<ZipReader> {
+    if (!apk) return outer;
     // Keeping it open lets a deflated APK go on from its last DEX.
-    if (this.lastInner?.inner !== inner) {
-      this.lastInner = { inner, archive: await outer.inner(inner.entry) };
+    if (this.lastInner?.apk !== apk) {
+      this.lastInner = { apk, archive: await outer.inner(apk) };
     }
     return this.lastInner.archive;
   }
 
   private async indexFile(outer: ZipReader, file: DexFile): Promise<DexSummary> {
-    if (file.fault) throw new FormatError(file.fault);
+    const headers = headersOf(file);
     const { job } = outer;
     const { data } = await (await this.holderOf(outer, file)).open(file.entry);
     const bytes = await readWhole(data, 'dexBytes', job);
@@ -125,9 +127,9 @@ export class DexIndex {
     const unspilled = (error: unknown) => new FormatError(causeOf(error));
     this.sources.set(file, data.sequential ? await this.spill(sourceOf(bytes), job).catch(unspilled) : data);
 
-    const container = file.headers.map((header) => new DexTables(bytes, header));
+    const container = headers.map((header) => new DexTables(bytes, header));
     const parts: DexTypes[] = [];
-    enforce('indexedTypes', totalCount(file.headers, 'types'));
+    enforce('indexedTypes', totalCount(headers, 'types'));
     let { nameCharacters } = this;
     for (const dex of container) {
       const types = await readDexTypes(dex, job);
@@ -144,6 +146,11 @@ export class DexIndex {
     for (const [part, types] of parts.entries()) await this.tree.add(types, this.files.indexOf(file), part, job);
     return summary;
   }
+}
+
+function headersOf({ headers }: DexFile): DexHeader[] {
+  if (headers.unread) throw new FormatError(headers.unread.cause);
+  return headers.value;
 }
 
 /** For the extras of a file, whose damage should not hide its classes. */

@@ -1,12 +1,19 @@
 import { fromByteArray } from 'base64-js';
 import { androidAttribute } from '../../formats/resources/androidAttributes';
-import { parseBinaryXml, type XmlElement } from '../../formats/resources/binaryXml';
+import { childrenNamed, parseBinaryXml, type XmlElement } from '../../formats/resources/binaryXml';
 import { fromCodeUnits, hex32 } from '../../formats/bytes';
 import type { ResourceTable } from '../../formats/resources/resourceTable';
 import { isColor, isReference, type ResourceValue } from '../../formats/resources/resourceValue';
 import type { ZipArchive } from '../../formats/zip/zipArchive';
-import { childrenNamed } from '../manifest/attributeReader';
-import type { PackageIcon } from '../model';
+
+export interface PackageIcon {
+  path: string;
+  uri: string;
+  /** An adaptive icon's foreground, which has a wide margin and needs its background. */
+  adaptive: boolean;
+  backgroundUri: string | null;
+  backgroundColor: string | null;
+}
 
 /** An APK that may hold a piece of the icon. */
 export interface ResourceHolder {
@@ -26,6 +33,12 @@ const NO_DENSITY = 0xffff;
 const MEDIUM_DENSITY = 160;
 // Real icons take a handful. The cap also ends a cycle of drawables.
 const MAX_LOOKUPS = 48;
+
+const DENSEST_FIRST = ['xxxhdpi', 'xxhdpi', 'xhdpi', 'hdpi', 'tvdpi', 'mdpi', 'ldpi'].map((name) => `config.${name}`);
+
+/** The split that a bundle's best bitmaps have moved to. */
+export const densestSplitName = (names: (string | null)[]): string | undefined =>
+  DENSEST_FIRST.find((name) => names.includes(name));
 
 function densityRank(density: number): number {
   if (density === ANY_DENSITY) return 0;

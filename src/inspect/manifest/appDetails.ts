@@ -1,93 +1,44 @@
-import type { AndroidAttribute } from '../../formats/resources/androidAttributes';
-import { nameAttributeValue } from '../../formats/resources/attributeValueNames';
-import type { XmlElement } from '../../formats/resources/binaryXml';
-import { hex32 } from '../../formats/bytes';
-import { FormatError } from '../../formats/errors';
-import { enforce } from '../../formats/limits';
-import { childrenNamed, type AttributeReader } from './attributeReader';
-import { readComponents } from './components';
-import type { AppDetails } from '../model';
-import { classifyPermission, mergePermissions } from '../permissions/permissions';
+import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
+import type { AppDetails, Declared } from '../model';
+import { mapPart, type Gap } from '../part';
+import { rawText, type AttributeReader } from './attributeReader';
 
-const REQUEST_ELEMENTS = ['uses-permission', 'uses-permission-sdk-23', 'uses-permission-sdk-m'];
-const PLAY_REQUIRES_SPLITS = 'com.android.vending.splits.required';
-
-export const NO_DETAILS: AppDetails = {
-  packageName: '',
-  label: null,
-  versionName: null,
-  versionCode: null,
-  versionCodeText: null,
-  minSdk: null,
-  minSdkCodename: null,
-  targetSdk: null,
-  targetSdkCodename: null,
-  compileSdk: null,
-  debuggable: null,
-  splitName: null,
-  requiresSplits: false,
-  requiredSplitTypes: [],
-  splitTypes: [],
-  permissions: [],
-  declaredPermissions: [],
-  components: [],
-};
-
-/** `package` and `split` are the two attributes with no id. */
-function plainAttribute(element: XmlElement, name: string): string | null {
-  const text = element.attributes.find((attribute) => attribute.name === name && !attribute.namespace)?.text;
-  enforce('nameLength', text?.length ?? 0);
-  return text || null;
+export function unreadDetails(gap: Gap): AppDetails {
+  const unread = { unread: gap };
+  return {
+    packageName: unread,
+    splitName: unread,
+    label: unread,
+    versionName: unread,
+    versionCode: unread,
+    minSdk: unread,
+    targetSdk: unread,
+    compileSdk: unread,
+    debuggable: unread,
+  };
 }
 
-export function readAppDetails(root: XmlElement, read: AttributeReader): AppDetails {
-  if (root.name !== 'manifest') throw new FormatError('its root element is not <manifest>');
-  const packageName = plainAttribute(root, 'package');
-  if (!packageName) throw new FormatError('it names no package');
+function fullVersionCode(code: Declared<number>, major: Declared<number>): Declared<string> {
+  if (major.unread) return major;
+  return mapPart(code, (minor) =>
+    major.value ? String(BigInt(major.value) * BigInt(2 ** 32) + BigInt(minor ?? 0)) : (minor?.toString() ?? null),
+  );
+}
+
+export function readAppDetails(root: XmlElement, packageName: string, read: AttributeReader): AppDetails {
   const [application] = childrenNamed(root, 'application');
   const sdk = childrenNamed(root, 'uses-sdk').pop();
-  const codename = (name: AndroidAttribute) => (read.integer(sdk, name) === null ? read.text(sdk, name) : null);
-  const commaList = (name: AndroidAttribute) => (read.text(root, name) ?? '').split(',').filter(Boolean);
-
-  const code = read.integer(root, 'versionCode');
-  const major = read.integer(root, 'versionCodeMajor');
-  const versionCodeText = major ? String(BigInt(major) * BigInt(2 ** 32) + BigInt(code ?? 0)) : code?.toString();
-  const requiredSplitTypes = commaList('requiredSplitTypes');
-
+  const versionName = read.text(root, 'versionName');
+  const versionId = versionName.unread && read.textOrId(root, 'versionName');
   return {
-    packageName,
+    packageName: { value: packageName },
+    splitName: { value: rawText(root, 'split') },
     label: read.text(application, 'label'),
-    versionName: read.textOrId(root, 'versionName'),
-    versionCode: versionCodeText ? Number(versionCodeText) : null,
-    versionCodeText: versionCodeText ?? null,
-    minSdk: read.integer(sdk, 'minSdkVersion'),
-    minSdkCodename: codename('minSdkVersion'),
-    targetSdk: read.integer(sdk, 'targetSdkVersion'),
-    targetSdkCodename: codename('targetSdkVersion'),
-    compileSdk: read.integer(root, 'compileSdkVersion'),
+    versionName: versionId ? { value: versionId } : versionName,
+    versionCode: fullVersionCode(read.integer(root, 'versionCode'), read.integer(root, 'versionCodeMajor')),
+    minSdk: read.level(sdk, 'minSdkVersion'),
+    targetSdk: read.level(sdk, 'targetSdkVersion'),
+    compileSdk: read.level(root, 'compileSdkVersion'),
     debuggable: read.boolean(application, 'debuggable'),
-    splitName: plainAttribute(root, 'split'),
-    requiresSplits:
-      requiredSplitTypes.length > 0 ||
-      [root, application].some((element) => read.boolean(element, 'isSplitRequired')) ||
-      childrenNamed(application, 'meta-data').some(
-        (element) => read.text(element, 'name') === PLAY_REQUIRES_SPLITS && read.boolean(element, 'value'),
-      ),
-    requiredSplitTypes,
-    splitTypes: commaList('splitTypes'),
-    permissions: mergePermissions(
-      root.children.flatMap((element) => {
-        const name = REQUEST_ELEMENTS.includes(element.name) && read.textOrId(element, 'name');
-        return name ? [classifyPermission(name, read.integer(element, 'maxSdkVersion'))] : [];
-      }),
-    ),
-    declaredPermissions: childrenNamed(root, 'permission').map((element) => {
-      const level = read.integer(element, 'protectionLevel') ?? 0;
-      return {
-        name: read.textOrId(element, 'name') ?? '',
-        protectionLevel: nameAttributeValue('protectionLevel', level) ?? hex32(level),
-      };
-    }),
-    components: readComponents(application, packageName, read),
   };
 }

@@ -1,5 +1,7 @@
-import { androidAttribute, type AndroidAttribute } from '../../formats/resources/androidAttributes';
-import type { XmlElement } from '../../formats/resources/binaryXml';
+import { FormatError } from '../../formats/errors';
+import { enforce } from '../../formats/limits';
+import { ANDROID_NAMESPACE, androidAttribute, type AndroidAttribute } from '../../formats/resources/androidAttributes';
+import type { XmlAttribute, XmlElement } from '../../formats/resources/binaryXml';
 import type { ResourceTable } from '../../formats/resources/resourceTable';
 import {
   formatValue,
@@ -8,52 +10,95 @@ import {
   ValueType,
   type ResourceValue,
 } from '../../formats/resources/resourceValue';
+import type { Declared, SdkLevel } from '../model';
+import type { Part } from '../part';
 import type { Warnings } from '../warnings';
 
 type Element = XmlElement | undefined;
 
-export const childrenNamed = (element: Element, name: string): XmlElement[] =>
-  element?.children.filter((child) => child.name === name) ?? [];
+const NOT_DECLARED = { value: null };
 
-/** Reads android: attributes through the resource table. Null is absent, or a reference that leads nowhere. */
+/** Android finds these few by name, and takes their raw string. */
+export function isReadRaw(element: XmlElement, { name, namespace }: XmlAttribute): boolean {
+  if (element.name === 'manifest') return !namespace && (name === 'package' || name === 'split');
+  return (
+    (element.name === 'action' || element.name === 'category') && name === 'name' && namespace === ANDROID_NAMESPACE
+  );
+}
+
+export function rawText(element: XmlElement, name: 'package' | 'split' | 'name'): string | null {
+  const attribute =
+    element.attributes.find((each) => each.name === name && isReadRaw(element, each)) ??
+    (name === 'name' ? androidAttribute(element, name) : undefined);
+  const text = attribute?.raw ?? attribute?.text;
+  if (attribute?.type === ValueType.string && text === null)
+    throw new FormatError(`the text of its "${name}" is damaged`);
+  enforce('nameLength', text?.length ?? 0);
+  return text || null;
+}
+
+const asText = (value: ResourceValue) => value.text ?? formatValue(value);
+
+function asLevel(value: ResourceValue): SdkLevel {
+  if (isInteger(value)) return value.data;
+  return /^\d{1,10}$/.test(asText(value)) ? Number(value.text) : asText(value);
+}
+
+/** Reads android: attributes by their id, through the resource table. */
 export class AttributeReader {
+  /** `resources` holds null where the APK has no table. */
   constructor(
-    private readonly resources: ResourceTable | null,
+    private readonly resources: Part<ResourceTable | null>,
     private readonly warnings: Warnings,
   ) {}
 
-  text(element: Element, name: AndroidAttribute): string | null {
-    const value = this.value(element, name);
-    return value && (value.text ?? formatValue(value));
+  text(element: Element, name: AndroidAttribute): Declared<string> {
+    return this.read(element, name, asText);
   }
 
-  /** Like `text`, but a reference that leads nowhere shows as its id. */
+  /** Like `text`, but what is unread shows as its id. */
   textOrId(element: Element, name: AndroidAttribute): string | null {
+    const { value, unread } = this.text(element, name);
     const attribute = androidAttribute(element, name);
-    return attribute ? (this.text(element, name) ?? formatValue(attribute)) : null;
+    return unread && attribute ? formatValue(attribute) : (value ?? null);
   }
 
-  integer(element: Element, name: AndroidAttribute): number | null {
-    const value = this.value(element, name);
-    if (value && isInteger(value)) return value.data;
-    return value?.text && /^\d{1,10}$/.test(value.text) ? Number(value.text) : null;
+  level(element: Element, name: AndroidAttribute): Declared<SdkLevel> {
+    return this.read(element, name, asLevel);
   }
 
-  boolean(element: Element, name: AndroidAttribute): boolean | null {
-    const value = this.value(element, name);
-    if (!value) return null;
-    return value.type === ValueType.string ? /^(true|1)$/i.test(value.text ?? '') : value.data !== 0;
+  integer(element: Element, name: AndroidAttribute): Declared<number> {
+    return this.read(element, name, (value) => {
+      const number = asLevel(value);
+      if (typeof number === 'string') throw new FormatError('it is not a number');
+      return number;
+    });
   }
 
-  private value(element: Element, name: AndroidAttribute): ResourceValue | null {
+  boolean(element: Element, name: AndroidAttribute): Declared<boolean> {
+    return this.read(element, name, ({ text, data }) => (text === null ? data !== 0 : /^(true|1)$/i.test(text)));
+  }
+
+  private read<T>(element: Element, name: AndroidAttribute, convert: (value: ResourceValue) => T): Declared<T> {
     const attribute = androidAttribute(element, name);
-    if (!attribute || attribute.type === ValueType.null) return null;
-    if (!isReference(attribute)) return attribute;
+    if (!attribute) return NOT_DECLARED;
+    const part = `android:${name}`;
     try {
-      return this.resources?.resolve(attribute) ?? null;
+      let value: ResourceValue | null = attribute;
+      if (isReference(attribute) && attribute.data !== 0) {
+        if (this.resources.unread) return this.resources;
+        value = this.resources.value?.resolve(attribute) ?? null;
+      }
+      // It may be one of Android's own resources, or a split's, so this is no warning.
+      if (!value) {
+        const cause = `it refers to ${formatValue(attribute)}, which has no value in this APK`;
+        return { unread: { part, apk: this.warnings.apk, cause } };
+      }
+      if (value.type === ValueType.null || isReference(value)) return NOT_DECLARED;
+      if (value.type === ValueType.string && value.text === null) throw new FormatError('its text is damaged');
+      return { value: convert(value) };
     } catch (error) {
-      this.warnings.failed(`The resource for android:${name}`, error);
-      return null;
+      return { unread: this.warnings.failed(part, error) };
     }
   }
 }

@@ -1,5 +1,5 @@
-import type { XmlElement } from '../../formats/resources/binaryXml';
-import { childrenNamed, type AttributeReader } from './attributeReader';
+import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
+import { rawText, type AttributeReader } from './attributeReader';
 import type { Capability, Component, ComponentType } from '../model';
 
 const TYPE_OF_ELEMENT = new Map<string, ComponentType>([
@@ -31,7 +31,7 @@ function qualify(name: string, packageName: string): string {
 
 function capabilityOf(element: XmlElement, filters: XmlElement[], read: AttributeReader): Capability | null {
   const actions = filters.flatMap((filter) => childrenNamed(filter, 'action'));
-  const signs = [read.text(element, 'permission'), ...actions.map((action) => read.text(action, 'name'))];
+  const signs = [read.textOrId(element, 'permission'), ...actions.map((action) => rawText(action, 'name'))];
   return CAPABILITY_OF_SIGN.get(signs.find((sign) => CAPABILITY_OF_SIGN.has(sign)) ?? null) ?? null;
 }
 
@@ -41,7 +41,7 @@ export function readComponents(application: XmlElement | undefined, packageName:
     const type = TYPE_OF_ELEMENT.get(element.name);
     if (!type) continue;
     const name = qualify(read.textOrId(element, 'name') ?? '', packageName);
-    const target = element.name === 'activity-alias' ? read.text(element, 'targetActivity') : null;
+    const target = element.name === 'activity-alias' ? read.textOrId(element, 'targetActivity') : null;
     const filters = childrenNamed(element, 'intent-filter');
     components.push({
       type,

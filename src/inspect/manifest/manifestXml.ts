@@ -1,15 +1,16 @@
-import { isFrameworkAttribute, knownAttributeName } from '../../formats/resources/androidAttributes';
+import { ANDROID_NAMESPACE, isFrameworkAttribute, knownAttributeName } from '../../formats/resources/androidAttributes';
 import { nameAttributeValue } from '../../formats/resources/attributeValueNames';
 import type { XmlAttribute, XmlElement } from '../../formats/resources/binaryXml';
 import { hex32 } from '../../formats/bytes';
+import { causeOf } from '../../formats/errors';
 import { MB } from '../../formats/limits';
-import type { ResourceTable } from '../../formats/resources/resourceTable';
+import type { ResourceTable, ResourceVariant } from '../../formats/resources/resourceTable';
 import { formatValue, isInteger, isReference, ValueType } from '../../formats/resources/resourceValue';
-import type { DecodedManifest } from '../model';
-import { codeOf, replaceHidden } from '../text';
+import { codeOf, replaceHidden, trimSpaces } from '../text';
+import { isReadRaw } from './attributeReader';
+import type { DecodedManifest } from './readManifest';
 
 export const MAX_XML_CHARACTERS = 2 * MB;
-const ANDROID_NAMESPACE = 'http://schemas.android.com/apk/res/android';
 const INDENT = '  ';
 // A tag shares a line with its one attribute only where both fit a phone.
 const INLINE_COLUMNS = 44;
@@ -21,6 +22,8 @@ const UNWRITABLE =
 export interface ManifestXml {
   lines: string[];
   truncated: boolean;
+  /** Why some references show as their ids, where the table should have had them. */
+  unresolvedCause: string | null;
 }
 
 function escapeText(text: string): string {
@@ -32,28 +35,22 @@ function escapeText(text: string): string {
 
 const xmlName = (name: string) => name.replace(/[^\w.-]/g, '_').replace(/^(?![A-Za-z_])|^(?=xml)/i, '_');
 
-function referenceText(attribute: XmlAttribute, resources: ResourceTable): string | null {
-  try {
-    const name = resources.nameOf(attribute.data);
-    const value = resources.resolve(attribute);
-    // A file or a style has many forms, so its name says more than one of them.
-    const isPlain = value && (value.type !== ValueType.string || !name || name.type === 'string');
-    return isPlain ? formatValue(value) : name && `@${name.type}/${name.name}`;
-  } catch {
-    // A damaged entry shows as its id, like any reference that the table cannot resolve.
-    return null;
-  }
-}
+const describeVariant = ({ apiLevel, value }: ResourceVariant) => `${formatValue(value)} from API ${apiLevel || 1}`;
 
-function valueText(attribute: XmlAttribute, name: string, resources: ResourceTable | null): string {
-  let text: string | null = null;
-  if (isReference(attribute) && resources) text = referenceText(attribute, resources);
-  if (isInteger(attribute) && isFrameworkAttribute(attribute.id)) text = nameAttributeValue(name, attribute.data);
-  return escapeText(text ?? formatValue(attribute));
+/** `byVersion` has the values of a resource that differs between versions of Android. */
+function referenceText(attribute: XmlAttribute, resources: ResourceTable): { text: string | null; byVersion?: string } {
+  const name = resources.nameOf(attribute.data);
+  const value = resources.resolve(attribute);
+  // A file or a style has many forms, so its name says more than one of them.
+  const isPlain = value && (value.type !== ValueType.string || !name || name.type === 'string');
+  if (!isPlain) return { text: name && `@${name.type}/${name.name}` };
+  const versions = resources.versionsOf(attribute);
+  return { text: formatValue(value), byVersion: versions.map(describeVariant).join(', ') };
 }
 
 /** The manifest as well-formed XML. Past the cap, the rest is left out and the open elements are closed. */
 export function renderManifestXml({ document, resources }: DecodedManifest): ManifestXml {
+  let unresolvedCause = resources.unread?.cause ?? null;
   const lines = ['<?xml version="1.0" encoding="utf-8"?>'];
   let room = MAX_XML_CHARACTERS - lines[0].length;
   let truncated = false;
@@ -76,7 +73,20 @@ export function renderManifestXml({ document, resources }: DecodedManifest): Man
     return `${prefix}:`;
   }
 
-  function attributeTexts(element: XmlElement, indent: string): string[] {
+  function valueOf(element: XmlElement, attribute: XmlAttribute, name: string): ReturnType<typeof referenceText> {
+    if (isReadRaw(element, attribute) && attribute.raw !== null) return { text: attribute.raw };
+    if (isInteger(attribute) && isFrameworkAttribute(attribute.id))
+      return { text: nameAttributeValue(name, attribute.data) };
+    try {
+      if (isReference(attribute) && resources.value) return referenceText(attribute, resources.value);
+    } catch (error) {
+      unresolvedCause ??= causeOf(error);
+    }
+    return { text: null };
+  }
+
+  /** A comment cannot stand inside a tag, so those about its attributes are added to `comments`. */
+  function attributeTexts(element: XmlElement, indent: string, comments: string[]): string[] {
     const used = new Set<string>();
     const texts: string[] = [];
     for (const attribute of element.attributes) {
@@ -85,8 +95,12 @@ export function renderManifestXml({ document, resources }: DecodedManifest): Man
       let qualified = (namespace ? prefixFor(namespace) : '') + xmlName(name);
       while (used.has(qualified)) qualified += `_${used.size}`;
       used.add(qualified);
-      const text = `${qualified}="${valueText(attribute, name, resources)}"`;
-      if (!fits(text.length + indent.length + 5)) break;
+      const { text: value, byVersion } = valueOf(element, attribute, name);
+      const text = `${qualified}="${escapeText(value ?? formatValue(attribute))}"`;
+      const remark = byVersion && `${qualified} varies by version: ${escapeText(byVersion)}`.replace(/-(?=-)/g, '- ');
+      const comment = remark ? `${indent}<!-- ${remark} -->` : '';
+      if (!fits(text.length + comment.length + indent.length + 6)) break;
+      if (comment) comments.push(comment);
       texts.push(text);
     }
     return texts;
@@ -104,13 +118,14 @@ export function renderManifestXml({ document, resources }: DecodedManifest): Man
   const body: string[] = [];
   const tagsLength = (name: string, indent: string) => 2 * (indent.length + name.length) + 7;
   function writeContent({ text, children }: XmlElement, indent: string): void {
-    const content = escapeText(text.trim());
+    const content = escapeText(trimSpaces(text));
     if (content && fits(indent.length + content.length + 1)) body.push(indent + content);
     for (const child of children) {
       const name = xmlName(child.name);
       if (!fits(tagsLength(name, indent))) return;
-      const isEmpty = child.children.length === 0 && child.text.trim() === '';
-      for (const line of startTag(name, attributeTexts(child, indent), indent, isEmpty ? ' />' : '>')) body.push(line);
+      const isEmpty = child.children.length === 0 && trimSpaces(child.text) === '';
+      for (const line of startTag(name, attributeTexts(child, indent, body), indent, isEmpty ? ' />' : '>'))
+        body.push(line);
       if (isEmpty) continue;
       writeContent(child, indent + INDENT);
       body.push(`${indent}</${name}>`);
@@ -119,9 +134,9 @@ export function renderManifestXml({ document, resources }: DecodedManifest): Man
 
   const { root } = document;
   room -= tagsLength(root.name, INDENT + INDENT);
-  const rootAttributes = attributeTexts(root, '');
+  const rootAttributes = attributeTexts(root, '', lines);
   // The root's tag is made last, when every namespace is known.
   writeContent(root, INDENT);
   const rootTag = startTag(root.name, declarations.concat(rootAttributes), '', '>');
-  return { lines: lines.concat(rootTag, body, `</${root.name}>`), truncated };
+  return { lines: lines.concat(rootTag, body, `</${root.name}>`), truncated, unresolvedCause };
 }

@@ -1,19 +1,18 @@
 import { PT_GNU_RELRO, PT_LOAD, readElfHeaders, type ElfSegment } from '../../formats/elf';
-import { enforce } from '../../formats/limits';
-import type { ZipArchive } from '../../formats/zip/zipArchive';
-import { STORED, type ZipDirectory, type ZipEntry } from '../../formats/zip/zipDirectory';
-import type { InnerApk, NativeLib, PageSizeVerdict } from '../model';
+import type { ZipReader } from '../../formats/zip/zipArchive';
+import type { ZipEntry } from '../../formats/zip/zipDirectory';
+import type { NativeLib, PageSizeVerdict, Place } from '../model';
+import { mapPart, type Listing, type Part } from '../part';
 import type { Warnings } from '../warnings';
 
-export const PAGE_BYTES = 16384;
+const PAGE_BYTES = 16384;
 const ASSESSED_ABIS = ['arm64-v8a', 'x86_64'];
 const WORST_FIRST: PageSizeVerdict[] = ['not_aligned', 'unknown', 'ok', 'not_required'];
 
-export function libraryEntries(directory: ZipDirectory): ZipEntry[] {
-  const entries = directory.startingWith('lib/').filter(({ path }) => /^lib\/[^/]+\/[^/]+\.so$/.test(path));
-  enforce('libraries', entries.length);
-  return entries;
-}
+export const isNativeLib = ({ path }: ZipEntry): boolean => /^lib\/[^/]+\/[^/]+\.so$/.test(path);
+
+/** Android goes by the folder, whatever the file is. */
+export const is64bitAbi = (abi: string): boolean => abi.includes('64');
 
 /** Android makes every page that RELRO touches read-only, so none of them may also hold writable data. */
 function isRelroSafe(segments: ElfSegment[]): boolean {
@@ -28,49 +27,38 @@ function isRelroSafe(segments: ElfSegment[]): boolean {
   return !isWritable(pagesStart, relro.start) && !isWritable(relro.end, pagesEnd);
 }
 
-export async function readNativeLib(
-  archive: ZipArchive,
-  entry: ZipEntry,
-  inner: InnerApk | null,
-  warnings: Warnings,
-): Promise<NativeLib> {
-  const abi = entry.path.split('/')[1];
-  const lib: NativeLib = {
-    path: entry.path,
-    inner,
-    abi,
-    sizeBytes: entry.sizeBytes,
-    is64bit: abi.includes('64'),
-    minLoadAlign: null,
-    stored: entry.method === STORED,
-    zipAligned16k: null,
-    relroSafe: null,
-    verdict: 'unknown',
-    fault: null,
-  };
-  try {
-    const { data, dataOffset, stored } = await archive.open(entry);
-    lib.stored = stored;
-    if (stored) lib.zipAligned16k = dataOffset % PAGE_BYTES === 0;
-    const { is64bit, segments } = await readElfHeaders(data);
-    lib.is64bit = is64bit;
-    lib.minLoadAlign = segments.reduce(
-      (min, { type, align }) => (type === PT_LOAD ? Math.min(min, align) : min),
-      Infinity,
-    );
-    lib.relroSafe = isRelroSafe(segments);
-    lib.verdict = lib.minLoadAlign >= PAGE_BYTES && lib.relroSafe && lib.zipAligned16k !== false ? 'ok' : 'not_aligned';
-  } catch (error) {
-    lib.fault = warnings.failed(entry.path, error);
-  }
-  if (!ASSESSED_ABIS.includes(abi)) lib.verdict = 'not_required';
-  return lib;
+const minLoadAlignOf = (segments: ElfSegment[]) =>
+  segments.reduce((min, { type, align }) => (type === PT_LOAD ? Math.min(min, align) : min), Infinity);
+
+function verdictOf(abi: string, { segments, place, relro }: NativeLib['tests']): PageSizeVerdict {
+  if (!ASSESSED_ABIS.includes(abi)) return 'not_required';
+  if (segments.unread) return 'unknown';
+  return segments.value && place.value && relro.value ? 'ok' : 'not_aligned';
 }
 
-/** The worst row. `someUnread` says that there may be libraries which are not among the rows. */
-export function overallVerdict(libs: NativeLib[], someUnread: boolean): PageSizeVerdict | null {
-  const verdicts = new Set(libs.map((lib) => lib.verdict));
-  if (someUnread) verdicts.add('unknown');
+export async function readNativeLib(reader: ZipReader, place: Place, warnings: Warnings): Promise<NativeLib> {
+  const { path } = place.entry;
+  const abi = path.split('/')[1];
+  const opened = await warnings.attempt(path, () => reader.open(place.entry));
+  const headers = opened.unread ? opened : await warnings.attempt(path, () => readElfHeaders(opened.value.data));
+  const storedAt = mapPart(opened, ({ stored, dataOffset }) => (stored ? dataOffset : null));
+  const loadable: Part<ElfSegment[]> =
+    headers.value?.is64bit === false && is64bitAbi(abi)
+      ? { unread: { part: path, apk: warnings.apk, cause: 'it is a 32-bit library in a 64-bit folder' } }
+      : mapPart(headers, ({ segments }) => segments);
+  const tests = {
+    segments: mapPart(loadable, (segments) => minLoadAlignOf(segments) >= PAGE_BYTES),
+    place: mapPart(storedAt, (offset) => offset === null || offset % PAGE_BYTES === 0),
+    relro: mapPart(loadable, isRelroSafe),
+  };
+  const elf = mapPart(headers, ({ is64bit, segments }) => ({ is64bit, minLoadAlign: minLoadAlignOf(segments) }));
+  return { ...place, abi, storedAt, elf, tests, verdict: verdictOf(abi, tests) };
+}
+
+/** The worst row. A gap may hide a library that fails. */
+export function overallVerdict({ found, gaps }: Listing<NativeLib>): PageSizeVerdict | null {
+  const verdicts = new Set(found.map((lib) => lib.verdict));
+  if (gaps.length > 0) verdicts.add('unknown');
   return WORST_FIRST.find((verdict) => verdicts.has(verdict)) ?? null;
 }
 

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ByteSource } from '../../formats/bytes';
-import { Cancelled, causeOf } from '../../formats/errors';
 import { Job, type Pause } from '../../formats/job';
 import { ZipArchive } from '../../formats/zip/zipArchive';
 import type { ZipDirectory } from '../../formats/zip/zipDirectory';
@@ -8,6 +7,7 @@ import { DexIndex } from '../dex/dexIndex';
 import { buildFileTree, type FileTree } from '../files/fileTree';
 import { inspectPackage, type Inspection } from '../inspectPackage';
 import { renderManifestXml, type ManifestXml } from '../manifest/manifestXml';
+import type { DecodedManifest } from '../manifest/readManifest';
 import type { PackageReport } from '../model';
 import type { PackageCache } from './packageCache';
 
@@ -31,6 +31,7 @@ export class OpenPackage {
   private holders = 1;
   private index: DexIndex | undefined;
   private tree: Promise<FileTree> | undefined;
+  private manifest: DecodedManifest | null;
   private xml: ManifestXml | undefined;
 
   /** Resolves as soon as there is something to show, with one holder. The rest is filled in under `job`. */
@@ -38,26 +39,25 @@ export class OpenPackage {
     return new Promise((resolve, reject) => {
       let opened: OpenPackage | undefined;
       const publish = (inspection: Inspection) => {
-        if (opened) return opened.report.setState(inspection.report, true);
+        if (opened) return opened.update(inspection);
         const made = (opened = new OpenPackage(parts, inspection));
         made.jobs.add(job);
         job.onProgress = (fraction) => made.progress.setState(fraction);
         resolve(made);
       };
-      inspectPackage(parts.source, parts.name, job, publish).then(publish, (error) => {
-        if (!opened) reject(error);
-        else if (!(error instanceof Cancelled)) opened.giveUp(causeOf(error));
-      });
+      // Each APK's failure is a gap in the report, so once there is one only a cancellation is left to catch.
+      inspectPackage(parts.source, parts.name, job, publish).then(publish, reject);
     });
   }
 
   private constructor(
     private readonly parts: PackageParts,
-    { directory, report }: Inspection,
+    { directory, report, manifest }: Inspection,
   ) {
     this.id = parts.cache.id;
     this.name = parts.name;
     this.directory = directory;
+    this.manifest = manifest;
     this.report = createStore(() => report);
   }
 
@@ -88,7 +88,7 @@ export class OpenPackage {
   dexIndex(): DexIndex | null {
     const { complete, dexFiles } = this.report.getState();
     if (!this.index && complete) {
-      const index = (this.index = new DexIndex(dexFiles, (source, job) => this.parts.cache.spill(source, job)));
+      const index = (this.index = new DexIndex(dexFiles.found, (source, job) => this.parts.cache.spill(source, job)));
       const job = this.newJob((progress) => index.state.setState({ progress }));
       // The screen that asked is drawn first.
       void this.parts.pause().then(() => index.build(this.archive(job)));
@@ -101,17 +101,13 @@ export class OpenPackage {
   }
 
   manifestXml(): ManifestXml | null {
-    const { manifest, complete } = this.report.getState();
-    if (!manifest) return null;
-    // Until a bundle is read, another APK may turn out to be its base.
-    return complete ? (this.xml ??= renderManifestXml(manifest)) : renderManifestXml(manifest);
+    return this.manifest && (this.xml ??= renderManifestXml(this.manifest));
   }
 
-  private giveUp(cause: string): void {
-    this.report.setState(({ warnings }) => ({
-      complete: true,
-      pageSizeVerdict: 'unknown',
-      warnings: [...warnings, `The rest of the bundle could not be read: ${cause}.`],
-    }));
+  private update({ report, manifest }: Inspection): void {
+    // Until a bundle is read, another APK may turn out to be its base.
+    if (manifest !== this.manifest) this.xml = undefined;
+    this.manifest = manifest;
+    this.report.setState(report, true);
   }
 }

@@ -1,5 +1,5 @@
 import { HEALTH_PERMISSIONS } from './healthPermissions';
-import type { DeclaredPermission, Permission, PermissionGroup } from '../model';
+import type { Declared, DeclaredPermission, Permission, PermissionGroup } from '../model';
 import { DANGEROUS_PERMISSIONS, NORMAL_PERMISSIONS, SPECIAL_ACCESS_PERMISSIONS } from './permissionTable';
 
 const ANDROID = 'android.permission.';
@@ -31,7 +31,7 @@ const KNOWN = new Map([
   ...entriesOf(NORMAL_PERMISSIONS, 'normal'),
 ]);
 
-export function classifyPermission(name: string, maxSdkVersion: number | null): Permission {
+export function classifyPermission(name: string, maxSdkVersion: Declared<number> = { value: null }): Permission {
   const known = KNOWN.get(name);
   return {
     name,
@@ -45,7 +45,7 @@ export function classifyPermission(name: string, maxSdkVersion: number | null): 
 /** One row for each name. The widest request wins, so a repeat cannot make a permission look expired. */
 export function mergePermissions(requests: Permission[]): Permission[] {
   const merged = new Map<string, Permission>();
-  const reach = (permission: Permission) => permission.maxSdkVersion ?? Infinity;
+  const reach = (permission: Permission) => permission.maxSdkVersion.value ?? Infinity;
   for (const request of requests) {
     const earlier = merged.get(request.name);
     if (!earlier || reach(request) > reach(earlier)) merged.set(request.name, request);

@@ -1,0 +1,49 @@
+/** Something that was not read, and why. */
+export interface Gap {
+  /** An entry's path, or a name such as "The icon". */
+  part: string;
+  /** The APK of a bundle that it is in. */
+  apk: string | null;
+  /** A clause, such as "it is cut short". */
+  cause: string;
+  /** A bundle is still being read, and has not come to it. */
+  waiting?: boolean;
+}
+
+/** Read, or unread with its cause. */
+export type Part<T> = { value: T; unread?: undefined } | { value?: undefined; unread: Gap };
+
+/** The rows that were found. With any gap there may be more, so an empty list is not "none". */
+export interface Listing<T> {
+  found: T[];
+  gaps: Gap[];
+}
+
+/** A count or a sum. One with a gap has only a floor. */
+export type Total = { value: number; unread?: undefined } | { value?: undefined; atLeast: number; unread: Gap };
+
+export const mapPart = <T, U>(part: Part<T>, map: (value: T) => U): Part<U> =>
+  part.unread ? { unread: part.unread } : { value: map(part.value) };
+
+export const gapsOf = (parts: Part<unknown>[]): Gap[] => parts.flatMap((part) => part.unread ?? []);
+
+/** The rows of every part that was read. */
+export function listingOf<T>(parts: Part<T[]>[]): Listing<T> {
+  return { found: parts.flatMap((part) => part.value ?? []), gaps: gapsOf(parts) };
+}
+
+/** Sums a measure of each row. A row can be unread by itself, and true counts as one. */
+export function totalOf<T>(
+  { found, gaps }: Listing<T>,
+  measure: (row: T) => Part<number | boolean> | boolean = () => true,
+): Total {
+  let sum = 0;
+  let [unread] = gaps as (Gap | undefined)[];
+  for (const row of found) {
+    const amount = measure(row);
+    if (typeof amount === 'boolean') sum += Number(amount);
+    else if (amount.unread) unread ??= amount.unread;
+    else sum += Number(amount.value);
+  }
+  return unread ? { atLeast: sum, unread } : { value: sum };
+}

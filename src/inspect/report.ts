@@ -1,0 +1,108 @@
+import type { ZipEntry } from '../formats/zip/zipDirectory';
+import type { ApkReading } from './apk';
+import { libsOfOtherAbis, listItems, packageOf, splitNameOf, type Roles } from './bundle/bundleRoles';
+import { findConflicts } from './bundle/xapkManifest';
+import { sumOf } from './lists';
+import { unreadDetails } from './manifest/appDetails';
+import type { ManifestFacts } from './manifest/manifestFacts';
+import { missingSplits, requiresSplits } from './manifest/splitNeeds';
+import type { PackageReport } from './model';
+import { overallVerdict } from './native/nativeLibs';
+import { gapsOf, listingOf, mapPart, type Listing, type Part } from './part';
+import { mergePermissions } from './permissions/permissions';
+import type { Finding, Warning } from './warnings';
+
+/** What is known of the file around its APKs. */
+export interface Wrapping extends Pick<PackageReport, 'kind' | 'sizeBytes' | 'fileCount' | 'claims' | 'icon'> {
+  obbs: ZipEntry[];
+  warnings: Warning[];
+}
+
+function partialState({ lead, splits, unknown }: Roles): PackageReport['partial'] {
+  if (splitNameOf(lead) !== null) return 'split';
+  const needs = lead.manifest.value?.splitNeeds;
+  if (!needs || unknown.length > 0) return null;
+  const provided = splits.flatMap((split) => split.manifest.value?.splitNeeds ?? []);
+  return (splits.length === 0 ? requiresSplits(needs) : missingSplits(needs, provided)) ? 'needsSplits' : null;
+}
+
+function bundleFindings({ base, splits, unknown, foreign }: Roles): Finding[] {
+  const named = (apks: ApkReading[]) =>
+    apks.map((apk) => ({ path: apk.entry?.path ?? '', packageName: packageOf(apk) ?? '' }));
+  return [
+    ...(!base && unknown.length === 0 ? [{ code: 'noBase', apks: named(splits) } as const] : []),
+    ...(foreign.length > 0 ? [{ code: 'foreignApks', apks: named(foreign) } as const] : []),
+  ];
+}
+
+/** The rows of each manifest, less those that an earlier one has. */
+function fromManifests<T>(
+  manifests: Part<ManifestFacts>[],
+  rowsOf: (facts: ManifestFacts) => T[],
+  keyOf: (row: T) => string,
+): Listing<T> {
+  const earlier = new Set<string>();
+  return listingOf(
+    manifests.map((manifest) =>
+      mapPart(manifest, (facts) => {
+        const rows = rowsOf(facts).filter((row) => !earlier.has(keyOf(row)));
+        for (const row of rows) earlier.add(keyOf(row));
+        return rows;
+      }),
+    ),
+  );
+}
+
+/** One report from the APKs of a package. A lone APK is a list of one. */
+export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: Roles): PackageReport {
+  const { lead, base, counted, unknown } = roles;
+  const isBundle = wrapping.kind !== 'apk';
+  const details = lead.manifest.unread ? unreadDetails(lead.manifest.unread) : lead.manifest.value.details;
+  const conflicts = base ? findConflicts(wrapping.claims, details) : [];
+  const manifests = counted.map((apk) => apk.manifest);
+  const requests = manifests.flatMap((manifest) => manifest.value?.permissions ?? []);
+  const nativeLibs = listingOf([...counted.map((apk) => apk.nativeLibs), { value: libsOfOtherAbis(roles) }]);
+  const findings: Finding[] = [
+    ...conflicts.filter((conflict) => conflict.isWarning).map((conflict) => ({ code: 'conflict', conflict }) as const),
+    ...(isBundle ? bundleFindings(roles) : []),
+  ];
+
+  return {
+    ...wrapping,
+    apkBytes: sumOf(counted, (apk) => apk.entry?.sizeBytes ?? wrapping.sizeBytes),
+    details,
+    packageName: wrapping.claims.packageName ?? details.packageName.value ?? '',
+    versionName: wrapping.claims.versionName ?? details.versionName.value ?? null,
+    conflicts,
+    splitNeeds: mapPart(lead.manifest, (facts) => facts.splitNeeds),
+    partial: partialState(roles),
+    permissions: {
+      found: mergePermissions(requests.flatMap(({ found }) => found)),
+      gaps: [...gapsOf(manifests), ...requests.flatMap(({ gaps }) => gaps)],
+    },
+    declaredPermissions: fromManifests(
+      manifests,
+      (facts) => facts.declaredPermissions,
+      ({ name }) => name,
+    ),
+    components: fromManifests(
+      manifests,
+      (facts) => facts.components,
+      ({ type, name }) => `${type} ${name}`,
+    ),
+    nativeLibs,
+    pageSizeVerdict: overallVerdict(nativeLibs),
+    dexFiles: listingOf(counted.map((apk) => apk.dexFiles)),
+    unchecked: {
+      dexFiles: counted.flatMap((apk) => apk.unchecked.dexFiles),
+      nativeLibs: counted.flatMap((apk) => apk.unchecked.nativeLibs),
+    },
+    items: isBundle ? listItems(roles, obbs) : null,
+    warnings: [
+      ...warnings,
+      ...findings.map((finding) => ({ ...finding, apk: null })),
+      ...counted.flatMap((apk) => apk.warnings),
+    ],
+    complete: !unknown.some((apk) => apk.manifest.unread?.waiting),
+  };
+}
