@@ -4,6 +4,7 @@ import type { ZipArchive, ZipReader } from '../formats/zip/zipArchive';
 import { bytesInArchive, type ZipDirectory, type ZipEntry } from '../formats/zip/zipDirectory';
 import { inLoadOrder, isDexFile, readDexFile } from './dex/dexFiles';
 import { MANIFEST_PATH } from './kind';
+import { artifactEntries, readArtifacts, type Artifact } from './libraries/artifacts';
 import { groupBy } from './lists';
 import type { ManifestFacts } from './manifest/manifestFacts';
 import { readManifest, TABLE_PATH, type DecodedManifest } from './manifest/readManifest';
@@ -22,6 +23,8 @@ export interface ApkReading {
   dexFiles: Part<DexFile[]>;
   nativeLibs: Part<NativeLib[]>;
   unchecked: PackageReport['unchecked'];
+  /** Null where they can be read later without another pass. A large app records hundreds. */
+  artifacts: Artifact[] | null;
   warnings: Warning[];
 }
 
@@ -34,7 +37,7 @@ export interface ApkParsers {
 export function unreadApk(entry: ZipEntry | null, gap: Gap, warnings: Warning[] = []): ApkReading {
   const unread = { unread: gap };
   const unchecked = { dexFiles: [], nativeLibs: [] };
-  return { entry, manifest: unread, dexFiles: unread, nativeLibs: unread, unchecked, warnings };
+  return { entry, manifest: unread, dexFiles: unread, nativeLibs: unread, unchecked, artifacts: [], warnings };
 }
 
 export function warnOfIrregularZip(directory: ZipDirectory, warnings: Warnings): void {
@@ -95,6 +98,7 @@ export async function readApk(
   );
   const archive = await inOnePass(zip, visits, async () => [
     ...[MANIFEST_PATH, TABLE_PATH].flatMap((path) => directory.find(path) ?? []),
+    ...artifactEntries(directory),
     ...(await resourceFiles(zip)),
   ]);
   const manifest = await readManifest(archive, warnings);
@@ -105,6 +109,7 @@ export async function readApk(
       dexFiles: mapPart(dex.rows, inLoadOrder),
       nativeLibs: libs.rows,
       unchecked: { dexFiles: dex.elsewhere, nativeLibs: libs.elsewhere },
+      artifacts: zip.source.sequential ? await readArtifacts(archive) : null,
       warnings: warnings.list,
     },
     parsers: { archive, manifest: manifest.value?.decoded ?? null },

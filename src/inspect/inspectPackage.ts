@@ -9,6 +9,7 @@ import { assignRoles, splitNameOf, type Roles } from './bundle/bundleRoles';
 import { readClaims } from './bundle/xapkManifest';
 import { densestSplitName, findIcon, readIconFile, type PackageIcon } from './icon/icon';
 import { detectKind, isApkEntry, isObbEntry } from './kind';
+import { readArtifacts, type Artifact } from './libraries/artifacts';
 import { sumOf } from './lists';
 import { readResources, type DecodedManifest } from './manifest/readManifest';
 import type { PackageReport } from './model';
@@ -24,6 +25,8 @@ export interface Inspection {
   report: PackageReport;
   directory: ZipDirectory;
   manifest: DecodedManifest | null;
+  /** The dependencies that the base and splits record. */
+  artifacts(): Promise<Artifact[]>;
 }
 
 export function checkFileSize(sizeBytes: number): void {
@@ -62,6 +65,16 @@ function iconApks({ lead, splits }: Roles): ApkReading[] {
   return [lead, ...splits.filter((split) => split !== lead && splitNameOf(split) === densest)];
 }
 
+const openApk = async (file: ZipArchive, apk: ZipEntry | null) =>
+  apk ? ZipArchive.read((await file.inner(apk)).source, file.job) : file;
+
+const artifactsReader = (file: ZipArchive, apks: ApkReading[]) => async () => {
+  let all: Artifact[] = [];
+  for (const { entry, artifacts } of apks)
+    all = all.concat(artifacts ?? (await readArtifacts(await openApk(file, entry))));
+  return all;
+};
+
 async function readPackage(archive: ZipArchive, publish: (early: Inspection) => void): Promise<Inspection> {
   const { source, directory, job } = archive;
   const kind = await detectKind(archive);
@@ -85,14 +98,20 @@ async function readPackage(archive: ZipArchive, publish: (early: Inspection) => 
   const inspection = (icon?: PackageIcon | null): Inspection => {
     const file = { kind, sizeBytes: source.size, fileCount: directory.fileCount, obbs: entries.filter(isObbEntry) };
     const wrapping = { ...file, claims, icon: icon ?? claimedIcon ?? null, warnings: warnings.list };
-    return { report: composeReport(wrapping, roles), directory, manifest: parsers.get(roles.lead)?.manifest ?? null };
+    const { lead, counted } = roles;
+    return {
+      report: composeReport(wrapping, roles),
+      directory,
+      manifest: parsers.get(lead)?.manifest ?? null,
+      artifacts: artifactsReader(archive, counted),
+    };
   };
 
   let factsHeld = 0;
   async function readOne(apk: ZipEntry | null, own: Warnings) {
     if (!apk) return readApk(archive, null, own);
     enforce('bundleFacts', factsHeld);
-    const read = await readApk(await ZipArchive.read((await archive.inner(apk)).source, job), apk, own);
+    const read = await readApk(await openApk(archive, apk), apk, own);
     factsHeld += JSON.stringify(read.reading).length;
     return read;
   }

@@ -60,6 +60,17 @@ test.each([true, false])('covers the base and its splits, whatever their file na
   expect((await index.readClass(index.tree.definitionsOf('a.Maps')[0])).descriptor).toBe('La/Maps;');
 });
 
+test.each([true, false])('gives the artifacts that the base and splits record (stored: %s)', async (stored) => {
+  const recording = (name: string) => ({
+    files: [{ path: `META-INF/androidx.${name}_${name}.version`, data: '1.2.0\n' }],
+  });
+  const files = { 'base.apk': writeApk(recording('core')), 'maps.apk': writeSplit('maps', recording('room')) };
+  const { opened } = await openInMemory(bundleOf(files, stored));
+  expect(await opened.artifacts()).toMatchObject(
+    ['core', 'room'].map((name) => ({ id: `androidx.${name}:${name}`, version: '1.2.0' })),
+  );
+});
+
 test('a root manifest wins over APKs inside, and a single APK is a bundle', async () => {
   expect(
     (

@@ -6,8 +6,8 @@ import type { ZipDirectory } from '../../formats/zip/zipDirectory';
 import { DexIndex } from '../dex/dexIndex';
 import { buildFileTree, type FileTree } from '../files/fileTree';
 import { inspectPackage, type Inspection } from '../inspectPackage';
+import type { Artifact } from '../libraries/artifacts';
 import { renderManifestXml, type ManifestXml } from '../manifest/manifestXml';
-import type { DecodedManifest } from '../manifest/readManifest';
 import type { PackageReport } from '../model';
 import type { PackageCache } from './packageCache';
 
@@ -31,7 +31,8 @@ export class OpenPackage {
   private holders = 1;
   private index: DexIndex | undefined;
   private tree: Promise<FileTree> | undefined;
-  private manifest: DecodedManifest | null;
+  private inspection: Inspection;
+  private recorded: Promise<Artifact[]> | undefined;
   private xml: ManifestXml | undefined;
 
   /** Resolves as soon as there is something to show, with one holder. The rest is filled in under `job`. */
@@ -52,13 +53,13 @@ export class OpenPackage {
 
   private constructor(
     private readonly parts: PackageParts,
-    { directory, report, manifest }: Inspection,
+    inspection: Inspection,
   ) {
     this.id = parts.cache.id;
     this.name = parts.name;
-    this.directory = directory;
-    this.manifest = manifest;
-    this.report = createStore(() => report);
+    this.directory = inspection.directory;
+    this.inspection = inspection;
+    this.report = createStore(() => inspection.report);
   }
 
   retain(): void {
@@ -101,13 +102,20 @@ export class OpenPackage {
   }
 
   manifestXml(): ManifestXml | null {
-    return this.manifest && (this.xml ??= renderManifestXml(this.manifest));
+    const { manifest } = this.inspection;
+    return manifest && (this.xml ??= renderManifestXml(manifest));
   }
 
-  private update({ report, manifest }: Inspection): void {
+  /** Of the APKs that are read so far. */
+  artifacts(): Promise<Artifact[]> {
+    return (this.recorded ??= this.inspection.artifacts());
+  }
+
+  private update(inspection: Inspection): void {
     // Until a bundle is read, another APK may turn out to be its base.
-    if (manifest !== this.manifest) this.xml = undefined;
-    this.manifest = manifest;
-    this.report.setState(report, true);
+    if (inspection.manifest !== this.inspection.manifest) this.xml = undefined;
+    this.recorded = undefined;
+    this.inspection = inspection;
+    this.report.setState(inspection.report, true);
   }
 }
