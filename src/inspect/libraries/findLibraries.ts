@@ -70,10 +70,10 @@ const isRenamed = ({ path, classes, renamedClasses }: NamespaceAmount) =>
   2 * renamedClasses >= classes || MADE_UP_NAMESPACE.test(path);
 
 function libraryOfArtifact({ id }: Artifact, attribution: Attribution): Library {
-  const { artifacts, claims } = libraryTable();
+  const { artifacts, claims, libraries } = libraryTable();
   const group = id.slice(0, Math.max(0, id.indexOf(':')));
   const byGroup = () => claims.get(attribution.prefixOf(group))?.find(({ proves }) => proves)?.library;
-  return artifacts.find(id) ?? byGroup() ?? { name: id, family: null, kind: null };
+  return artifacts.find(id) ?? byGroup() ?? libraries.get(id) ?? { name: id, family: null, kind: null };
 }
 
 /** Namespaces that have one owner: a prefix itself, or all below it that nothing claims more closely. */

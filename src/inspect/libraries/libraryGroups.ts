@@ -68,3 +68,15 @@ export function prefixesOf({ namespaces }: Unowned): Prefix[] {
     ...sumAmounts(members),
   }));
 }
+
+/** Looks at names, kinds, namespaces and native files. A family gives way to those of its parts that match. */
+export function searchLibraries(
+  groups: LibraryGroup[],
+  query: string,
+  kindName: (kind: LibraryKind | null) => string,
+): LibraryGroup[] {
+  const matches = (text: string) => text.toLowerCase().includes(query.toLowerCase());
+  const isWanted = ({ name, kind, prefixes, nativeFiles }: FoundLibrary) =>
+    [name, kindName(kind), ...prefixes.map(({ path }) => path), ...nativeFiles].some(matches);
+  return groups.flatMap((group) => (matches(group.name) ? [group] : group.members.filter(isWanted).map(groupOfOne)));
+}

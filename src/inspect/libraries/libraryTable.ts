@@ -7,7 +7,7 @@ import { INTERFACE } from './table/interface';
 import { SERVICES } from './table/services';
 import { TOOLS } from './table/tools';
 
-const SUBJECTS: LibraryLines[] = [ADS_AND_ANALYTICS, ANDROID, FRAMEWORKS, INTERFACE, DATA, SERVICES, TOOLS];
+export const SUBJECTS: LibraryLines[] = [ADS_AND_ANALYTICS, ANDROID, FRAMEWORKS, INTERFACE, DATA, SERVICES, TOOLS];
 
 export interface Library {
   /** Unique. A part's name begins with its family's. */

@@ -63,7 +63,7 @@ AdsWizz | com.adswizz
 Adjoe | io.adjoe
 Wortise | com.wortise.ads
 Clever Ads Solutions | com.cleversolutions.ads com.cleveradssolutions
-TopOn | com.anythink com.thinkup
+TopOn | com.anythink com.thinkup.core +com.thinkup
 TradPlus | com.tradplus
 Yodo1 MAS | com.yodo1.mas
 Tapsell | ir.tapsell
