@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { artifactEntries, readArtifacts, type Artifact } from '../../src/inspect/libraries/artifacts';
 import { findLibraries, type FoundCode, type LibraryClues } from '../../src/inspect/libraries/findLibraries';
 import { isAdsOrAnalytics } from '../../src/inspect/libraries/kinds';

@@ -4,10 +4,20 @@ import { ANDROID } from './table/android';
 import { DATA } from './table/data';
 import { FRAMEWORKS } from './table/frameworks';
 import { INTERFACE } from './table/interface';
+import { MEDIA } from './table/media';
 import { SERVICES } from './table/services';
 import { TOOLS } from './table/tools';
 
-export const SUBJECTS: LibraryLines[] = [ADS_AND_ANALYTICS, ANDROID, FRAMEWORKS, INTERFACE, DATA, SERVICES, TOOLS];
+export const SUBJECTS: LibraryLines[] = [
+  ADS_AND_ANALYTICS,
+  ANDROID,
+  FRAMEWORKS,
+  INTERFACE,
+  MEDIA,
+  DATA,
+  SERVICES,
+  TOOLS,
+];
 
 export interface Library {
   /** Unique. A part's name begins with its family's. */

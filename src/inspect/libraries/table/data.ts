@@ -46,7 +46,7 @@ RabbitMQ client | com.rabbitmq
 JeroMQ | org.zeromq zmq.io +zmq
 Smack | org.jivesoftware +org.jxmpp
 JavaMail | javax.mail com.sun.mail jakarta.mail org.eclipse.angus
-JavaBeans Activation | javax.activation com.sun.activation jakarta.activation +myjavax.activation +org.apache.harmony.awt +myjava.awt
+JavaBeans Activation | javax.activation com.sun.activation jakarta.activation +myjavax.activation +myjava.awt
 Apache James Mime4j | org.apache.james.mime4j
 JSch | com.jcraft.jsch
 SSHJ | net.schmizz com.hierynomus.sshj
@@ -74,6 +74,24 @@ Tor | org.torproject.jni libtor.so
 curl | libcurl.so
 Tencent Mars | com.tencent.mars libmarsxlog.so libmarsstn.so
 Twitter4J | twitter4j
+Sardine | com.thegrizzlylabs.sardineandroid com.github.sardine
+dav4jvm | at.bitfire.dav4jvm
+cert4android | at.bitfire.cert4android
+OkHttp Digest | com.burgstaller.okhttp
+LoggingInterceptor | com.ihsanbal.logging
+Sandwich | com.skydoves.sandwich
+ReactiveNetwork | com.github.pwittchen.reactivenetwork
+PRDownloader | com.downloader.core com.downloader.internal +com.downloader
+Autobahn | de.tavendo.autobahn io.crossbar.autobahn
+StompProtocolAndroid | ua.naiksoftware.stomp
+IPAddress | inet.ipaddr
+ftp4j | it.sauronsoftware.ftp4j
+Restlet | org.restlet
+Unirest | com.mashape.unirest kong.unirest
+Feign | feign
+Apache Jackrabbit | org.apache.jackrabbit
+Apache Harmony | org.apache.harmony
+JAIN SIP | gov.nist.javax.sip javax.sip javax.sdp +gov.nist
 `,
   formats: `
 Gson | com.google.gson
@@ -130,6 +148,25 @@ JZlib | com.jcraft.jzlib
 juniversalchardet | org.mozilla.universalchardet
 Apache Tika | org.apache.tika
 ANTLR | org.antlr antlr
+Kotson | com.github.salomonbrys.kotson
+nanojson | com.grack.nanojson
+JSON-lib | net.sf.json +net.sf.ezmorph
+CBOR for Java | co.nstant.in.cbor com.upokecenter
+Apache Avro | org.apache.avro
+XmlUtil | nl.adaptivity.xmlutil
+TikXml | com.tickaroo.tikxml
+ini4j | org.ini4j
+Typesafe Config | com.typesafe.config
+FastCSV | de.siegmar.fastcsv
+kotlin-csv | com.github.doyaaaaaken.kotlincsv com.jsoizo.kotlincsv
+RSS Parser | com.prof.rssparser com.prof18.rssparser
+lib-recur | org.dmfs
+zt-zip | org.zeroturnaround.zip
+libarchive | me.zhanghai.android.libarchive libarchive-jni.so
+Snappy | org.xerial.snappy org.iq80.snappy
+parboiled | org.parboiled
+autolink-java | org.nibor.autolink
+emoji-java | com.vdurmont.emoji
 `,
   database: `
 SQLite | io.requery.android.database org.sqlite libsqlite3.so libsqlite3x.so libsqliteX.so libsqlitejdbc.so
@@ -165,6 +202,19 @@ PostgreSQL JDBC | org.postgresql
 jTDS | net.sourceforge.jtds
 MongoDB driver and BSON | com.mongodb org.bson
 Java Persistence API | javax.persistence jakarta.persistence
+Schematic | net.simonvt.schematic
+StorIO | com.pushtorefresh.storio com.pushtorefresh.storio3
+SnappyDB | com.snappydb libsnappydb-native.so
+MapDB | org.mapdb
+LevelDB | org.iq80.leveldb libleveldb*.so
+LiteOrm | com.litesuits.orm
+Kotpref | com.chibatching.kotpref
+Rx Preferences | com.f2prateek.rx.preferences com.f2prateek.rx.preferences2
+EasyPrefs | com.pixplicity.easyprefs
+Tray | net.grandcentrix.tray
+RxCache | io.rx_cache io.rx_cache2
+SQL Server JDBC | com.microsoft.sqlserver
+Jedis | redis.clients
 `,
   documents: `
 PdfiumAndroid | com.shockwave.pdfium io.legere.pdfiumandroid +com.shockwave libjniPdfium.so libmodpdfium.so libmodft2.so libmodpng.so libpdfiumandroid.so
@@ -227,5 +277,12 @@ web3j | org.web3j
 bitcoinj | org.bitcoinj
 Trust Wallet Core | wallet.core.jni libTrustWalletCore.so
 WalletConnect | com.walletconnect com.reown
+PGPainless | org.pgpainless
+Jasypt | org.jasypt
+bcrypt (favr) | at.favre.lib
+secure-preferences | com.securepreferences
+zxcvbn4j | com.nulabinc.zxcvbn
+Hardware Security SDK | de.cotech.hw
+PiracyChecker | com.github.javiersantos.piracychecker
 `,
 };

@@ -111,6 +111,47 @@ Lynx | com.lynx liblynx*.so
 GeckoView | org.mozilla.geckoview org.mozilla.gecko libxul.so libmozglue.so
 Mozilla Android Components | mozilla.components mozilla.appservices libmegazord.so
 Tencent X5 WebView | com.tencent.smtt com.tencent.tbs
+Flutter > image_compress | com.example.flutterimagecompress
+Flutter > workmanager | be.tramckrijte.workmanager
+Flutter > foreground_task | com.pravera.flutter_foreground_task
+Flutter > background_service | id.flutter.flutter_background_service
+Flutter > flutter_tts | com.tundralabs.fluttertts com.eyedeadevelopment.fluttertts
+Flutter > speech_to_text | com.csdcorp.speech_to_text
+Flutter > flutter_blue | com.pauldemarco.flutter_blue com.lib.flutter_blue_plus com.boskokg.flutter_blue_plus
+Flutter > sign_in_with_apple | com.aboutyou.dart_packages.sign_in_with_apple
+Flutter > facebook_auth | app.meedu.flutter_facebook_auth
+Flutter > in_app_review | dev.britannio.in_app_review
+Flutter > home_widget | es.antonborri.home_widget
+Flutter > dynamic_color | io.material.plugins.dynamic_color
+Flutter > keyboard_visibility | com.jrai.flutter_keyboard_visibility
+Flutter > uni_links | name.avioli.unilinks
+Flutter > qr_code_scanner | net.touchcapture.qr
+Flutter > WebRTC | com.cloudwebrtc.webrtc
+Flutter > sqlite3_flutter_libs | eu.simonbinder.sqlite3_flutter_libs
+Flutter > wakelock | creativemaybeno.wakelock
+React Native > Config | com.lugg.ReactNativeConfig com.lugg.RNCConfig
+React Native > Date Picker | com.henninghall.date_picker
+React Native > Document Picker | com.reactnativedocumentpicker com.reactnativedocuments
+React Native > PDF | org.wonday.pdf
+React Native > Orientation Locker | org.wonday.orientation
+React Native > Sound | com.zmxv.RNSound
+React Native > View Shot | fr.greweb.reactnativeviewshot
+React Native > Haptic Feedback | com.mkuczera
+React Native > Contacts | com.rt2zz.reactnativecontacts
+React Native > Geolocation Service | com.agontuk.RNFusedLocation
+React Native > In-App Browser | com.proyecto26.inappbrowser
+React Native > IAP | com.dooboolab.rniap com.dooboolab.RNIap
+React Native > SQLite Storage | org.pgsqlite
+React Native > op-sqlite | com.op.sqlite libop-sqlite.so
+React Native > WatermelonDB | com.nozbe.watermelondb libwatermelondb-jsi.so
+React Native > Zip Archive | com.rnziparchive
+React Native > Blur | com.cmcewen.blurview
+React Native > BLE PLX | com.bleplx
+React Native > WebRTC | com.oney.WebRTCModule
+React Native > Stripe | com.reactnativestripesdk
+Skiko | org.jetbrains.skiko org.jetbrains.skia libskiko*.so
+AndroLua | com.androlua
+Auto.js | com.stardust
 `,
   games: `
 Unity | com.unity3d.player com.unity3d.plugin com.unity.androidnotifications com.unity.purchasing +bitter.jnibridge libunity.so libil2cpp.so libmonobdwgc-2.0.so lib_burst_generated.so

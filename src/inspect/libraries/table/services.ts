@@ -120,6 +120,11 @@ Umeng Share | com.umeng.socialize
 ShareSDK | cn.sharesdk
 SMSSDK | cn.smssdk
 China Mobile number login | com.cmic.sso com.cmic.gen.sdk
+LinkedIn SDK | com.linkedin.platform
+Zalo SDK | com.zing.zalo.zalosdk
+Yandex ID | com.yandex.authsdk
+Digits | com.digits.sdk.android
+Evernote SDK | com.evernote.client com.evernote.edam com.evernote.thrift
 `,
   communication: `
 WebRTC | org.webrtc libjingle_peerconnection_so.so
@@ -175,6 +180,11 @@ Background Geolocation (Transistor) | com.transistorsoft
 GeoFire | com.firebase.geofire
 JTS | org.locationtech.jts com.vividsolutions.jts
 Proj4J | org.locationtech.proj4j
+Google Maps Services | com.google.maps.model com.google.maps.errors +com.google.maps
+Smart Location | io.nlopez.smartlocation
+LOST | com.mapzen.android.lost
+Tangram | com.mapzen.tangram libtangram.so
+Sunrise and sunset calculators | com.luckycatlabs.sunrisesunset org.shredzone.commons.suncalc
 `,
   recognition: `
 ZXing | com.google.zxing
@@ -206,6 +216,13 @@ Azure Speech | com.microsoft.cognitiveservices.speech libMicrosoft.CognitiveServ
 iFlytek Speech | com.iflytek.cloud com.iflytek.msc com.iflytek.speech libmsc.so
 Baidu Speech | com.baidu.speech com.baidu.tts libBaiduSpeechSDK.so libBDSpeechDecoder*.so
 Dialogflow (API.AI) | ai.api
+ZXingLite | com.king.zxing
+android-zxingLibrary | com.uuzuche.lib_zxing
+QRCodeReaderView | com.dlazaro66.qrcodereaderview
+quickie | io.github.g00fy2.quickie
+ArcSoft Face | com.arcsoft.face libarcsoft_face*.so
+Face++ | com.megvii
+Baidu OCR | com.baidu.ocr
 `,
   hardware: `
 Nordic Bluetooth libraries | no.nordicsemi.android

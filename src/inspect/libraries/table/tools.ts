@@ -142,6 +142,7 @@ Android annotations | android.annotation com.google.android.annotations com.goog
 Lombok | lombok
 Bean Validation | javax.validation jakarta.validation
 Swagger annotations | io.swagger.annotations io.swagger.v3.oas.annotations
+Eclipse JDT annotations | org.eclipse.jdt.annotation
 API Guardian | org.apiguardian
 `,
   utilities: `
@@ -230,5 +231,36 @@ AppUpdater | com.github.javiersantos.appupdater
 XUpdate | com.xuexiang.xupdate
 Android-Rate | hotchemi.android.rate
 Walle | com.meituan.android.walle
+Jodd | jodd
+Apache Velocity | org.apache.velocity
+Apache Axiom | org.apache.axiom
+ModelMapper | org.modelmapper
+MapStruct | org.mapstruct
+Dozer | org.dozer
+Colt and JAMA | cern.colt cern.jet Jama
+Apfloat | org.apfloat
+Symja | org.matheclipse
+JOML | org.joml
+SemVer | com.vdurmont.semver4j com.github.zafarkhaja.semver io.github.g00fy2.versioncompare
+FuzzyWuzzy | me.xdrop.fuzzywuzzy me.xdrop.diffutils
+Klock and Korlibs | com.soywiz korlibs
+Persian Date | saman.zamani.persiandate
+Adhan | com.batoulapps.adhan
+Apache Commons > Pool | org.apache.commons.pool org.apache.commons.pool2
+OSGi | org.osgi
+Java Annotation Processing API | javax.lang.model javax.tools
+Android-DirectoryChooser | net.rdrei.android.dirchooser
+Material File Picker | com.nbsp.materialfilepicker
+aFileChooser | com.ipaulpro.afilechooser
+FilePicker (Angad Singh) | com.github.angads25.filepicker
+Android-FilePicker | droidninja.filepicker
+PickiT | com.hbisoft.pickit
+HBRecorder | com.hbisoft.hbrecorder
+Android Permissions (nabinbhandari) | com.nabinbhandari.android.permissions
+AndroidProcesses | com.jaredrummler.android.processes
+AppUpdate | com.azhon.appupdate
+Lingver | com.yariksoffice.lingver
+Once | jonathanfinerty.once
+Dhizuku API | com.rosan.dhizuku
 `,
 };
