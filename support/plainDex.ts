@@ -1,8 +1,11 @@
+import type { ByteSource } from '../src/formats/bytes';
 import type { DexClass } from '../src/formats/dex/dexClass';
 import { causeOf } from '../src/formats/errors';
-import type { ZipArchive } from '../src/formats/zip/zipArchive';
+import type { Job } from '../src/formats/job';
+import { ZipArchive } from '../src/formats/zip/zipArchive';
 import { Column, NONE } from '../src/inspect/dex/classTree';
 import { DexIndex } from '../src/inspect/dex/dexIndex';
+import type { Inspection } from '../src/inspect/inspectPackage';
 import { groupBy } from '../src/inspect/lists';
 import type { DexFile } from '../src/inspect/model';
 
@@ -15,7 +18,7 @@ const plainClass = ({ descriptor, superclass, interfaces, fields, methods }: Dex
 });
 
 /** What the DEX screens would show of each file, and every class in it. */
-export async function describeDexFiles(archive: ZipArchive, files: DexFile[]) {
+async function describeDexFiles(archive: ZipArchive, files: DexFile[]) {
   const index = new DexIndex(files, async (inflated) => inflated);
   await index.build(archive);
   const { tree } = index;
@@ -43,4 +46,10 @@ export async function describeDexFiles(archive: ZipArchive, files: DexFile[]) {
     });
   }
   return described;
+}
+
+/** The keys that `--dex` adds to a plain report, or fills out. */
+export async function plainDex<Row>({ directory, report }: Inspection, source: ByteSource, job: Job, rows: Row[]) {
+  const deep = await describeDexFiles(new ZipArchive(source, directory, job), report.dexFiles.found);
+  return { dexFiles: rows.map((row, i) => ({ ...row, ...deep[i] })) };
 }

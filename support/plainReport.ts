@@ -2,7 +2,6 @@ import { describeAside } from '../src/BundleWords';
 import { describeNotLoaded } from '../src/DexFileFlags';
 import type { ByteSource } from '../src/formats/bytes';
 import { Job } from '../src/formats/job';
-import { ZipArchive } from '../src/formats/zip/zipArchive';
 import { shownDetails } from '../src/inspect/bundle/xapkManifest';
 import { countIn } from '../src/inspect/dex/dexFiles';
 import { inspectPackage } from '../src/inspect/inspectPackage';
@@ -13,7 +12,7 @@ import { asRefusal } from '../src/inspect/open/packageShelf';
 import type { Part } from '../src/inspect/part';
 import { describeRefusal } from '../src/RefusalWords';
 import { describeConflict, describeWarning } from '../src/WarningWords';
-import { describeDexFiles } from './plainDex';
+import { plainDex } from './plainDex';
 
 export const jobWithoutScreen = (): Job => new Job(() => Promise.resolve());
 
@@ -120,12 +119,9 @@ export function flatten(report: PackageReport) {
 export async function plainReport(source: ByteSource, fileName: string, withClasses: boolean) {
   const job = jobWithoutScreen();
   try {
-    const { directory, report } = await inspectPackage(source, fileName, job);
-    const flat = flatten(report);
-    const deep = withClasses
-      ? await describeDexFiles(new ZipArchive(source, directory, job), report.dexFiles.found)
-      : [];
-    return { ...flat, dexFiles: flat.dexFiles.map((file, i) => ({ ...file, ...deep[i] })) };
+    const inspection = await inspectPackage(source, fileName, job);
+    const flat = flatten(inspection.report);
+    return { ...flat, ...(withClasses && (await plainDex(inspection, source, job, flat.dexFiles))) };
   } catch (error) {
     return plainRefusal(error);
   }

@@ -8,7 +8,7 @@ import { inspectPackage } from '../../src/inspect/inspectPackage';
 import { renderManifestXml } from '../../src/inspect/manifest/manifestXml';
 import { jobWithoutScreen, plainReport } from '../../support/plainReport';
 
-/** The plain report with every class, and a sample of what the other screens show. */
+/** The whole report, every class, and a sample of what the other screens show. */
 export async function fullReport(source: ByteSource, name: string) {
   const plain = await plainReport(source, name, true);
   if ('error' in plain) return plain;
@@ -20,7 +20,7 @@ export async function fullReport(source: ByteSource, name: string) {
   const rows = [...treeRows(tree, files, tree.root, { file: null, withReferenced: true, sort: 'size' })];
   return {
     ...plain,
-    icon: report.icon,
+    report,
     xml: manifest && renderManifestXml(manifest),
     files: [...folderRows((await buildFileTree(directory, job)).root)].map((node) => [node.name, node.sizeBytes]),
     packages: rows.map((row) => row.kind === 'package' && [row.label, row.totals]),
