@@ -6,20 +6,20 @@ export interface Shades {
 
 const shades = (light: string, dark: string): Shades => ({ light, dark });
 
-// No red or pink: names and headers in it would read as a verdict.
+const BLUE = shades('#1565C0', '#90CAF9');
+const PURPLE = shades('#7B1FA2', '#DBA6E6');
+
+// No red, amber or green, nor anything near them: names and headers in it would read as a verdict.
 export const PACKAGE_COLORS = [
   shades('#3949AB', '#AEB6F2'),
-  shades('#1565C0', '#90CAF9'),
+  BLUE,
   shades('#006A80', '#7AD7EA'),
   shades('#3F5F78', '#B0C8DC'),
-  shades('#33691E', '#AED89A'),
-  shades('#5C6600', '#D4DC8A'),
-  shades('#8A5A00', '#FFD180'),
-  shades('#A8430A', '#FFB98F'),
-  shades('#00695C', '#7FD6C8'),
-  shades('#7B1FA2', '#DBA6E6'),
+  shades('#006666', '#7FD6D6'),
+  PURPLE,
   shades('#512DA8', '#C3B0EC'),
-  shades('#6D4C41', '#D2B8AE'),
+  shades('#1F3A70', '#A9C4FF'),
+  shades('#5E4B7A', '#CFC0E3'),
 ];
 
 export const TONE_COLORS = {
@@ -31,10 +31,10 @@ export const TONE_COLORS = {
 
 /** For telling parts apart: the sections of a DEX file, and the pieces of XML. */
 export const SERIES_COLORS = [
-  PACKAGE_COLORS[1],
-  PACKAGE_COLORS[4],
-  PACKAGE_COLORS[7],
-  PACKAGE_COLORS[9],
+  BLUE,
+  shades('#33691E', '#AED89A'),
+  shades('#A8430A', '#FFB98F'),
+  PURPLE,
   TONE_COLORS.neutral,
 ];
 

@@ -1,5 +1,5 @@
 import color from 'color';
-import { PACKAGE_COLORS, SERIES_COLORS } from '../../src/Palette';
+import { PACKAGE_COLORS, SERIES_COLORS, TONE_COLORS, type Shades } from '../../src/Palette';
 import { themeFor } from '../../src/Theme';
 
 const contrast = (a: string, b: string) => color(a).contrast(color(b));
@@ -21,4 +21,11 @@ test.each(['light', 'dark'] as const)('all text reaches 4.5:1 in the %s theme, i
     ];
     expect(pairs.filter(([ink, surface]) => contrast(ink, surface) < 4.5)).toEqual([]);
   }
+});
+
+test.each(['light', 'dark'] as const)('no package colour is near a verdict’s hue in the %s theme', (scheme) => {
+  const hueOf = (shades: Shades) => color(shades[scheme]).hue();
+  const apart = (a: number, b: number) => Math.min(Math.abs(a - b), 360 - Math.abs(a - b));
+  const verdicts = [TONE_COLORS.bad, TONE_COLORS.caution, TONE_COLORS.good].map(hueOf);
+  expect(PACKAGE_COLORS.filter((own) => verdicts.some((hue) => apart(hueOf(own), hue) < 40))).toEqual([]);
 });
