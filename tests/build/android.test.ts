@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { DOMParser } from '@xmldom/xmldom';
@@ -12,7 +12,7 @@ const elements = (xml: string, name: string) =>
   Array.from(new DOMParser().parseFromString(xml, 'text/xml').getElementsByTagName(name));
 
 function permissionsIn(xml: string, removed: boolean) {
-  return elements(xml, 'uses-permission')
+  return [...elements(xml, 'uses-permission'), ...elements(xml, 'uses-permission-sdk-23')]
     .filter((element) => (element.getAttribute('tools:node') === 'remove') === removed)
     .map((element) => element.getAttribute('android:name')!.replace('android.permission.', ''));
 }
@@ -36,6 +36,29 @@ test('a release build asks for no permission, and removes those that libraries w
     expect.arrayContaining(['INTERNET', 'SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']),
   );
   expect(manifests.flatMap((xml) => permissionsIn(xml, false)).filter((name) => !removed.includes(name))).toEqual([]);
+});
+
+/** The Android folder of each library that Expo links, as Gradle is told it. */
+function linkedLibraries(): string[] {
+  const ask = (command: string) => {
+    const args = [resolve('node_modules/expo/bin/autolinking'), command, '--platform', 'android', '--json'];
+    return execFileSync(process.execPath, args, { encoding: 'utf8' });
+  };
+  const answers = ask('resolve') + ask('react-native-config');
+  const folders = Array.from(answers.matchAll(/"sourceDir":("[^"]+")/g), ([, quoted]): string => JSON.parse(quoted));
+  return [...folders, 'node_modules/react-native/ReactAndroid'];
+}
+
+test('no native library’s own manifest adds a permission that a release build keeps', () => {
+  const manifests = linkedLibraries()
+    .flatMap((folder) => ['main', 'release'].map((set) => join(folder, 'src', set, 'AndroidManifest.xml')))
+    .filter((path) => existsSync(path));
+  const removed = ['main', 'release'].flatMap((set) => permissionsIn(generated(`${set}/AndroidManifest.xml`), true));
+  const asked = manifests.flatMap((path) =>
+    permissionsIn(readFileSync(path, 'utf8'), false).map((name) => ({ path, name })),
+  );
+  expect(asked).toContainEqual({ path: expect.stringContaining('expo-file-system'), name: 'INTERNET' });
+  expect(asked.filter(({ name }) => !removed.includes(name))).toEqual([]);
 });
 
 test('a debug build keeps the network for Metro', () => {
