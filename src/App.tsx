@@ -11,11 +11,13 @@ import { useFonts } from 'expo-font';
 import { useEffect, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { About } from './About';
 import { dexScreens } from './DexScreens';
 import { Extract } from './Extract';
+import { AboveExtractBar } from './ExtractBar';
 import { FileBrowser } from './FileBrowser';
 import { NoticeBar, showNotice } from './ui/Notices';
 import { OpeningDialogs } from './OpeningDialogs';
@@ -61,29 +63,33 @@ export function App() {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <PaperProvider theme={theme}>
-          <NavigationContainer
-            ref={navigator}
-            theme={navigationThemeFor(theme)}
-            documentTitle={{ enabled: false }}
-            onStateChange={onNavigated}
-          >
-            <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-              <Stack.Screen name="Tabs" component={Tabs} />
-              <Stack.Screen name="About" component={About} />
-              {overviewScreens}
-              {dexScreens}
-              <Stack.Screen name="FileBrowser" component={FileBrowser} />
-              <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
-                <Stack.Screen name="Extract" component={Extract} />
-              </Stack.Group>
-            </Stack.Navigator>
-          </NavigationContainer>
-          <OpeningDialogs />
-          <NoticeBar />
-        </PaperProvider>
-      </SafeAreaProvider>
+      <KeyboardProvider>
+        <SafeAreaProvider>
+          <PaperProvider theme={theme}>
+            <AboveExtractBar>
+              <NavigationContainer
+                ref={navigator}
+                theme={navigationThemeFor(theme)}
+                documentTitle={{ enabled: false }}
+                onStateChange={onNavigated}
+              >
+                <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
+                  <Stack.Screen name="Tabs" component={Tabs} />
+                  <Stack.Screen name="About" component={About} />
+                  {overviewScreens}
+                  {dexScreens}
+                  <Stack.Screen name="FileBrowser" component={FileBrowser} />
+                  <Stack.Group screenOptions={{ presentation: 'transparentModal', animation: 'fade' }}>
+                    <Stack.Screen name="Extract" component={Extract} />
+                  </Stack.Group>
+                </Stack.Navigator>
+              </NavigationContainer>
+              <NoticeBar />
+            </AboveExtractBar>
+            <OpeningDialogs />
+          </PaperProvider>
+        </SafeAreaProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -1,34 +1,41 @@
-import { useMemo, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { AppState, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from './ui/ActionButton';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import { device } from './device';
-import { ExtractResult, needsDetails } from './ExtractResult';
+import { dismissExtraction, useExtraction, useExtractions } from './Extractions';
+import { describeTarget, ExtractProgress, ExtractResult, needsDetails } from './ExtractResult';
 import { Figures } from './ui/Figures';
 import { messageOf } from './formats/errors';
+import type { ZipEntry } from './formats/zip/zipDirectory';
 import { useLive } from './ui/Hooks';
-import { summarizeExtraction } from './inspect/files/extraction';
+import { settledCount, summarizeExtraction, type ExtractionJob } from './inspect/files/extraction';
 import { sumOf } from './inspect/lists';
-import { countOf, formatCount, formatSize } from './inspect/text';
-import { showNotice } from './ui/Notices';
+import { formatCount, formatSize } from './inspect/text';
+import { keepNoticesAbove, showNotice } from './ui/Notices';
 import { extractor } from './Packages';
 import { usePackage } from './PackageScreen';
-import { Progress } from './ui/Progress';
-import { navigator, useStack, type ScreenProps } from './Routes';
+import { useStack, type ScreenProps } from './Routes';
 import { useTap } from './ui/Taps';
 import { themedStyles } from './Theme';
 
 const RISE = FadeInDown.duration(150);
 
-function Buttons({ action }: { action?: { label: string; onPress: () => void; disabled?: boolean } }) {
+interface Action {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+function Buttons({ leave, action }: { leave?: Action; action?: Action }) {
   const styles = useStyles();
   const navigation = useStack();
   return (
     <View style={styles.buttons}>
-      <ActionButton onPress={() => navigation.goBack()}>Close</ActionButton>
+      <ActionButton onPress={leave?.onPress ?? navigation.goBack}>{leave?.label ?? 'Close'}</ActionButton>
       {action && (
         <ActionButton mode="contained" disabled={action.disabled} onPress={action.onPress}>
           {action.label}
@@ -38,15 +45,57 @@ function Buttons({ action }: { action?: { label: string; onPress: () => void; di
   );
 }
 
-function RunningJob() {
-  const { done, total, progress, stopping } = useLive(extractor.job);
-  const label = stopping
-    ? 'Stopping after the current file…'
-    : `${formatCount(done)} of ${countOf(total, 'file')} extracted`;
+function FileNames({ entries }: { entries: ZipEntry[] }) {
+  const styles = useStyles();
+  return (
+    <AppText numberOfLines={3} style={styles.names}>
+      {entries[0]?.path}
+      {entries.length > 1 && ` and ${formatCount(entries.length - 1)} more`}
+    </AppText>
+  );
+}
+
+function RunningJob({ job }: { job: ExtractionJob }) {
+  const stop = job.stopping
+    ? { label: 'Stop now', onPress: () => extractor.stopNow() }
+    : { label: 'Cancel', onPress: () => extractor.cancel() };
   return (
     <>
-      <Progress label={label} fraction={progress} />
-      <Buttons action={{ label: 'Cancel', onPress: () => extractor.cancel(), disabled: stopping }} />
+      <FileNames entries={job.entries} />
+      <ExtractProgress job={job} />
+      <Buttons action={stop} />
+    </>
+  );
+}
+
+/** A job from its start to the dismissal of its result. */
+function StartedJob({ id, retry }: { id: number; retry?: Action }) {
+  const navigation = useStack();
+  const job = useExtraction(id);
+  const [hadEnded] = useState(retry === undefined && job?.state !== 'running');
+  function dismiss() {
+    dismissExtraction(id);
+    navigation.goBack();
+  }
+
+  const announce = useEffectEvent(() => {
+    // In the background a toast would come and go unseen, so the result stays.
+    if (!job || hadEnded || AppState.currentState === 'background' || !navigation.isFocused()) return;
+    showNotice(summarizeExtraction(job), { detail: describeTarget(job) });
+    if (!needsDetails(job)) dismiss();
+  });
+  const isRunning = job?.state === 'running';
+  useEffect(() => {
+    if (!isRunning) announce();
+  }, [isRunning]);
+
+  if (!job) return null;
+  if (isRunning) return <RunningJob job={job} />;
+  return (
+    <>
+      <FileNames entries={job.entries} />
+      <ExtractResult job={job} />
+      <Buttons leave={{ label: 'Dismiss', onPress: dismiss }} action={job.state === 'failed' ? retry : undefined} />
     </>
   );
 }
@@ -55,45 +104,44 @@ function NewJob({ indexes }: { indexes: number[] }) {
   const navigation = useStack();
   const { opened } = usePackage();
   const entries = useMemo(() => indexes.map((index) => opened.directory.entry(index)), [opened, indexes]);
-  const job = useLive(extractor.job);
-  const [step, setStep] = useState<'choose' | 'picking' | 'started'>('choose');
+  const latest = useLive(extractor.job);
+  const [ownId, setOwnId] = useState<number>();
+  const [isPicking, setPicking] = useState(false);
 
   async function start() {
-    setStep('picking');
+    setPicking(true);
     const folder = await device
       .pickFolder()
-      .catch((error) => showNotice(`Could not choose a folder: ${messageOf(error)}`));
-    if (!folder || !navigation.isFocused()) return setStep('choose');
-    setStep('started');
-    const result = await extractor.run(opened, entries, folder);
-    const isHere = navigation.isFocused();
-    const details = { label: 'Details', onPress: () => navigator.navigate('Extract') };
-    showNotice(summarizeExtraction(result), needsDetails(result) && !isHere ? details : undefined);
-    if (isHere && !needsDetails(result)) navigation.goBack();
+      .catch((error) => void showNotice(`Could not choose a folder: ${messageOf(error)}`));
+    setPicking(false);
+    if (!folder || !navigation.isFocused()) return;
+    // A second try in the same folder goes on from where the first failed.
+    const goesOn = latest.id === ownId && latest.targetUri === folder.uri;
+    if (ownId !== undefined) dismissExtraction(ownId);
+    void extractor.run(opened, goesOn ? latest.entries.slice(settledCount(latest)) : entries, folder);
+    setOwnId(extractor.job.getState().id);
   }
 
-  if (job.state === 'running') {
+  const choose = { label: 'Choose folder', onPress: start, disabled: isPicking };
+  if (ownId !== undefined) return <StartedJob key={ownId} id={ownId} retry={choose} />;
+  if (latest.state === 'running') {
     return (
       <>
-        {step !== 'started' && <Callout text="Another extraction is running. This one can start when it is done." />}
-        <RunningJob />
+        <Callout text="Another extraction is running. This one can start when it is done." />
+        <RunningJob job={latest} />
       </>
     );
   }
-  const choose = { label: 'Choose folder', onPress: start, disabled: step === 'picking' };
   return (
     <>
-      {step === 'started' ? (
-        <ExtractResult job={job} />
-      ) : (
-        <Figures
-          figures={[
-            { label: entries.length === 1 ? 'File' : 'Files', value: formatCount(entries.length) },
-            { label: 'Total size', value: formatSize(sumOf(entries, (entry) => entry.sizeBytes)) },
-          ]}
-        />
-      )}
-      <Buttons action={step !== 'started' || job.state === 'failed' ? choose : undefined} />
+      <FileNames entries={entries} />
+      <Figures
+        figures={[
+          { label: entries.length === 1 ? 'File' : 'Files', value: formatCount(entries.length) },
+          { label: 'Total size', value: formatSize(sumOf(entries, (entry) => entry.sizeBytes)) },
+        ]}
+      />
+      <Buttons action={choose} />
     </>
   );
 }
@@ -101,6 +149,13 @@ function NewJob({ indexes }: { indexes: number[] }) {
 export function Extract({ route: { params }, navigation }: ScreenProps<'Extract'>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    useExtractions.setState({ isSheetOpen: true });
+    return () => {
+      useExtractions.setState({ isSheetOpen: false });
+      keepNoticesAbove(0);
+    };
+  }, []);
   return (
     <View style={styles.backdrop}>
       <Pressable aria-hidden tabIndex={-1} onPress={useTap(navigation.goBack)} style={StyleSheet.absoluteFill} />
@@ -108,19 +163,13 @@ export function Extract({ route: { params }, navigation }: ScreenProps<'Extract'
         entering={RISE}
         role="dialog"
         aria-label="Extract"
+        onLayout={({ nativeEvent }) => keepNoticesAbove(nativeEvent.layout.height)}
         style={[styles.sheet, { paddingBottom: bottom }]}
       >
         <AppText role="heading" style={styles.title}>
           Extract
         </AppText>
-        {params ? (
-          <NewJob indexes={params.entries} />
-        ) : (
-          <>
-            <ExtractResult job={extractor.job.getState()} />
-            <Buttons />
-          </>
-        )}
+        {'jobId' in params ? <StartedJob id={params.jobId} /> : <NewJob indexes={params.entries} />}
       </Animated.View>
     </View>
   );
@@ -136,5 +185,6 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.elevation.level2,
   },
   title: { paddingHorizontal: 12, paddingTop: 16, paddingBottom: 4, fontSize: 20, lineHeight: 26 },
+  names: { paddingHorizontal: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, padding: 10 },
 }));

@@ -2,16 +2,24 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './ui/AppText';
 import { summarizeExtraction, type ExtractionJob } from './inspect/files/extraction';
+import { countOf, formatCount } from './inspect/text';
+import { Progress } from './ui/Progress';
 import { Row } from './ui/Row';
 import { RowList, section } from './ui/RowList';
 
-/** Whether there is more to say than the toast can. */
-export const needsDetails = ({ state, errors, renamed }: ExtractionJob): boolean =>
-  state === 'failed' || errors.length > 0 || renamed.length > 0;
+// Enough for a row of two lines.
+const ROW_ROOM = 56;
 
-function detailRows({ state, errors, renamed, written, incomplete }: ExtractionJob) {
+/** Whether there is more to say than the toast can. */
+export const needsDetails = (job: ExtractionJob): boolean => job.state === 'failed' || detailRows(job).length > 0;
+
+export const describeTarget = ({ done, targetName }: ExtractionJob): string | null =>
+  done > 0 ? `Saved in ${targetName ?? 'the folder that you chose'}` : null;
+
+function detailRows({ state, errors, renamed, written, cutShort, unremoved }: ExtractionJob) {
   return [
-    ...section('Left incomplete', incomplete ? [incomplete] : []),
+    ...section('Incomplete, and could not be removed', unremoved),
+    ...section('Cut short, and removed', cutShort ? [cutShort] : []),
     ...section('Failed', errors),
     ...section(
       'Saved under another name',
@@ -21,16 +29,33 @@ function detailRows({ state, errors, renamed, written, incomplete }: ExtractionJ
   ];
 }
 
-export function ExtractResult({ job }: { job: ExtractionJob }) {
-  const rows = useMemo(() => detailRows(job), [job]);
-  const height = useWindowDimensions().height * 0.4;
+export function ExtractProgress({ job: { done, total, progress, stopping } }: { job: ExtractionJob }) {
+  const count = `${formatCount(done)} of ${countOf(total, 'file')} extracted`;
+  return <Progress label={stopping ? 'Stopping after the current file…' : count} fraction={progress} />;
+}
+
+export function ExtractSummary({ job }: { job: ExtractionJob }) {
+  const target = describeTarget(job);
   return (
     <>
-      <AppText variant="title" tone={job.failure ? 'bad' : undefined} style={styles.summary}>
+      <AppText variant="title" tone={job.failure ? 'bad' : undefined}>
         {summarizeExtraction(job)}
       </AppText>
+      {target && <AppText variant="detail">{target}</AppText>}
+    </>
+  );
+}
+
+export function ExtractResult({ job }: { job: ExtractionJob }) {
+  const rows = useMemo(() => detailRows(job), [job]);
+  const height = useWindowDimensions().height * 0.35;
+  return (
+    <>
+      <View style={styles.summary}>
+        <ExtractSummary job={job} />
+      </View>
       {rows.length > 0 && (
-        <View style={{ height }}>
+        <View style={{ height: Math.min(height, rows.length * ROW_ROOM) }}>
           <RowList oneColumn rows={rows} renderRow={(text) => <Row title={text} />} />
         </View>
       )}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionButton } from './ui/ActionButton';
@@ -11,12 +11,17 @@ import {
   folderRows,
   selectionState,
   toggled,
+  without,
   type FileNode,
   type FileTree,
   type Selection,
 } from './inspect/files/fileTree';
+import { settledCount } from './inspect/files/extraction';
 import { sumOf } from './inspect/lists';
 import { countOf, formatSize, sentence } from './inspect/text';
+import { IconAction } from './ui/IconAction';
+import { showNotice } from './ui/Notices';
+import { extractor } from './Packages';
 import { PackageScreen, usePackage } from './PackageScreen';
 import { Progress } from './ui/Progress';
 import { useStack } from './Routes';
@@ -39,13 +44,36 @@ export function FileBrowser() {
   );
 }
 
+/** The ticks. Those of an extraction go as it ends, so that the next one does not write the same files again. */
+function useSelection(tree: FileTree, packageId: string) {
+  const [selection, setSelection] = useState<Selection>(() => new Uint8Array(tree.files.length));
+  const hideUndo = useRef<() => void>(undefined);
+  useEffect(() => {
+    const unsubscribe = extractor.job.subscribe((job) => {
+      if (job.state === 'running' || job.packageId !== packageId) return;
+      setSelection((ticked) => without(ticked, tree, job.entries.slice(0, settledCount(job))));
+    });
+    return () => {
+      unsubscribe();
+      hideUndo.current?.();
+    };
+  }, [tree, packageId]);
+
+  function clear() {
+    setSelection(new Uint8Array(selection.length));
+    hideUndo.current = showNotice('Selection cleared', {
+      action: { label: 'Undo', onPress: () => setSelection(selection) },
+    });
+  }
+  return { selection, clear, toggle: (node: FileNode) => setSelection(toggled(selection, node)) };
+}
+
 function Folders({ tree }: { tree: FileTree }) {
   const styles = useStyles();
   const navigation = useStack();
   const { packageId } = usePackage();
   const { bottom } = useSafeAreaInsets();
-  const nothing = useMemo<Selection>(() => new Uint8Array(tree.files.length), [tree]);
-  const [selection, setSelection] = useState(nothing);
+  const { selection, clear, toggle } = useSelection(tree, packageId);
   const [trail, setTrail] = useState<FileNode[]>([]);
   const folder = trail[trail.length - 1] ?? tree.root;
   const rows = useMemo(() => folderRows(folder), [folder]);
@@ -56,9 +84,8 @@ function Folders({ tree }: { tree: FileTree }) {
   const isSelecting = selected.length > 0;
 
   const goUp = trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null;
-  useBackStep(isSelecting ? () => setSelection(nothing) : goUp);
+  useBackStep(goUp ?? (isSelecting ? clear : null));
 
-  const toggle = (node: FileNode) => setSelection(toggled(selection, node));
   const isAll = selectionState(selection, folder) === 'checked';
   return (
     <PackageScreen
@@ -90,9 +117,11 @@ function Folders({ tree }: { tree: FileTree }) {
       />
       {isSelecting && (
         <View style={[styles.bar, { paddingBottom: bottom + 8 }]}>
-          <AppText variant="title" style={styles.count}>
-            {countOf(selected.length, 'file')} selected · {formatSize(sumOf(selected, (entry) => entry.sizeBytes))}
-          </AppText>
+          <IconAction icon="close" label="Clear selection" onPress={clear} />
+          <View style={styles.count}>
+            <AppText variant="title">{countOf(selected.length, 'file')} selected</AppText>
+            <AppText variant="detail">{formatSize(sumOf(selected, (entry) => entry.sizeBytes))}</AppText>
+          </View>
           <ActionButton
             mode="contained"
             onPress={() => navigation.navigate('Extract', { packageId, entries: selected.map((entry) => entry.index) })}
@@ -109,10 +138,9 @@ const useStyles = themedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
+    paddingRight: 12,
     paddingTop: 8,
     backgroundColor: colors.elevation.level3,
   },
-  count: { flex: 1 },
+  count: { flex: 1, marginRight: 8 },
 }));

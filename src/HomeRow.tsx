@@ -1,6 +1,5 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
-import { RectButton } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ThemeProvider } from 'react-native-paper';
 import { AppText } from './ui/AppText';
@@ -12,6 +11,7 @@ import { Pill } from './ui/Pill';
 import { Row } from './ui/Row';
 import { useSaved, type RecentFile } from './Store';
 import { themedStyles, themeFor, useAppTheme } from './Theme';
+import { Touchable } from './ui/Touchable';
 
 const TIME_FORMAT = new Intl.DateTimeFormat(undefined, {
   year: 'numeric',
@@ -25,6 +25,8 @@ const SCREEN_READER_ACTIONS = [{ name: 'activate' }, { name: 'delete', label: 'R
 export const HomeRow = memo(function HomeRow({ file }: { file: RecentFile }) {
   const styles = useStyles();
   const { scheme, onTone } = useAppTheme();
+  // A mouse that lets go of a swipe also clicks.
+  const [isSwiping, setSwiping] = useState(false);
   const open = () => void openRecent(file);
   const forget = () => useSaved.getState().forget(file.id);
   const behind = (side: 'flex-start' | 'flex-end') => (
@@ -39,41 +41,43 @@ export const HomeRow = memo(function HomeRow({ file }: { file: RecentFile }) {
         renderRightActions={() => behind('flex-end')}
         leftThreshold={96}
         rightThreshold={96}
+        onSwipeableOpenStartDrag={() => setSwiping(true)}
+        onSwipeableClose={() => setSwiping(false)}
         onSwipeableWillOpen={forget}
+        childrenContainerStyle={styles.front}
       >
-        <RectButton
-          onPress={open}
-          style={styles.button}
-          accessible
-          accessibilityRole="button"
+        <Touchable
+          onPress={isSwiping ? undefined : open}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) =>
             nativeEvent.actionName === 'delete' ? forget() : open()
           }
         >
-          <View>
-            <Row title={file.displayName} tone="accent" value={formatSize(file.sizeBytes)} details={[file.packageName]}>
-              <View style={styles.lastLine}>
-                <Pill text={file.kind.toUpperCase()} tone="accent" />
-                <AppText variant="detail">{TIME_FORMAT.format(new Date(file.openedAt))}</AppText>
-              </View>
-            </Row>
-          </View>
-        </RectButton>
+          <Row title={file.displayName} tone="accent" value={formatSize(file.sizeBytes)} details={[file.packageName]}>
+            <View style={styles.lastLine}>
+              <Pill text={file.kind.toUpperCase()} tone="accent" />
+              <AppText numberOfLines={1} style={styles.version}>
+                {file.versionName}
+              </AppText>
+              <AppText variant="detail">{TIME_FORMAT.format(new Date(file.openedAt))}</AppText>
+            </View>
+          </Row>
+        </Touchable>
       </Swipeable>
     </ThemeProvider>
   );
 });
 
 const useStyles = themedStyles(({ colors, tones }) => ({
-  button: { backgroundColor: colors.background },
+  front: { backgroundColor: colors.background },
   lastLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    columnGap: 8,
     paddingTop: 2,
   },
+  version: { flexGrow: 1, flexShrink: 1, maxWidth: '80%' },
   behind: {
     flex: 1,
     justifyContent: 'center',

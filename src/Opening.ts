@@ -1,5 +1,6 @@
 import { toByteArray } from 'base64-js';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import sample from '../assets/sample.json';
 import { device } from './device';
 import { Cancelled } from './formats/errors';
@@ -18,10 +19,12 @@ const SLOW_AFTER_MS = 400;
 
 interface OpeningState {
   slow: { name: string; progress: number | null; cancel: () => void } | null;
+  /** For a cancelled download to end. */
+  waiting: { cancel: () => void } | null;
   refused: { name: string; refusal: Refusal; recent?: RecentFile } | null;
 }
 
-export const useOpening = create<OpeningState>(() => ({ slow: null, refused: null }));
+export const useOpening = create<OpeningState>(() => ({ slow: null, waiting: null, refused: null }));
 
 let current: Job | null = null;
 
@@ -62,28 +65,47 @@ async function open(name: string, start: (job: Job) => Promise<OpenPackage>, rec
   }
 }
 
+/** False if the user would rather not wait. */
+async function waitForDownload(): Promise<boolean> {
+  const download = device.downloadInTheWay();
+  if (!download) return true;
+  const hasEnded = await new Promise<boolean>((resolve) => {
+    useOpening.setState({ waiting: { cancel: () => resolve(false) } });
+    void download.then(() => resolve(true));
+  });
+  useOpening.setState({ waiting: null });
+  return hasEnded;
+}
+
+function remember({ uri, name }: PickedFile, opened: OpenPackage): void {
+  const saved = useSaved.getState();
+  const earlier = saved.recents.find((file) => file.uri === uri);
+  // Until a slow bundle says what it is, its row keeps what it said the last time.
+  const identity = ({ packageName, versionName, complete } = opened.report.getState()) => {
+    const known = packageName || complete || !earlier ? { packageName, versionName } : earlier;
+    return { packageName: known.packageName || null, versionName: known.versionName };
+  };
+  const { kind, sizeBytes } = opened.report.getState();
+  const id = device.newId();
+  saved.remember({ id, uri, displayName: name, openedAt: new Date().toISOString(), kind, sizeBytes, ...identity() });
+  opened.report.subscribe((now, before) => {
+    if (!shallow(identity(now), identity(before))) saved.amend(id, identity(now));
+  });
+}
+
 async function openFile(file: PickedFile, recent?: RecentFile): Promise<void> {
+  if (!(await waitForDownload())) return;
   const start = (job: Job) =>
     file.uri === SAMPLE.uri ? shelf.openBytes(file.name, toByteArray(sample.base64), job) : shelf.openFile(file, job);
   const opened = await open(file.name, start, recent);
-  if (!opened) return;
-  const entry = { id: device.newId(), uri: file.uri, displayName: file.name, openedAt: new Date().toISOString() };
-  const remember = () => {
-    const { kind, sizeBytes, packageName, versionName } = opened.report.getState();
-    useSaved.getState().remember({ ...entry, kind, sizeBytes, packageName: packageName || null, versionName });
-  };
-  remember();
-  // A slow bundle's name and version may come later.
-  opened.report.subscribe((now, before) => {
-    if (now.packageName !== before.packageName || now.versionName !== before.versionName) remember();
-  });
+  if (opened) remember(file, opened);
 }
 
 let picking = false;
 
 export async function pickAndOpen(): Promise<void> {
   // Android's picker rejects a second call while it is up.
-  if (picking) return;
+  if (!(await waitForDownload()) || picking) return;
   picking = true;
   const file = await device.pickPackage().catch((error) => {
     useOpening.setState({ refused: { name: '', refusal: asRefusal(error) } });

@@ -8,11 +8,22 @@ import { useSaved } from './Store';
 const dismiss = () => useOpening.setState({ refused: null });
 
 export function OpeningDialogs() {
-  const { slow, refused } = useOpening();
+  const { slow, waiting, refused } = useOpening();
   if (slow) {
     return (
       <AppDialog title="Opening" actions={[{ label: 'Cancel', onPress: slow.cancel }]}>
         <Progress label={slow.name} fraction={slow.progress} />
+      </AppDialog>
+    );
+  }
+  if (waiting) {
+    return (
+      <AppDialog title="Waiting for a download" actions={[{ label: 'Cancel', onPress: waiting.cancel }]}>
+        <AppText variant="title">
+          The file that you cancelled is still coming from its cloud drive, and that cannot be stopped. Nothing else can
+          be opened until it ends.
+        </AppText>
+        <Progress label="Waiting" fraction={null} />
       </AppDialog>
     );
   }

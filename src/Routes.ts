@@ -16,8 +16,8 @@ export type Routes = OverviewRoutes &
     Tabs: undefined;
     About: undefined;
     FileBrowser: OfPackage;
-    /** `entries` are places in the zip directory. Without params, the sheet shows the last job. */
-    Extract: (OfPackage & { entries: number[] }) | undefined;
+    /** `entries` are places in the zip directory. With `jobId`, the sheet shows a job that has been started. */
+    Extract: (OfPackage & { entries: number[] }) | { jobId: number };
   };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

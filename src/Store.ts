@@ -28,6 +28,8 @@ interface Saved {
 
 interface Actions {
   remember(file: RecentFile): void;
+  /** Changes an entry where it stands. One that has been removed stays removed. */
+  amend(id: string, change: Partial<RecentFile>): void;
   forget(id: string): void;
   clearHistory(): void;
   setKeepHistory(keepHistory: boolean): void;
@@ -88,6 +90,10 @@ export function createSavedStore(records: RecordStorage, onSaveFailed: () => voi
               if (!settings.keepHistory) return {};
               return { recents: [file, ...recents.filter(({ uri }) => uri !== file.uri)].slice(0, HISTORY_LIMIT) };
             }),
+          amend: (id, change) =>
+            apply(({ recents }) => ({
+              recents: recents.map((file) => (file.id === id ? { ...file, ...change } : file)),
+            })),
           forget: (id) => apply(({ recents }) => ({ recents: recents.filter((file) => file.id !== id) })),
           clearHistory: () => apply(() => ({ recents: [] })),
           setKeepHistory: (keepHistory) => apply(({ settings }) => ({ settings: { ...settings, keepHistory } })),

@@ -2,6 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { copyAsync } from 'expo-file-system/legacy';
 import { messageOf } from '../formats/errors';
 import { StorageError, type Cache } from '../inspect/open/storage';
+import { awakeDuring } from './androidAwake';
 import { isOutOfSpace, writerTo, writing } from './androidWriter';
 
 function folder(): Directory {
@@ -13,15 +14,28 @@ function folder(): Directory {
 
 const fileNamed = (name: string) => new File(Paths.cache, 'packages', name);
 
+let download: Promise<void> | null = null;
+
+export const downloadInTheWay = () => download;
+
+async function copyIn(uri: string, copy: File): Promise<void> {
+  await new File(uri).copy(copy);
+  if (copy.size) return;
+  // A cloud provider's pipe has no size, so the copy above ends at once. The older call streams, but on the one
+  // thread that all of Expo's asynchronous calls share.
+  const streaming = copyAsync({ from: uri, to: copy.uri });
+  const end = () => void (download = null);
+  download = streaming.then(end, end);
+  await streaming;
+}
+
 export const androidCache: Cache = {
   freeBytes: () => Paths.availableDiskSpace,
 
   async importFile(uri, name) {
     const copy = new File(folder(), name);
     try {
-      await new File(uri).copy(copy);
-      // A cloud provider's pipe has no size, so the copy above ends at once. The older call streams.
-      if (!copy.size) await copyAsync({ from: uri, to: copy.uri });
+      await awakeDuring(() => copyIn(uri, copy));
     } catch (error) {
       if (isOutOfSpace(error)) throw new StorageError('full');
       const isGone = /SecurityException|FileNotFoundException|Permission Denial/.test(messageOf(error));

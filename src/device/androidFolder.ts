@@ -1,33 +1,44 @@
 import { Directory } from 'expo-file-system';
+import { StorageAccessFramework } from 'expo-file-system/legacy';
 import type { ChosenFolder, FolderChild, OutputFolder } from '../inspect/open/storage';
-import { writerTo, writing } from './androidWriter';
+import { baseName } from '../inspect/text';
+import { failedWrite, writerTo, writing } from './androidWriter';
 
 // With any other type, Android may add an extension to the name.
 const ANY_BYTES = 'application/octet-stream';
 const PHONE_STORAGE = 'content://com.android.externalstorage.documents/';
 
-/** Only the phone's own storage has names in its URIs. Other providers use ids. */
-function nameIn(uri: string): string | null {
-  return uri.startsWith(PHONE_STORAGE) ? (decodeURIComponent(uri).split(/[/:]/).filter(Boolean).pop() ?? null) : null;
+/** Only the phone's own storage has paths in its URIs, after the name of a volume. Other providers use ids. */
+function pathIn(uri: string): string | undefined {
+  if (!uri.startsWith(PHONE_STORAGE)) return undefined;
+  const id = decodeURIComponent(baseName(uri.replace(/\/$/, '')));
+  return id.slice(id.indexOf(':') + 1) || undefined;
 }
 
-function childrenOf(directory: Directory): FolderChild[] {
+const nameIn = (uri: string): string => baseName(pathIn(uri) ?? '');
+
+async function childrenOf(directory: Directory): Promise<FolderChild[]> {
   // `info()` has the names anywhere, but walks the whole tree and does not say which are folders.
   if (!directory.uri.startsWith(PHONE_STORAGE))
-    return (directory.info().files ?? []).map((name) => ({ name, folder: null }));
-  return directory.list().map((child) => ({
-    name: nameIn(child.uri) ?? '',
-    folder: child instanceof Directory ? folderAt(child) : null,
+    return (directory.info().files ?? []).map((name) => ({ name, asFolder: () => null }));
+  // One query, off this thread. `list()` would block it for another query about each child.
+  const uris = await StorageAccessFramework.readDirectoryAsync(directory.uri);
+  return uris.map((uri) => ({
+    name: nameIn(uri),
+    asFolder() {
+      const child = new Directory(uri);
+      return writing(() => child.exists) ? folderAt(child) : null;
+    },
   }));
 }
 
 function folderAt(directory: Directory): OutputFolder {
   return {
-    list: async () => writing(() => childrenOf(directory)),
+    list: () => childrenOf(directory).catch(failedWrite),
     createFolder: async (name) => folderAt(writing(() => directory.createDirectory(name))),
     async createFile(name) {
       const file = writing(() => directory.createFile(name, ANY_BYTES));
-      return { ...writerTo(file, 'unwritable'), name: nameIn(file.uri) ?? name, discard: async () => file.delete() };
+      return { ...writerTo(file, 'unwritable'), name: nameIn(file.uri) || name, discard: async () => file.delete() };
     },
   };
 }
@@ -35,7 +46,7 @@ function folderAt(directory: Directory): OutputFolder {
 export async function pickAndroidFolder(): Promise<ChosenFolder | null> {
   try {
     const directory = await Directory.pickDirectoryAsync();
-    return { ...folderAt(directory), uri: directory.uri };
+    return { ...folderAt(directory), uri: directory.uri, name: pathIn(directory.uri) };
   } catch (error) {
     if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
     throw error;

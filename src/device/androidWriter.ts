@@ -1,16 +1,28 @@
-import type { File } from 'expo-file-system';
+import { FileMode, type File } from 'expo-file-system';
 import { messageOf } from '../formats/errors';
 import { StorageError, type FileWriter, type StorageProblem } from '../inspect/open/storage';
 
 /** Low storage has no error code of its own. */
 export const isOutOfSpace = (error: unknown): boolean => /ENOSPC|EDQUOT|No space left/i.test(messageOf(error));
 
+export function failedWrite(error: unknown): never {
+  throw new StorageError(isOutOfSpace(error) ? 'full' : 'unwritable');
+}
+
 export function writing<T>(write: () => T): T {
   try {
     return write();
   } catch (error) {
-    throw new StorageError(isOutOfSpace(error) ? 'full' : 'unwritable');
+    return failedWrite(error);
   }
+}
+
+/** A provider's own figure can lag: on older Android, Downloads updates it some time after the close. */
+function measuredSize(file: File): number {
+  const handle = file.open(FileMode.ReadOnly);
+  const { size } = handle;
+  handle.close();
+  return size ?? 0;
 }
 
 /** Holds no handle: one on a chosen folder's file could be closed by the garbage collector. */
@@ -24,7 +36,7 @@ export function writerTo(file: File, whenShort: StorageProblem): FileWriter {
     async close() {
       // A last write can fall short without an error, and a provider can ignore "append".
       const { size } = file;
-      if (size && size < written) throw new StorageError(whenShort);
+      if (size && size < written && writing(() => measuredSize(file)) < written) throw new StorageError(whenShort);
     },
   };
 }

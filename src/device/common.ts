@@ -4,14 +4,8 @@ import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker
 import { uuid } from 'expo-modules-core';
 import type { Device } from './types';
 
-// XAPK and APKS have no dependable type, so anything zip-like is offered and the bytes decide.
-const PACKAGE_TYPES = [
-  'application/vnd.android.package-archive',
-  'application/xapk-package-archive',
-  'application/zip',
-  'application/x-zip-compressed',
-  'application/octet-stream',
-];
+// Downloads reports the type that the server sent, or the last of these for none. So the bytes decide.
+const PACKAGE_TYPES = ['application/*', 'binary/*', 'vnd.android.document/file'];
 
 export async function pickDocument(moreTypes: string[] = []): Promise<DocumentPickerAsset | null> {
   // The picker's own copy would block the UI thread and hide the original URI.

@@ -1,28 +1,13 @@
-import { AppState } from 'react-native';
-import { File, Paths } from 'expo-file-system';
-import { getInfoAsync } from 'expo-file-system/legacy';
+import { File } from 'expo-file-system';
 import { StorageError } from '../inspect/open/storage';
-import { androidCache } from './androidCache';
+import { awakeDuring } from './androidAwake';
+import { androidCache, downloadInTheWay } from './androidCache';
 import { pickAndroidFolder } from './androidFolder';
 import { commonDevice, pickDocument } from './common';
 import type { Device } from './types';
 
-async function pause(): Promise<void> {
-  if (AppState.currentState !== 'active') {
-    // Timers stop in the background. A trip to native code still lets events in, such as the app's return.
-    await getInfoAsync(`${Paths.cache.uri}no-such-file`).catch(() => {});
-    return;
-  }
-  await new Promise<void>((resolve) => {
-    const resume = () => {
-      clearTimeout(timer);
-      leaving.remove();
-      resolve();
-    };
-    const timer = setTimeout(resume, 0);
-    const leaving = AppState.addEventListener('change', resume);
-  });
-}
+// A timer would wait for the next frame, and stop in the background. This runs once no event or render is waiting.
+const nextIdle = () => new Promise<void>((resolve) => requestIdleCallback(() => resolve()));
 
 async function sizeOf(uri: string): Promise<number | null> {
   let info;
@@ -41,7 +26,8 @@ export const device: Device = {
   ...commonDevice,
   cache: androidCache,
   pickFolder: pickAndroidFolder,
-  pause,
+  pause: () => awakeDuring(nextIdle),
+  downloadInTheWay,
   sizeOf,
   async pickPackage() {
     const asset = await pickDocument();

@@ -64,9 +64,10 @@ export const device: Device = {
   ...commonDevice,
   cache,
   pickFolder: pickBrowserFolder,
+  downloadInTheWay: () => null,
 
   async pickPackage() {
-    const { file } = (await pickDocument(['.apk', '.xapk', '.apks', '.apkm'])) ?? {};
+    const { file } = (await pickDocument(['.apk', '.xapk', '.apks', '.apkm', '.zip'])) ?? {};
     if (!file) return null;
     const uri = `picked:${file.size}/${file.name}`;
     picked.set(uri, file);

@@ -48,7 +48,8 @@ export class MemoryDevice implements Device {
 
   pickPackage = async () => this.nextPick;
   pickFolder = async (): Promise<ChosenFolder | null> =>
-    this.folderPickCancelled ? null : { ...this.folderAt(''), uri: 'memory:folder' };
+    this.folderPickCancelled ? null : { ...this.folderAt(''), uri: 'memory:folder', name: 'Out' };
+  downloadInTheWay = () => null;
   pause = () => new Promise<void>((resolve) => setTimeout(resolve));
   newId = () => `id-${++this.ids}`;
 
@@ -120,7 +121,7 @@ export class MemoryDevice implements Device {
       list: async () =>
         [...written.keys()].flatMap((key) => {
           const [, name, slash] = (key.startsWith(path) && /^([^/]+)(\/?)$/.exec(key.slice(path.length))) || [];
-          return name ? [{ name, folder: slash ? this.folderAt(key) : null }] : [];
+          return name ? [{ name, asFolder: () => (slash ? this.folderAt(key) : null) }] : [];
         }),
       createFolder: async (name) => this.folderAt(create(`${name}/`)),
       createFile: async (name) => {

@@ -1,5 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppTheme } from '../Theme';
+import { AppText } from './AppText';
 import { create } from 'zustand';
 import { device } from '../device';
 import { visibleText } from '../inspect/text';
@@ -7,15 +10,25 @@ import { visibleText } from '../inspect/text';
 interface Notice {
   number: number;
   text: string;
+  /** A second line. */
+  detail?: string | null;
   action?: { label: string; onPress: () => void };
 }
 
-const useNotice = create<{ notice: Notice | null }>(() => ({ notice: null }));
+const BOTTOM_BAR_HEIGHT = 64;
+
+const useNotice = create<{ notice: Notice | null; clearance: number }>(() => ({ notice: null, clearance: 0 }));
 let shown = 0;
 
-export function showNotice(text: string, action?: Notice['action']): void {
-  useNotice.setState({ notice: { number: ++shown, text, action } });
+/** The result takes it away early. */
+export function showNotice(text: string, more?: Pick<Notice, 'detail' | 'action'>): () => void {
+  const notice = { number: ++shown, text, ...more };
+  useNotice.setState({ notice });
+  return () => useNotice.setState((now) => (now.notice === notice ? { notice: null } : now));
 }
+
+/** Keeps notices above a sheet of this height. */
+export const keepNoticesAbove = (clearance: number) => useNotice.setState({ clearance });
 
 /** Copies a value as it is shown, so that a hidden character cannot travel with it. */
 export const copyValue = (what: string, value: string) => copyLines(what, [visibleText(value)]);
@@ -26,7 +39,9 @@ export async function copyLines(what: string, lines: string[]): Promise<void> {
 }
 
 export function NoticeBar() {
-  const { notice } = useNotice();
+  const { notice, clearance } = useNotice();
+  const { bottom } = useSafeAreaInsets();
+  const ink = { color: useAppTheme().colors.inverseOnSurface };
   if (!notice) return null;
   return (
     <Snackbar
@@ -35,14 +50,20 @@ export function NoticeBar() {
       duration={notice.action ? Snackbar.DURATION_LONG : Snackbar.DURATION_SHORT}
       action={notice.action && { ...notice.action, contentStyle: styles.action }}
       onDismiss={() => useNotice.setState({ notice: null })}
-      wrapperStyle={styles.aboveBottomBar}
+      wrapperStyle={{ bottom: Math.max(BOTTOM_BAR_HEIGHT, clearance - bottom) }}
     >
-      {visibleText(notice.text)}
+      <View>
+        <AppText style={ink}>{notice.text}</AppText>
+        {!!notice.detail && (
+          <AppText variant="detail" style={ink}>
+            {notice.detail}
+          </AppText>
+        )}
+      </View>
     </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  aboveBottomBar: { bottom: 64 },
   action: { minHeight: 48 },
 });

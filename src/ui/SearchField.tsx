@@ -1,7 +1,7 @@
 import { TextInput, View } from 'react-native';
 import { Icon } from './Icon';
+import { IconAction } from './IconAction';
 import { TARGET, themedStyles, useAppTheme } from '../Theme';
-import { Touchable } from './Touchable';
 
 interface Props {
   label: string;
@@ -29,11 +29,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props) {
         inputMode="search"
         style={styles.input}
       />
-      {value !== '' && (
-        <Touchable aria-label="Clear search" onPress={() => onChange('')} style={styles.clear}>
-          <Icon name="close" size={18} />
-        </Touchable>
-      )}
+      {value !== '' && <IconAction icon="close" label="Clear search" onPress={() => onChange('')} />}
     </View>
   );
 }
@@ -59,5 +55,4 @@ const useStyles = themedStyles(({ colors, fonts }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  clear: { alignItems: 'center', justifyContent: 'center' },
 }));

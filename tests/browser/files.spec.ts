@@ -1,36 +1,45 @@
 import { readFileSync } from 'node:fs';
+import type { Download } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import { DOUBLE_TAP } from '../../src/ui/Taps';
 import { textOf } from '../../support/engine';
 import { writeApk } from '../../support/writers/apk';
 import { expect, test } from './fixtures';
 
 const asFile = (bytes: Uint8Array) => ({ name: 'app.apk', bytes });
 
-test('back leaves the selection, then goes up, then leaves the browser', async ({ app, page }) => {
+test('back goes up and keeps the ticks, and at the root clears them with a way to undo that', async ({ app, page }) => {
   const files = Array.from({ length: 20_000 }, (_, i) => ({ path: `assets/${i}.txt`, data: '', stored: true }));
   await app.open(asFile(writeApk({ files })));
   await app.tap(/^Files,/, /^assets/, 'Select all');
   await expect(app.text(/^20,000 files selected/)).toBeVisible();
   expect(await page.getByRole('checkbox').count()).toBeLessThan(60);
-  for (const sign of ['0.txt', 'AndroidManifest.xml', 'Version code']) {
-    await app.back();
-    await expect(app.text(sign)).toBeVisible();
-    await expect(app.text(/selected/)).toHaveCount(0);
+  await app.back();
+  await app.tap(/^AndroidManifest/);
+  await expect(app.text(/^20,001 files selected/)).toBeVisible();
+  for (const clear of [/^Back$/, 'Clear selection']) {
+    await app.tap(clear);
+    await expect(app.text(/files selected/)).toHaveCount(0);
+    await app.tap('Undo');
+    await expect(app.text(/^20,001 files selected/)).toBeVisible();
   }
+  await app.back(2);
+  await expect(app.text('Version code')).toBeVisible();
 });
 
 test('with no folder picker, one file is downloaded as it is and several as a zip', async ({ app, page }) => {
   await app.open(asFile(writeApk({ files: ['a', 'b'].map((name) => ({ path: `assets/${name}.txt`, data: name })) })));
   await page.evaluate('window.showDirectoryPicker = undefined');
   async function extract(name: string) {
-    await page.getByRole('checkbox', { name }).click();
+    await app.press(page.getByRole('checkbox', { name }));
     const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Extract$/, 'Choose folder')]);
     return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
   }
   await app.tap(/^Files,/, /^assets/);
   const one = await extract('Select a.txt');
   expect([one.name, textOf(one.bytes)]).toEqual(['a.txt', 'a']);
-  const both = unzipSync((await extract('Select b.txt')).bytes);
+  await app.back();
+  const both = unzipSync((await extract('Select assets')).bytes);
   expect(Object.entries(both).map(([path, bytes]) => [path, textOf(bytes)])).toEqual([
     ['assets/a.txt', 'a'],
     ['assets/b.txt', 'b'],
@@ -82,5 +91,63 @@ test('a double tap acts once, and a checkbox still takes both', async ({ app, pa
   await app.doubleTap(app.button(/^Back$/));
   await expect(app.text('AndroidManifest.xml')).toBeVisible();
   await app.doubleTap(app.button(/^Back$/));
+  await expect(app.text('Version code')).toBeVisible();
+});
+
+test('a download of more files than one zip can count comes whole, in two', async ({ app, page }) => {
+  const files = Array.from({ length: 70_000 }, (_, i) => ({ path: `assets/${i}`, data: `${i}`, stored: true }));
+  await app.open(asFile(writeApk({ files })));
+  await page.evaluate('window.showDirectoryPicker = undefined');
+  const downloads: Download[] = [];
+  page.on('download', (download) => downloads.push(download));
+  await app.tap(/^Files,/, 'Select all', /^Extract$/, 'Choose folder');
+  await expect.poll(() => downloads.length, { timeout: 60_000 }).toBe(2);
+  const zips = await Promise.all(downloads.map(async (download) => unzipSync(readFileSync(await download.path()))));
+  expect(zips.map((zip) => Object.keys(zip).length)).toEqual([65_535, 4466]);
+  expect(textOf(zips[1]['assets/69999'])).toBe('69999');
+});
+
+test('the toast stays clear of the result', async ({ app, page }) => {
+  await app.open(asFile(writeApk({ files: Array.from({ length: 20 }, (_, i) => empty(`../${i}`)) })));
+  await app.usePrivateFolder();
+  await app.tap(/^Files,/, 'Select all', /^Extract$/, 'Choose folder');
+  const summaries = app.text('1 file extracted, 20 failed');
+  await expect(summaries).toHaveCount(2);
+  await expect(async () => {
+    const toast = (await summaries.last().boundingBox())!;
+    expect(toast.y + toast.height).toBeLessThan((await page.getByRole('dialog').boundingBox())!.y);
+  }).toPass({ timeout: 2000 });
+});
+
+test('the touch that opens “File no longer available” presses nothing in it', async ({ app, page }) => {
+  for (let i = 0; i < 7; i++) {
+    await app.open({ name: `${i}.apk`, bytes: writeApk() });
+    await app.back();
+  }
+  await page.reload();
+  await app.tap(/^6\.apk/);
+  const { x, y, width, height } = (await app.button('Remove from history').boundingBox())!;
+  await app.tap('Keep');
+  await page.waitForTimeout(DOUBLE_TAP.withinMs);
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.waitForTimeout(DOUBLE_TAP.withinMs);
+  await expect(app.text('File no longer available')).toBeVisible();
+  await app.tap('Keep');
+  await expect(app.text(/^\d\.apk$/)).toHaveCount(7);
+});
+
+test('a swipe that is given up does not open the row, and a tap after it does', async ({ app, page }) => {
+  await app.open(asFile(writeApk()));
+  await app.back();
+  const { y } = (await app.button(/^app\.apk/).boundingBox())!;
+  await page.mouse.move(200, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(150, y + 20, { steps: 5 });
+  await page.waitForTimeout(300);
+  await page.mouse.move(149, y + 20);
+  await page.mouse.up();
+  await page.waitForTimeout(1500);
+  await expect(app.text('Version code')).toHaveCount(0);
+  await app.tap(/^app\.apk/);
   await expect(app.text('Version code')).toBeVisible();
 });

@@ -2,7 +2,7 @@
 // FileSystemDirectory.kt, FileSystemFileHandle.kt and fsops/Utilities.kt, and Android's own storage provider.
 
 const CACHE = 'file:///cache/';
-const PHONE_FOLDER = 'content://com.android.externalstorage.documents/tree/primary%3AOut/document/primary%3AOut';
+export const PHONE_FOLDER = 'content://com.android.externalstorage.documents/tree/primary%3AOut/document/primary%3AOut';
 export const CLOUD_FOLDER = 'content://cloud.example/tree/1/document/1';
 
 interface Node {
@@ -12,8 +12,11 @@ interface Node {
   parent?: string;
   /** A provider that streams, and knows no size. */
   isPipe?: boolean;
+  /** A pipe's bytes come once this settles. */
+  arrival?: Promise<void>;
   /** Stands in for bytes that are too many to hold. */
   size?: number;
+  firstSize?: number;
 }
 
 export const disk = {
@@ -22,6 +25,12 @@ export const disk = {
   freeBytes: Infinity,
   readOnly: false,
   ignoresAppend: false,
+  /** The provider goes on reporting the size after a file's first write. */
+  sizeLags: false,
+  /** Expo runs asynchronous calls on one thread. This settles when it is free. */
+  thread: Promise.resolve() as Promise<unknown>,
+  /** Blocking queries of a provider. */
+  queries: 0,
   chosenFolder: null as string | null,
   reset() {
     Object.assign(disk, {
@@ -29,6 +38,9 @@ export const disk = {
       freeBytes: Infinity,
       readOnly: false,
       ignoresAppend: false,
+      sizeLags: false,
+      thread: Promise.resolve(),
+      queries: 0,
       chosenFolder: PHONE_FOLDER,
     });
     disk.nodes = new Map([PHONE_FOLDER, CLOUD_FOLDER].map((uri) => [uri, { bytes: null }]));
@@ -80,6 +92,7 @@ export class File extends Path {
 
   get size() {
     if (!this.node) return null;
+    if (disk.sizeLags && this.isContent) return this.node.firstSize ?? 0;
     return this.node.isPipe ? 0 : (this.node.size ?? this.node.bytes!.length);
   }
 
@@ -92,6 +105,7 @@ export class File extends Path {
   }
 
   delete() {
+    disk.freeBytes += this.node?.bytes?.length ?? 0;
     if (!disk.nodes.delete(this.key)) throw coded('ERR_UNABLE_TO_DELETE', 'does not exist');
   }
 
@@ -101,6 +115,7 @@ export class File extends Path {
     disk.freeBytes -= fitting.length;
     const kept = append && !(this.isContent && disk.ignoresAppend) ? this.node!.bytes! : new Uint8Array(0);
     this.node!.bytes = new Uint8Array(Buffer.concat([kept, fitting]));
+    this.node!.firstSize ??= fitting.length;
     // A local file gets one FileChannel.write, which throws only when it can write nothing.
     if (fitting.length < bytes.length && (this.isContent || fitting.length === 0)) {
       throw new Error('java.io.IOException: write failed: ENOSPC (No space left on device)');
@@ -108,6 +123,7 @@ export class File extends Path {
   }
 
   async copy(target: File, streaming = false) {
+    await (streaming ? this.node?.arrival : disk.thread);
     if (!this.node) throw new Error('java.lang.SecurityException: Permission Denial');
     if (target.exists && !streaming) throw coded('ERR_DESTINATION_ALREADY_EXISTS', 'Destination already exists');
     const bytes = this.node.isPipe && !streaming ? new Uint8Array(0) : this.node.bytes!;
@@ -117,18 +133,19 @@ export class File extends Path {
   }
 
   open(mode?: string) {
-    if (this.isContent || mode !== FileMode.ReadOnly)
-      throw new Error('Only cache files may be opened, and only to read');
-    const { node, size } = this;
+    if (mode !== FileMode.ReadOnly) throw new Error('Files may be opened only to read');
+    const { node, isContent } = this;
     if (!node) throw new Error('java.io.FileNotFoundException');
+    const size = node.size ?? node.bytes!.length;
     let isOpen = true;
     disk.openHandles++;
     return {
       size,
       offset: 0,
       readBytes(length: number) {
+        if (isContent) throw new Error('The garbage collector may have closed a provider’s file by now');
         if (!isOpen) throw coded('ERR_UNABLE_TO_READ_HANDLE', 'file handle is closed');
-        const start = this.offset - (size! - node.bytes!.length);
+        const start = this.offset - (size - node.bytes!.length);
         this.offset += length;
         return node.bytes!.slice(start, start + length);
       },
@@ -150,11 +167,17 @@ export class Directory extends Path {
     return `${this.key}/`;
   }
 
+  get exists() {
+    disk.queries++;
+    return this.node?.bytes === null;
+  }
+
   create({ idempotent = false } = {}) {
     if (!this.node || !idempotent) this.createLocal(null);
   }
 
   list() {
+    disk.queries += childrenOf(this.key).length;
     return childrenOf(this.key).map(([uri, { bytes }]) => (bytes ? new File(uri) : new Directory(uri)));
   }
 
@@ -194,6 +217,16 @@ export const Paths = {
 };
 
 export const legacy = {
-  copyAsync: ({ from, to }: { from: string; to: string }) => new File(from).copy(new File(to), true),
-  getInfoAsync: async () => ({ exists: false }),
+  copyAsync({ from, to }: { from: string; to: string }) {
+    const copy = disk.thread.then(() => new File(from).copy(new File(to), true));
+    disk.thread = copy.catch(() => {});
+    return copy;
+  },
+  StorageAccessFramework: {
+    async readDirectoryAsync(uri: string) {
+      await disk.thread;
+      if (!uri.startsWith(PHONE_FOLDER)) throw new Error('The URI is not a Storage Access Framework URI.');
+      return childrenOf(uri.replace(/\/$/, '')).map(([child]) => child);
+    },
+  },
 };

@@ -90,14 +90,28 @@ test('fails on a folder that cannot be written', async () => {
   expect(await run()).toMatchObject({ state: 'failed', failure: 'Cannot write to that folder', done: 0 });
 });
 
-test('fails on low storage, and lists the partial files', async () => {
-  const { run } = await prepare(named('a', 'b', 'c'), Object.assign(new MemoryDevice(), { folderCapacity: 8 }));
-  expect(await run()).toMatchObject({
-    state: 'failed',
-    failure: 'Not enough storage',
-    written: ['a'],
-    incomplete: 'b',
+test('fails on low storage, lists the partial files, and removes the one that was cut short', async () => {
+  const { run, contents } = await prepare(
+    named('a', 'b', 'c'),
+    Object.assign(new MemoryDevice(), { folderCapacity: 8 }),
+  );
+  expect(await run()).toMatchObject({ state: 'failed', failure: 'Not enough storage', written: ['a'], cutShort: 'b' });
+  expect(contents()).toEqual({ a: 'file 0' });
+});
+
+test('does not claim to have removed a file that the folder keeps', async () => {
+  const { device, run } = await prepare(named('a'), Object.assign(new MemoryDevice(), { folderCapacity: 2 }));
+  jest.spyOn(device.written, 'delete').mockImplementation(() => {
+    throw new Error('read-only');
   });
+  expect(await run()).toMatchObject({ cutShort: null, unremoved: ['a'] });
+});
+
+test('numbers in names sort by their value', async () => {
+  const names = ['a02.png', 'a3.png', 'classes.dex', 'classes2.dex', 'classes10.dex', 'classesX.dex'];
+  const { opened } = await prepare(named(...names.map((name) => `in/${name}`).reverse()));
+  const [folder] = folderRows((await opened.fileTree()).root);
+  expect([...folderRows(folder)].map((row) => row.name)).toEqual(names);
 });
 
 test('does not blame the folder when the package cannot be read', async () => {

@@ -1,8 +1,10 @@
 // The Android forms of the screens on the in-memory device: what the user sees when something fails.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { App } from '../../src/App';
 import { device as anyDevice } from '../../src/device';
 import type { MemoryDevice } from '../../src/device/memory';
+import { useExtractions } from '../../src/Extractions';
+import type { OutputFolder } from '../../src/inspect/open/storage';
 import * as permissions from '../../src/inspect/permissions/permissions';
 import { useOpening } from '../../src/Opening';
 import { releaseLeftPackages } from '../../src/Packages';
@@ -10,6 +12,8 @@ import { navigator } from '../../src/Routes';
 import { STORE_KEY, useSaved } from '../../src/Store';
 import { writeApk } from '../../support/writers/apk';
 import { noise } from '../../support/writers/byteWriter';
+import { writeZip } from '../../support/writers/zip';
+import { doesNotSee, sees, tap, wait } from './user';
 
 jest.mock('../../src/device', () => ({ device: new (jest.requireActual('../../src/device/memory').MemoryDevice)() }));
 jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
@@ -19,16 +23,6 @@ const APK = writeApk({
   permissions: ['CAMERA'],
   files: ['a.txt', 'b.txt'].map((path) => ({ path: `assets/${path}`, data: '123456' })),
 });
-
-const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
-const sees = (text: string | RegExp) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-
-async function tap(...names: (string | RegExp)[]) {
-  for (const name of names) {
-    fireEvent.press(screen.getAllByRole(/button|checkbox|tab/, { name }).pop()!);
-    await settle();
-  }
-}
 
 async function open(bytes = APK) {
   device.offer('app.apk', bytes);
@@ -53,8 +47,9 @@ beforeEach(async () => {
   device.written.clear();
   useSaved.getState().clearHistory();
   useOpening.setState({ refused: null });
+  useExtractions.setState({ jobs: [] });
   render(<App />);
-  await settle();
+  await wait();
 });
 
 afterEach(async () => {
@@ -144,7 +139,7 @@ test('low storage fails the job, and lists the partial files', async () => {
   await extractAssets();
   for (const text of [
     'Not enough storage. 1 file extracted',
-    'Left incomplete',
+    'Cut short, and removed',
     'assets/b.txt',
     'Written before it stopped',
     'assets/a.txt',
@@ -152,18 +147,132 @@ test('low storage fails the job, and lists the partial files', async () => {
     sees(text);
 });
 
-test('Cancel says that it waits for the current file, which is kept', async () => {
+/** Has the next job wait this long before each write. */
+async function slowFolder(ms: number) {
   const folder = (await device.pickFolder())!;
-  const slowly = new Promise((resolve) => setTimeout(resolve, 5000));
-  jest
-    .spyOn(device, 'pickFolder')
-    .mockResolvedValueOnce({ ...folder, createFolder: (name) => slowly.then(() => folder.createFolder(name)) });
+  const slow = (fast: OutputFolder): OutputFolder => ({
+    ...fast,
+    createFolder: async (name) => slow(await fast.createFolder(name)),
+    async createFile(name) {
+      const file = await fast.createFile(name);
+      return { ...file, write: (bytes) => new Promise((go) => setTimeout(go, ms)).then(() => file.write(bytes)) };
+    },
+  });
+  jest.spyOn(device, 'pickFolder').mockResolvedValueOnce({ ...folder, ...slow(folder) });
+}
+
+test('Cancel waits for the current file, which is kept and is no longer ticked', async () => {
+  await slowFolder(5000);
   await extractAssets();
   await tap('Cancel');
   sees('Stopping after the current file…');
-  await act(() => jest.advanceTimersByTimeAsync(5000));
+  await wait(5000);
   sees('Cancelled. 1 file extracted');
   expect([...device.written.keys()]).toEqual(['assets/', 'assets/a.txt']);
+  sees(/^1 file selected/);
+});
+
+test('Stop now drops a large file at once', async () => {
+  await slowFolder(1000);
+  await open(writeApk({ files: [{ path: 'main.obb', data: new Uint8Array(20 << 20), stored: true }] }));
+  await tap(/^Files,/, 'Select main.obb', 'Extract', 'Choose folder', 'Cancel', 'Stop now');
+  await wait(1000);
+  sees('Cancelled. 0 files extracted');
+  sees('Cut short, and removed');
+  expect(device.written.size).toBe(0);
+});
+
+test('the sheet names the file, the toast says where it went, and the tick is gone', async () => {
+  await open();
+  await tap(/^Files,/, /^assets/, 'Select b.txt', 'Extract');
+  sees('assets/b.txt');
+  await tap('Choose folder');
+  sees('1 file extracted');
+  sees('Saved in Out');
+  doesNotSee(/selected/);
+});
+
+test('with the sheet closed, a job shows on every screen, and each result stays until it is dismissed', async () => {
+  device.folderCapacity = 8;
+  await slowFolder(2000);
+  await extractAssets();
+  await tap('Close');
+  sees('0 of 2 files extracted');
+  await tap('Details');
+  sees('Cancel');
+  await tap('Close');
+  await wait(60_000);
+  sees('Not enough storage. 1 file extracted');
+
+  device.written.clear();
+  await slowFolder(2000);
+  await tap('Extract', 'Choose folder', 'Close', 'Back', 'Back', 'Back');
+  sees('Open package');
+  sees('0 of 1 file extracted');
+  await wait(60_000);
+  sees('1 file extracted');
+  await tap('Dismiss', 'Details');
+  sees('Cut short, and removed');
+  await tap('Dismiss');
+  doesNotSee(/extracted/);
+});
+
+test('a history row shows the version', async () => {
+  await open(writeApk({ manifest: { versionName: '3.1-beta' } }));
+  await tap('Back');
+  sees('3.1-beta');
+});
+
+describe('a slow bundle’s history row', () => {
+  const bundle = writeZip(
+    ['base', 'config.en'].map((name) => ({
+      path: `splits/${name}.apk`,
+      data: writeApk({
+        manifest: name === 'base' ? {} : { split: name },
+        files: [{ path: 'assets/large', data: noise(6 << 20, 1, 20), stored: true }],
+      }),
+    })),
+  );
+  // Reading takes no time on fake timers, so each read is given some.
+  async function openSlowly() {
+    const { open: openCopy } = device.cache;
+    jest.spyOn(device.cache, 'open').mockImplementationOnce((name) => {
+      const source = openCopy(name);
+      return {
+        ...source,
+        read: (...range) => new Promise((go) => setTimeout(go, 200)).then(() => source.read(...range)),
+      };
+    });
+    await open(bundle);
+    while (!screen.queryByText(/Reading the bundle/)) await wait();
+  }
+
+  test('stays cleared when the bundle has been read', async () => {
+    await openSlowly();
+    act(() => useSaved.getState().clearHistory());
+    await wait(60_000);
+    sees('org.example.app');
+    await tap('Back');
+    sees('No files opened yet');
+  });
+
+  test('gets its package name late, and keeps it when the bundle is left early', async () => {
+    await openSlowly();
+    doesNotSee('org.example.app');
+    await wait(60_000);
+    await tap('Back');
+    await openSlowly();
+    await tap('Back');
+    sees('org.example.app');
+  });
+});
+
+test('a search’s results are in the part of the screen that makes room for the keyboard', async () => {
+  await open();
+  await tap(/^Permissions,/);
+  const room = within(screen.UNSAFE_getAllByProps({ behavior: 'padding' }).pop()!);
+  expect(room.getByPlaceholderText(/Search/)).toBeOnTheScreen();
+  expect(room.getAllByText(/CAMERA/)[0]).toBeOnTheScreen();
 });
 
 test('a cancelled folder pick leaves the sheet as it was', async () => {

@@ -2,6 +2,7 @@ import type { Job } from '../../formats/job';
 import { enforce, LIMITS } from '../../formats/limits';
 import type { ZipDirectory, ZipEntry } from '../../formats/zip/zipDirectory';
 import { inOrder } from '../lists';
+import { compareText } from '../text';
 
 // What lies deeper keeps its slashes in its name.
 const MAX_DEPTH = LIMITS.pathDepth.max;
@@ -10,7 +11,7 @@ const BATCH = 512;
 /** A file or a folder. The files under a folder are `from` up to `to` in the tree's list. */
 export interface FileNode {
   name: string;
-  /** The name in lower case, made once for sorting. */
+  /** Made once, for sorting. */
   sortKey: string;
   sizeBytes: number;
   compressedBytes: number;
@@ -25,9 +26,13 @@ export interface FileTree {
   files: ZipEntry[];
 }
 
+/** Each number gets its length in front, so that plain comparison puts classes2 before classes10. */
+const sortKeyOf = (name: string): string =>
+  name.toLowerCase().replace(/0*(\d+)/g, (_, digits: string) => `0${String.fromCharCode(digits.length)}${digits}`);
+
 const nodeFor = (name: string, entry: ZipEntry | null): FileNode => ({
   name,
-  sortKey: name.toLowerCase(),
+  sortKey: sortKeyOf(name),
   sizeBytes: entry?.sizeBytes ?? 0,
   compressedBytes: entry?.compressedBytes ?? 0,
   from: 0,
@@ -78,8 +83,7 @@ export async function buildFileTree(directory: ZipDirectory, job: Job): Promise<
 
 /** Folders first, each kind by name. */
 export function* folderRows({ children }: FileNode): Generator<FileNode> {
-  const byName = (a: FileNode, b: FileNode) =>
-    a.sortKey < b.sortKey ? -1 : a.sortKey > b.sortKey ? 1 : a.from - b.from;
+  const byName = (a: FileNode, b: FileNode) => compareText(a.sortKey, b.sortKey) || a.from - b.from;
   yield* inOrder(children?.filter((child) => child.children) ?? [], byName);
   yield* inOrder(children?.filter((child) => child.entry) ?? [], byName);
 }
@@ -97,3 +101,8 @@ export function selectionState(selection: Selection, { from, to }: FileNode): Se
 
 export const toggled = (selection: Selection, node: FileNode): Selection =>
   selection.slice().fill(selectionState(selection, node) === 'checked' ? 0 : 1, node.from, node.to);
+
+export function without(selection: Selection, { files }: FileTree, entries: ZipEntry[]): Selection {
+  const dropped = new Set(entries.map((entry) => entry.index));
+  return selection.map((selected, i) => (dropped.has(files[i].index) ? 0 : selected));
+}

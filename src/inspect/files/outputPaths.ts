@@ -1,6 +1,6 @@
 import { strToU8 } from 'fflate';
 import { enforce } from '../../formats/limits';
-import type { OutputFile, OutputFolder } from '../open/storage';
+import type { FolderChild, OutputFile, OutputFolder } from '../open/storage';
 import { replaceHidden } from '../text';
 
 // File systems take 255 bytes, and a number may have to be added.
@@ -31,7 +31,7 @@ const keyOf = (name: string) => name.toLowerCase();
 /** A folder that is written into. It lists what is there once, and never hands out a name that is taken. */
 export class OutputPlace {
   private readonly taken = new Set<string>();
-  private readonly existingFolders = new Map<string, { name: string; folder: OutputFolder }>();
+  private readonly existing = new Map<string, FolderChild>();
   private readonly places = new Map<string, OutputPlace>();
   private readonly lastNumbers = new Map<string, number>();
 
@@ -39,7 +39,7 @@ export class OutputPlace {
     const place = new OutputPlace(folder, path);
     for (const child of await folder.list()) {
       place.taken.add(keyOf(child.name));
-      if (child.folder) place.existingFolders.set(keyOf(child.name), { name: child.name, folder: child.folder });
+      place.existing.set(keyOf(child.name), child);
     }
     return place;
   }
@@ -68,9 +68,10 @@ export class OutputPlace {
   private async enter(name: string): Promise<OutputPlace> {
     let place = this.places.get(keyOf(name));
     if (place) return place;
-    const existing = this.existingFolders.get(keyOf(name));
-    if (existing) {
-      place = await OutputPlace.open(existing.folder, `${this.path}${existing.name}/`);
+    const existing = this.existing.get(keyOf(name));
+    const folder = existing?.asFolder();
+    if (existing && folder) {
+      place = await OutputPlace.open(folder, `${this.path}${existing.name}/`);
     } else {
       const free = this.claim(name);
       place = new OutputPlace(await this.folder.createFolder(free), `${this.path}${free}/`);

@@ -41,14 +41,14 @@ export interface Cache {
 export interface OutputFile extends FileWriter {
   /** The name that it really got. */
   name: string;
-  /** Removes the file, in place of closing it. */
+  /** Removes the file, in place of closing it or after closing failed. */
   discard(): Promise<void>;
 }
 
 export interface FolderChild {
   name: string;
-  /** Null for a file. */
-  folder: OutputFolder | null;
+  /** Null for a file. Finding out can be slow, so it is asked only of a name that is needed. */
+  asFolder(): OutputFolder | null;
 }
 
 export interface OutputFolder {
@@ -59,6 +59,8 @@ export interface OutputFolder {
 
 export interface ChosenFolder extends OutputFolder {
   uri: string;
+  /** What its owner knows it as. Not every provider says. */
+  name?: string;
   /** Called after the last file. */
   finish?(): Promise<void>;
 }
