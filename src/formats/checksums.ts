@@ -1,23 +1,30 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import { buf as adler32 } from 'adler-32';
 import { buf as crc32 } from 'crc-32';
 import { forEachChunk, type ByteSource } from './bytes';
 import type { Job } from './job';
 
-// A few milliseconds of work on the phone.
-const PIECE_BYTES = 64 * 1024;
+// Each is a few milliseconds of work on the phone.
+const CHECKSUM_PIECE_BYTES = 64 * 1024;
+const HASH_PIECE_BYTES = 4 * 1024;
 
 type Update = (bytes: Uint8Array, previous?: number) => number;
 type Take = (chunk: Uint8Array) => Promise<void>;
 
-async function checksum(update: Update, source: ByteSource, job: Job, take?: Take): Promise<number> {
-  let sum = update(new Uint8Array(0));
-  await forEachChunk(source, job, async (chunk) => {
-    for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
-      sum = update(chunk.subarray(at, at + PIECE_BYTES), sum);
+function inPieces(source: ByteSource, job: Job, pieceBytes: number, add: (piece: Uint8Array) => void, take?: Take) {
+  return forEachChunk(source, job, async (chunk) => {
+    for (let at = 0; at < chunk.length; at += pieceBytes) {
+      add(chunk.subarray(at, at + pieceBytes));
       if (job.due) await job.checkpoint();
     }
     await take?.(chunk);
   });
+}
+
+async function checksum(update: Update, source: ByteSource, job: Job, take?: Take): Promise<number> {
+  let sum = update(new Uint8Array(0));
+  await inPieces(source, job, CHECKSUM_PIECE_BYTES, (piece) => (sum = update(piece, sum)), take);
   return sum >>> 0;
 }
 
@@ -25,3 +32,12 @@ async function checksum(update: Update, source: ByteSource, job: Job, take?: Tak
 export const crc32Of = (source: ByteSource, job: Job, take?: Take) => checksum(crc32, source, job, take);
 
 export const adler32Of = (source: ByteSource, job: Job) => checksum(adler32, source, job);
+
+/** In lower-case hex. It is the whole of its job, whose progress it plans. */
+export async function sha256Of(source: ByteSource, job: Job): Promise<string> {
+  const hash = sha256.create();
+  job.plan(source.size);
+  job.step(source.size);
+  await inPieces(source, job, HASH_PIECE_BYTES, (piece) => hash.update(piece));
+  return bytesToHex(hash.digest());
+}

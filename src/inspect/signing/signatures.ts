@@ -6,6 +6,7 @@ import { jarSignerCertificates } from '../../formats/signing/pkcs7';
 import { blockSignerCertificates, forEachScheme } from '../../formats/signing/signingBlock';
 import type { ZipArchive } from '../../formats/zip/zipArchive';
 import type { ZipDirectory, ZipEntry } from '../../formats/zip/zipDirectory';
+import { sumOf } from '../lists';
 import { gapsOf, type Listing, type Part } from '../part';
 import type { Warnings } from '../warnings';
 import { certificateOf, type Certificate } from './certificates';
@@ -60,13 +61,22 @@ export function jarSignatureEntries(directory: ZipDirectory): ZipEntry[] {
 
 export async function readJarSignatures(archive: ZipArchive, warnings: Warnings): Promise<Listing<Signature>> {
   const entries = jarSignatureEntries(archive.directory);
-  const counted = await warnings.attempt('The v1 signature', () => enforce('signers', entries.length));
-  if (counted.unread) return { found: [{ scheme: 'v1', certificates: counted }], gaps: [] };
-  const found: Signature[] = [];
-  for (const entry of entries) {
-    const certificates = await warnings.attempt(entry.path, async () =>
-      readCertificates(jarSignerCertificates(await archive.readWhole(entry, 'signatureBytes')), archive.job),
+  const bounded = await warnings.attempt('The v1 signature', () => {
+    enforce('signers', entries.length);
+    enforce(
+      'signatureBytes',
+      sumOf(entries, ({ sizeBytes }) => sizeBytes),
     );
+  });
+  if (bounded.unread) return { found: [{ scheme: 'v1', certificates: bounded }], gaps: [] };
+  const found: Signature[] = [];
+  let signers = 0;
+  for (const entry of entries) {
+    const certificates = await warnings.attempt(entry.path, async () => {
+      const encoded = jarSignerCertificates(await archive.readWhole(entry, 'signatureBytes'));
+      enforce('signers', (signers += encoded.length));
+      return readCertificates(encoded, archive.job);
+    });
     found.push({ scheme: 'v1', certificates });
   }
   return { found, gaps: [] };
