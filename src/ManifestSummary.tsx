@@ -1,14 +1,14 @@
-import { useMemo } from 'react';
-import { effectiveExport } from './inspect/manifest/androidVersions';
+import { describeExport, describeGuards, linksOf, reachPill } from './ComponentWords';
 import type { Component, ComponentType, DeclaredPermission, PackageReport } from './inspect/model';
-import { NothingFound } from './PackageGaps';
+import { wordMatcher } from './inspect/text';
 import { usePackage } from './PackageScreen';
 import { describePart } from './PartWords';
-import type { PillSpec } from './ui/Pill';
-import { QualifiedName } from './ui/QualifiedName';
 import { useStack } from './Routes';
+import { QualifiedName } from './ui/QualifiedName';
 import { Row } from './ui/Row';
-import { RowList, section } from './ui/RowList';
+import { section } from './ui/RowList';
+
+export type SummaryItem = Component | DeclaredPermission;
 
 const TYPE_TITLES: Record<ComponentType, string> = {
   activity: 'Activities',
@@ -17,57 +17,60 @@ const TYPE_TITLES: Record<ComponentType, string> = {
   provider: 'Providers',
 };
 
-function exportPill(component: Component, report: PackageReport): PillSpec {
-  const { value: exported, unread } = effectiveExport(component, report.details);
-  if (unread || exported === null) return { text: 'export unknown', tone: 'caution' };
-  return { text: exported ? 'exported' : 'not exported', tone: exported ? 'caution' : 'neutral' };
+const wordsOf = (component: Component) => [
+  component.name,
+  component.type,
+  reachPill(component).text,
+  ...describeGuards(component),
+  ...(component.provider?.authorities ?? []),
+  ...component.filters.flatMap((filter) => [...filter.actions, ...linksOf(filter)]),
+];
+
+export function summaryRows({ components, declaredPermissions }: PackageReport, query: string, onlyExported: boolean) {
+  const matches = wordMatcher(query);
+  const shown = components.found.filter(
+    (component) =>
+      !(onlyExported && component.isExported.value === false) && (!query || matches(...wordsOf(component))),
+  );
+  return [
+    ...Object.entries(TYPE_TITLES).flatMap(([type, title]) =>
+      section<SummaryItem>(
+        title,
+        shown.filter((component) => component.type === type),
+      ),
+    ),
+    ...section(
+      'Declared permissions',
+      onlyExported ? [] : declaredPermissions.found.filter(({ name }) => matches(name)),
+    ),
+  ];
 }
 
-export function ManifestSummary() {
+export function SummaryRow({ item }: { item: SummaryItem }) {
   const navigation = useStack();
   const { report, packageId } = usePackage();
-  const rows = useMemo(
-    () => [
-      ...Object.entries(TYPE_TITLES).flatMap(([type, title]) =>
-        section<Component | DeclaredPermission>(
-          title,
-          report.components.found.filter((component) => component.type === type),
-        ),
-      ),
-      ...section('Declared permissions', report.declaredPermissions.found),
-    ],
-    [report],
-  );
-
-  function renderRow(row: Component | DeclaredPermission) {
-    const title = <QualifiedName name={row.name} />;
-    if ('protectionLevel' in row)
-      return <Row title={title} pills={[{ text: describePart(row.protectionLevel), tone: 'neutral' }]} />;
-    const { className } = row;
-    return (
-      <Row
-        opens
-        title={title}
-        details={[className !== row.name && `Alias of ${className}`]}
-        pills={[exportPill(row, report)]}
-        accessibilityHint="Opens its class"
-        onPress={() => navigation.navigate('DexClass', { packageId, className })}
-      />
-    );
-  }
-
+  const title = <QualifiedName name={item.name} />;
+  if ('protectionLevel' in item)
+    return <Row title={title} pills={[{ text: describePart(item.protectionLevel), tone: 'neutral' }]} />;
+  const { type, name, aliasOf, splitName, isExported } = item;
+  const reach = [describeExport(item), ...(isExported.value === false ? [] : describeGuards(item))];
   return (
-    <RowList
-      rows={rows}
-      renderRow={renderRow}
-      empty={
-        <NothingFound
-          listing={report.components}
-          unreadTitle="Manifest could not be decoded"
-          icon="appstore"
-          title="No components"
-          hint="It declares no activity, service, receiver or provider."
-        />
+    <Row
+      opens
+      title={title}
+      details={[
+        reach.filter(Boolean).join(' · '),
+        aliasOf && `Alias of ${aliasOf}`,
+        splitName && `From the split ${splitName}`,
+      ]}
+      pills={[reachPill(item)]}
+      onPress={() =>
+        navigation.navigate('ManifestComponent', {
+          packageId,
+          type,
+          name,
+          position: report.components.found.indexOf(item),
+        })
       }
     />
   );

@@ -1,51 +1,81 @@
-import { StyleSheet } from 'react-native';
-import { AppText } from './ui/AppText';
-import { Callout } from './ui/Callout';
-import type { ManifestXml as XmlText } from './inspect/manifest/manifestXml';
+import { Fragment } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatCount } from './inspect/text';
+import { indentOf, spansOf } from './ManifestXmlSpans';
 import { SERIES_COLORS } from './Palette';
-import { RowList } from './ui/RowList';
-import { useAppTheme } from './Theme';
+import { themedStyles } from './Theme';
+import { AppText, clipped } from './ui/AppText';
+import { Icon, type IconName } from './ui/Icon';
+import { SearchField } from './ui/SearchField';
+import { Touchable } from './ui/Touchable';
 
-const CHARACTER_WIDTH = 7.2;
-// Deeper lines are not pushed further, so some width is always left for them.
+const CHARACTER_WIDTH = 7.25;
+const MARGIN = 8;
+// Half a character for each space, and deeper lines are not pushed further, so most of a phone's width is left.
+const INDENT_WIDTH = 4;
 const MAX_INDENT = 16;
-/** Indent, the start of a tag, an attribute's name, its value, and the rest. */
-const LINE = /^( *)(<[/?]?[^\s>]*)?([^"]*)("[^"]*")?([^]*)$/;
 
-function XmlLine({ line }: { line: string }) {
-  const { scheme } = useAppTheme();
-  const [, indent = '', tag, name, value, rest] = LINE.exec(line) ?? [];
-  const [tagColor, valueColor] = SERIES_COLORS.map((shades) => ({ color: shades[scheme] }));
+export function XmlLine({ line, query, isCurrent }: { line: string; query: string; isCurrent: boolean }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
   // The indent is padding, so that a wrapped line keeps it.
-  const paddingLeft = 8 + Math.min(indent.length, MAX_INDENT) * CHARACTER_WIDTH;
+  const paddingLeft = MARGIN + Math.min(indentOf(line), MAX_INDENT) * INDENT_WIDTH;
+  const columns = Math.floor((width - left - right - paddingLeft - MARGIN) / (CHARACTER_WIDTH * fontScale));
   return (
-    <AppText variant="code" selectable style={[styles.line, { paddingLeft }]}>
-      {tag && (
-        <AppText variant="inherit" style={tagColor}>
-          {tag}
-        </AppText>
-      )}
-      {name}
-      {value && (
-        <AppText variant="inherit" style={valueColor}>
-          {value}
-        </AppText>
-      )}
-      {rest}
+    <AppText variant="code" selectable style={{ paddingLeft }}>
+      {spansOf(clipped(line), columns, query).map(({ text, kind, isFound, startsLine }, i) => (
+        <Fragment key={i}>
+          {startsLine && <Text>{'\n'}</Text>}
+          <AppText variant="inherit" style={[styles[kind], isFound && (isCurrent ? styles.current : styles.found)]}>
+            {text}
+          </AppText>
+        </Fragment>
+      ))}
     </AppText>
   );
 }
 
-export function ManifestXml({ xml }: { xml: XmlText }) {
+interface FindProps {
+  query: string;
+  onChange: (query: string) => void;
+  /** Of the lines that match, from 0. */
+  position: number;
+  count: number;
+  onStep: (step: 1 | -1) => void;
+}
+
+export function XmlFind({ query, onChange, position, count, onStep }: FindProps) {
+  const styles = useStyles();
+  const stepper = (icon: IconName, label: string, step: 1 | -1) => (
+    <Touchable aria-label={label} disabled={count === 0} onPress={() => onStep(step)} style={styles.stepper}>
+      <Icon name={icon} size={18} />
+    </Touchable>
+  );
   return (
-    <>
-      {xml.truncated && <Callout caution text="The XML is truncated: only its first 2 MB is shown and copied." />}
-      {xml.unresolvedCause && <Callout caution text={`Some references show as ids: ${xml.unresolvedCause}.`} />}
-      <RowList oneColumn rows={xml.lines} renderRow={(line) => <XmlLine line={line} />} />
-    </>
+    <View>
+      <SearchField label="Find in XML" value={query} onChange={onChange} />
+      {query !== '' && (
+        <View style={styles.steps}>
+          <AppText aria-live="polite" style={styles.count}>
+            {count > 0 ? `${formatCount(position + 1)} of ${formatCount(count)}` : 'No matches'}
+          </AppText>
+          {stepper('up', 'Previous match', -1)}
+          {stepper('down', 'Next match', 1)}
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { paddingRight: 6 },
-});
+const useStyles = themedStyles(({ colors, scheme, tones, onTone }) => ({
+  tag: { color: SERIES_COLORS[0][scheme] },
+  value: { color: SERIES_COLORS[1][scheme] },
+  plain: {},
+  found: { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
+  current: { color: onTone, backgroundColor: tones.accent },
+  steps: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
+  count: { flex: 1 },
+  stepper: { alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,30 +1,39 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { groupBy } from './inspect/lists';
+import type { PackageReport, PageSizeVerdict } from './inspect/model';
+import { is64bitAbi, worstFirst } from './inspect/native/nativeLibs';
+import { readNdkVersions } from './inspect/native/ndkVersions';
+import { compareText } from './inspect/text';
+import { reportTotals } from './inspect/totals';
+import { NativeLibraryRow } from './NativeLibraryRow';
+import { failureLines, VERDICTS } from './NativeLibraryWords';
+import { describeUnchecked, MissingRows, NothingFound } from './PackageGaps';
+import { describePartial, PackageScreen, usePackage } from './PackageScreen';
+import { describeTotal, totalWithNoun } from './PartWords';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import { Figures } from './ui/Figures';
-import { groupBy } from './inspect/lists';
-import type { NativeLib, PackageReport, PageSizeVerdict } from './inspect/model';
-import { is64bitAbi, worstFirst } from './inspect/native/nativeLibs';
-import { compareText, countOf, formatCount } from './inspect/text';
-import { NativeLibraryRow } from './NativeLibraryRow';
-import { describeUnchecked, NothingFound } from './PackageGaps';
-import { describePartial, PackageScreen, usePackage } from './PackageScreen';
+import { useLoaded } from './ui/Hooks';
+import { copyLines } from './ui/Notices';
 import { RowList, section } from './ui/RowList';
-import { VERDICTS } from './Verdicts';
+import { HeaderAction } from './ui/Screen';
 
-function explain(verdict: PageSizeVerdict, libs: NativeLib[]): string {
-  const assessed = libs.filter((lib) => lib.verdict !== 'not_required');
-  const failing = assessed.filter((lib) => lib.verdict === 'not_aligned').length;
+const RELRO = 'RELRO is the part of a library that Android makes read-only once it is loaded, in whole pages.';
+
+function explain(verdict: PageSizeVerdict, report: PackageReport): string {
+  const { failingLibs, assessedLibs } = reportTotals(report);
   switch (verdict) {
     case 'ok':
-      return 'Every 64-bit library passes. No check of the file can rule out code that assumes 4 KB pages.';
-    case 'not_aligned':
-      return `${countOf(failing, 'library', 'libraries')} of the ${formatCount(assessed.length)} checked would fail on a device with 16 KB pages.`;
+      return 'Every 64-bit library that was checked passes. No check of the file can rule out code that assumes 4 KB pages.';
+    case 'not_aligned': {
+      const checked = totalWithNoun(assessedLibs, 'library', 'libraries');
+      return `${describeTotal(failingLibs)} of the ${checked} checked ${failingLibs.value === 1 ? 'is' : 'are'} not ready for 16\u00a0KB pages.`;
+    }
     case 'unknown':
-      return 'Some of the package could not be read, so it is not known whether it works with 16 KB pages.';
+      return 'Some of the package could not be checked, so it is not known whether it works with 16\u00a0KB pages.';
     case 'not_required':
-      return libs.some((lib) => is64bitAbi(lib.abi))
+      return report.installation.abis.some(is64bitAbi)
         ? 'Only arm64-v8a and x86_64 are assessed, and there is no library for either.'
         : 'There are only 32-bit libraries, so the app will not install on 64-bit-only phones.';
   }
@@ -33,47 +42,71 @@ function explain(verdict: PageSizeVerdict, libs: NativeLib[]): string {
 function Summary({ report }: { report: PackageReport }) {
   const { pageSizeVerdict: verdict, nativeLibs, complete } = report;
   const partial = describePartial(report);
+  const unchecked = describeUnchecked(report.unchecked.nativeLibs);
+  const hasRows = nativeLibs.found.length > 0;
   return (
     <View>
-      {verdict && (complete || verdict === 'not_aligned') && (
+      {verdict && hasRows && (complete || verdict === 'not_aligned') && (
         <>
           <Figures figures={[{ label: '16KB verdict', value: VERDICTS[verdict].text, tone: VERDICTS[verdict].tone }]} />
-          <AppText style={styles.explanation}>{explain(verdict, nativeLibs.found)}</AppText>
+          <AppText style={styles.explanation}>{explain(verdict, report)}</AppText>
+          {(verdict === 'not_aligned' || verdict === 'unknown') && <Callout text={RELRO} />}
         </>
       )}
       {partial && <Callout caution text={`${partial} Its other parts may hold libraries.`} />}
+      {hasRows && unchecked && <Callout caution text={unchecked} />}
+      <MissingRows listing={nativeLibs} />
     </View>
   );
 }
 
 export function NativeLibraries() {
-  const { report } = usePackage();
-  const rows = useMemo(() => {
-    const sorted = [...report.nativeLibs.found].sort(
-      (a, b) => worstFirst(a, b) || compareText(a.entry.path, b.entry.path),
+  const { opened, report } = usePackage();
+  const { nativeLibs, details, partial, complete } = report;
+  const { rows, failing } = useMemo(() => {
+    const sorted = [...nativeLibs.found].sort((a, b) => worstFirst(a, b) || compareText(a.entry.path, b.entry.path));
+    return {
+      rows: [...groupBy(sorted, (lib) => lib.abi)].flatMap(([abi, libs]) => section(abi, libs)),
+      failing: sorted.filter(({ verdict }) => verdict === 'not_aligned'),
+    };
+  }, [nativeLibs]);
+  const readNdks = useMemo(
+    () => (onLeave: (stop: () => void) => void) => {
+      const job = opened.newJob();
+      onLeave(() => job.cancel());
+      return readNdkVersions(opened.archive(job), failing);
+    },
+    [opened, failing],
+  );
+  const ndks = useLoaded(complete && failing.length > 0 ? readNdks : null)?.value;
+
+  const copy = () =>
+    copyLines(
+      'Failures',
+      failing.flatMap((lib) => failureLines(lib, details, ndks?.get(lib))),
     );
-    return [...groupBy(sorted, (lib) => lib.abi)].flatMap(([abi, libs]) => section(abi, libs));
-  }, [report]);
-  const hint =
-    describeUnchecked(report.unchecked.nativeLibs) ??
-    (report.partial ? 'There are none in this part of the app.' : 'Without native code, it works with any page size.');
+  const none = partial
+    ? 'There are none in this part of the app.'
+    : 'Without native code, it works with any page size.';
+  const empty = (
+    <NothingFound
+      listing={nativeLibs}
+      unreadTitle="Libraries could not be read"
+      icon="block"
+      title="No native libraries"
+      hint={describeUnchecked(report.unchecked.nativeLibs) ?? none}
+    />
+  );
   return (
-    <PackageScreen title="Native Libraries">
+    <PackageScreen
+      title="Native Libraries"
+      actions={failing.length > 0 && <HeaderAction icon="copy" label="Copy failures" onPress={copy} />}
+    >
       <RowList
         rows={rows}
         header={<Summary report={report} />}
-        renderRow={(lib) => <NativeLibraryRow lib={lib} />}
-        empty={
-          report.pageSizeVerdict ? null : (
-            <NothingFound
-              listing={report.nativeLibs}
-              unreadTitle="Libraries could not be read"
-              icon="block"
-              title="No native libraries"
-              hint={hint}
-            />
-          )
-        }
+        renderRow={(lib) => <NativeLibraryRow lib={lib} ndk={ndks?.get(lib)} />}
+        empty={empty}
       />
     </PackageScreen>
   );

@@ -1,17 +1,21 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { groupBy } from './inspect/lists';
+import { effectiveSdk } from './inspect/manifest/androidVersions';
+import type { AddedPermission, Capability, PackageReport, Permission, PermissionGroup } from './inspect/model';
+import { isGrantedUnasked } from './inspect/permissions/addedPermissions';
+import { describePermission } from './inspect/permissions/permissions';
+import { compareText, nameSome, wordMatcher } from './inspect/text';
+import { MissingRows, NothingFound } from './PackageGaps';
+import { describePartial, PackageScreen, usePackage } from './PackageScreen';
+import { describeAddition, describeMaxSdk, permissionPill } from './PermissionWords';
 import { Callout } from './ui/Callout';
 import { EmptyState } from './ui/EmptyState';
-import { describeApiLevel } from './AndroidWords';
-import { groupBy } from './inspect/lists';
-import type { Capability, Component, PackageReport, Permission, PermissionGroup } from './inspect/model';
-import { describePermission } from './inspect/permissions/permissions';
-import { compareText, nameSome } from './inspect/text';
-import { describePartial, PackageScreen, usePackage } from './PackageScreen';
-import { MissingRows, NothingFound } from './PackageGaps';
 import { QualifiedName } from './ui/QualifiedName';
-import { Row } from './ui/Row';
+import { Row, type RowProps } from './ui/Row';
 import { RowList, section } from './ui/RowList';
 import { SearchField } from './ui/SearchField';
+import { SwitchItem } from './ui/SwitchItem';
 
 const GROUP_TITLES: Record<PermissionGroup, string> = {
   network: 'Network',
@@ -31,106 +35,79 @@ const CAPABILITIES: Record<Capability, { title: string; effect: string }> = {
   deviceAdmin: { title: 'Device admin', effect: 'may lock or wipe the phone, and is harder to uninstall' },
 };
 
-interface CapabilityRow {
-  title: string;
-  effect: string;
-  components: Component[];
-}
+const GRANTED_UNASKED =
+  'Its target SDK is below 23, so Android grants its sensitive permissions together, without asking for each one.';
 
 const weight = ({ sensitive, specialAccess }: Permission) => 2 * Number(sensitive) + Number(specialAccess);
 
-function rowsOf({ permissions, components }: PackageReport, query: string) {
-  // "fine location" finds ACCESS_FINE_LOCATION.
-  const plain = (text: string) =>
-    text
-      .trim()
-      .toLowerCase()
-      .replace(/[\s_]+/g, ' ');
-  const matches = (name: string) => plain(name).includes(plain(query));
-  const capabilities = [...groupBy(components.found, (component) => component.capability)].flatMap(
-    ([capability, members]) =>
-      capability && matches(CAPABILITIES[capability].title)
-        ? [{ ...CAPABILITIES[capability], components: members }]
-        : [],
+function rowsOf(report: PackageReport, query: string, onlyWeighty: boolean) {
+  const matches = wordMatcher(query);
+  const powers = [...groupBy(report.components.found, ({ capability }) => capability)].flatMap(
+    ([capability, members]): RowProps[] => {
+      if (!capability) return [];
+      const { title, effect } = CAPABILITIES[capability];
+      const details = [`Once you turn it on, it ${effect}.`, nameSome(members.map(({ name }) => name))];
+      return matches(title, ...details) ? [{ icon: 'warning', tone: 'caution', title, details }] : [];
+    },
   );
-  const sorted = permissions.found
-    .filter(({ name }) => matches(name))
-    .sort((a, b) => weight(b) - weight(a) || compareText(a.name, b.name));
+  const permissionRows = (permissions: (Permission | AddedPermission)[]) =>
+    permissions
+      .filter((permission) => !onlyWeighty || weight(permission) > 0)
+      .sort((a, b) => weight(b) - weight(a) || compareText(a.name, b.name))
+      .flatMap((permission): RowProps[] => {
+        const { name, group } = permission;
+        const description = describePermission(name, report.declaredPermissions.found);
+        const pill = permissionPill(permission);
+        if (!matches(name, description, GROUP_TITLES[group], pill?.text ?? '')) return [];
+        const remark = 'because' in permission ? describeAddition(permission) : describeMaxSdk(permission);
+        return [{ title: <QualifiedName name={name} />, details: [description, remark], pills: [pill] }];
+      });
+  const byGroup = groupBy(report.permissions.found, ({ group }): string => group);
   return [
-    ...section<CapabilityRow | Permission>('Powers beyond its permissions', capabilities),
+    ...section('Powers beyond its permissions', powers),
     ...Object.entries(GROUP_TITLES).flatMap(([group, title]) =>
-      section(
-        title,
-        sorted.filter((permission) => permission.group === group),
-      ),
+      section(title, permissionRows(byGroup.get(group) ?? [])),
     ),
+    ...section('Added by Android', permissionRows(report.addedPermissions.found)),
   ];
 }
 
 export function Permissions() {
   const { report } = usePackage();
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => rowsOf(report, query), [report, query]);
+  const [onlyWeighty, setOnlyWeighty] = useState(false);
+  const rows = useMemo(() => rowsOf(report, query, onlyWeighty), [report, query, onlyWeighty]);
+  const { permissions, addedPermissions, details } = report;
   const partial = describePartial(report);
+  const isFiltered = query !== '' || onlyWeighty;
+  const hasControls = isFiltered || rows.length > 0;
+  const hasSensitive = [...permissions.found, ...addedPermissions.found].some(({ sensitive }) => sensitive);
 
-  function renderRow(row: CapabilityRow | Permission) {
-    if ('effect' in row) {
-      const names = nameSome(row.components.map((component) => component.name));
-      return (
-        <Row
-          icon="warning"
-          tone="caution"
-          title={row.title}
-          details={[`Once you turn it on, it ${row.effect}.`, names]}
-        />
-      );
-    }
-    const { name, sensitive, specialAccess, maxSdkVersion } = row;
-    return (
-      <Row
-        title={<QualifiedName name={name} />}
-        details={[
-          describePermission(name, report.declaredPermissions.found),
-          typeof maxSdkVersion.value === 'number' && `Only up to SDK ${describeApiLevel(maxSdkVersion.value)}`,
-        ]}
-        pills={[
-          sensitive && { text: 'sensitive', tone: 'bad' },
-          specialAccess && { text: 'special access', tone: 'caution' },
-        ]}
-      />
-    );
-  }
-
-  function emptyState() {
-    if (query) return <EmptyState icon="search" title="No matches" hint="No permission has that in its name." />;
-    return (
-      <NothingFound
-        listing={report.permissions}
-        unreadTitle="Manifest could not be decoded"
-        icon="safety"
-        title="No permissions"
-        hint="This package requests none."
-      />
-    );
-  }
-
+  const header = (
+    <View>
+      {hasControls && (
+        <SwitchItem dense title="Only sensitive and special" value={onlyWeighty} onChange={setOnlyWeighty} />
+      )}
+      {partial && <Callout caution text={partial} />}
+      <MissingRows listing={{ found: permissions.found, gaps: addedPermissions.gaps }} />
+      {hasSensitive && isGrantedUnasked(effectiveSdk(details).target) && <Callout caution text={GRANTED_UNASKED} />}
+    </View>
+  );
+  const empty = isFiltered ? (
+    <EmptyState icon="search" title="No matches" hint="Names, descriptions and groups are searched." />
+  ) : (
+    <NothingFound
+      listing={permissions}
+      unreadTitle="Manifest could not be decoded"
+      icon="safety"
+      title="No permissions"
+      hint="This package requests none."
+    />
+  );
   return (
     <PackageScreen title="Permissions">
-      {(query !== '' || rows.length > 0) && (
-        <SearchField label="Search permissions" value={query} onChange={setQuery} />
-      )}
-      <RowList
-        startOverOn={query}
-        rows={rows}
-        renderRow={renderRow}
-        header={
-          <>
-            {partial && <Callout caution text={partial} />}
-            <MissingRows listing={report.permissions} />
-          </>
-        }
-        empty={emptyState()}
-      />
+      {hasControls && <SearchField label="Search permissions" value={query} onChange={setQuery} />}
+      <RowList startOverOn={query} rows={rows} renderRow={(row) => <Row {...row} />} header={header} empty={empty} />
     </PackageScreen>
   );
 }

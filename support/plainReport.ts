@@ -6,13 +6,22 @@ import { shownDetails } from '../src/inspect/bundle/xapkManifest';
 import { countIn } from '../src/inspect/dex/dexFiles';
 import { inspectPackage } from '../src/inspect/inspectPackage';
 import { requiresSplits } from '../src/inspect/manifest/splitNeeds';
-import type { BundleItem, Declared, DexFile, NativeLib, PackageReport, SdkLevel } from '../src/inspect/model';
+import type {
+  BundleItem,
+  Component,
+  Declared,
+  DexFile,
+  NativeLib,
+  PackageReport,
+  SdkLevel,
+} from '../src/inspect/model';
 import { is64bitAbi } from '../src/inspect/native/nativeLibs';
 import { asRefusal } from '../src/inspect/open/packageShelf';
 import type { Part } from '../src/inspect/part';
 import { describeRefusal } from '../src/RefusalWords';
 import { describeConflict, describeWarning } from '../src/WarningWords';
 import { plainDex } from './plainDex';
+import { plainSigning } from './plainSigning';
 
 export const jobWithoutScreen = (): Job => new Job(() => Promise.resolve());
 
@@ -21,6 +30,29 @@ export const plainRefusal = (error: unknown) => ({ error: describeRefusal(asRefu
 const orNull = <T>({ value }: Part<T>) => value ?? null;
 const levelOf = ({ value }: Declared<SdkLevel>) => (typeof value === 'number' ? value : null);
 const codenameOf = ({ value }: Declared<SdkLevel>) => (typeof value === 'string' ? value : null);
+
+const plainComponent = ({
+  type,
+  name,
+  aliasOf,
+  splitName,
+  exported,
+  guards,
+  reach,
+  filters,
+  capability,
+}: Component) => ({
+  type,
+  name,
+  className: aliasOf ?? name,
+  splitName,
+  exported: orNull(exported),
+  permission: guards.value?.[0]?.permission ?? null,
+  reach: orNull(reach),
+  hasIntentFilter: filters.length > 0,
+  actions: filters.flatMap(({ actions }) => actions),
+  capability,
+});
 
 const plainLib = ({ entry, apk, abi, storedAt, elf, tests, verdict }: NativeLib) => ({
   path: entry.path,
@@ -99,7 +131,14 @@ export function flatten(report: PackageReport) {
       ...row,
       protectionLevel: orNull(row.protectionLevel),
     })),
-    components: components.found.map((row) => ({ ...row, exported: orNull(row.exported) })),
+    components: components.found.map(plainComponent),
+    impliedPermissions: report.addedPermissions.found.map(({ name }) => name),
+    ...plainSigning(report.signing),
+    installProblems: report.installation.problems.found.map(({ code }) => code),
+    installsOn: orNull(report.installation.range),
+    build: Object.fromEntries(
+      Object.entries<Part<unknown>>({ ...report.build }).map(([key, part]) => [key, orNull(part)]),
+    ),
     nativeLibs: nativeLibs.found.map(plainLib),
     pageSizeVerdict,
     dexFiles: dexFiles.found.map(plainDexFile),

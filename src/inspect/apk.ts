@@ -1,16 +1,19 @@
 import { enforce, MB, type Limit } from '../formats/limits';
 import { firstWithin, inOnePass, type Visit } from '../formats/zip/onePass';
-import type { ZipArchive, ZipReader } from '../formats/zip/zipArchive';
+import { storedOffset, type ZipArchive, type ZipReader } from '../formats/zip/zipArchive';
 import { bytesInArchive, type ZipDirectory, type ZipEntry } from '../formats/zip/zipDirectory';
+import { BUILD_RECORD_PATHS, readBuildRecords } from './buildRecords';
 import { inLoadOrder, isDexFile, readDexFile } from './dex/dexFiles';
 import { MANIFEST_PATH } from './kind';
 import { artifactEntries, readArtifacts, type Artifact } from './libraries/artifacts';
 import { groupBy } from './lists';
+import { readCleartext } from './manifest/cleartext';
 import type { ManifestFacts } from './manifest/manifestFacts';
 import { readManifest, TABLE_PATH, type DecodedManifest } from './manifest/readManifest';
-import type { DexFile, NativeLib, PackageReport, Place } from './model';
+import type { BuildFacts, DexFile, NativeLib, PackageReport, Place } from './model';
 import { isNativeLib, readNativeLib } from './native/nativeLibs';
-import { mapPart, type Gap, type Part } from './part';
+import { listingOf, mapPart, type Gap, type Listing, type Part } from './part';
+import { jarSignatureEntries, readBlockSignatures, readJarSignatures, type Signature } from './signing/signatures';
 import type { Warning, Warnings } from './warnings';
 
 const RESOURCE_FILE_BYTES = 16 * MB;
@@ -20,6 +23,11 @@ export interface ApkReading {
   /** Its entry in a bundle. */
   entry: ZipEntry | null;
   manifest: Part<ManifestFacts>;
+  build: BuildFacts;
+  signatures: Listing<Signature>;
+  /** Where resources.arsc begins, or null if it is compressed. Absent where there is none. */
+  tableAt?: Part<number | null>;
+  duplicatePaths: string[];
   dexFiles: Part<DexFile[]>;
   nativeLibs: Part<NativeLib[]>;
   unchecked: PackageReport['unchecked'];
@@ -36,15 +44,27 @@ export interface ApkParsers {
 
 export function unreadApk(entry: ZipEntry | null, gap: Gap, warnings: Warning[] = []): ApkReading {
   const unread = { unread: gap };
-  const unchecked = { dexFiles: [], nativeLibs: [] };
-  return { entry, manifest: unread, dexFiles: unread, nativeLibs: unread, unchecked, artifacts: [], warnings };
+  return {
+    entry,
+    manifest: unread,
+    build: { cleartext: unread, gradlePlugin: unread, kotlin: unread, commit: unread },
+    signatures: listingOf<Signature>([unread]),
+    duplicatePaths: [],
+    dexFiles: unread,
+    nativeLibs: unread,
+    unchecked: { dexFiles: [], nativeLibs: [] },
+    artifacts: [],
+    warnings,
+  };
 }
 
-export function warnOfIrregularZip(directory: ZipDirectory, warnings: Warnings): void {
+/** Returns the paths that several entries have. */
+export function warnOfIrregularZip(directory: ZipDirectory, warnings: Warnings): string[] {
   const duplicates = directory.duplicatePaths();
   const irregular = directory.irregular.map((index) => directory.entry(index).path);
   if (duplicates.length > 0) warnings.add({ code: 'duplicateNames', paths: duplicates });
   if (irregular.length > 0) warnings.add({ code: 'irregularEntries', paths: irregular });
+  return duplicates;
 }
 
 /** Which files a manifest leads to is known only after the pass, so the likeliest and then the smallest are held. */
@@ -87,7 +107,9 @@ export async function readApk(
     return { rows, elsewhere: entries.filter((entry) => !isLoaded(entry)).map(({ path }) => path) };
   }
 
-  warnOfIrregularZip(directory, warnings);
+  const duplicatePaths = warnOfIrregularZip(directory, warnings);
+  // The signing block lies just before the directory, which was read last.
+  const block = await readBlockSignatures(zip, warnings);
   const dex = await planCode('The DEX files', 'dexFiles', directory.endingWith('.dex'), isDexFile, readDexFile);
   const libs = await planCode(
     'The native libraries',
@@ -97,15 +119,23 @@ export async function readApk(
     readNativeLib,
   );
   const archive = await inOnePass(zip, visits, async () => [
-    ...[MANIFEST_PATH, TABLE_PATH].flatMap((path) => directory.find(path) ?? []),
+    ...[MANIFEST_PATH, TABLE_PATH, ...BUILD_RECORD_PATHS].flatMap((path) => directory.find(path) ?? []),
+    ...jarSignatureEntries(directory),
     ...artifactEntries(directory),
     ...(await resourceFiles(zip)),
   ]);
   const manifest = await readManifest(archive, warnings);
+  const cleartext = manifest.unread ? manifest : await readCleartext(archive, manifest.value.facts, warnings);
+  const jar = await readJarSignatures(archive, warnings);
+  const table = directory.find(TABLE_PATH);
   return {
     reading: {
       entry: apk,
       manifest: mapPart(manifest, ({ facts }) => facts),
+      build: { cleartext, ...(await readBuildRecords(archive, warnings)) },
+      signatures: { found: jar.found.concat(block.found), gaps: jar.gaps.concat(block.gaps) },
+      tableAt: table && mapPart(await warnings.attempt(TABLE_PATH, () => archive.open(table)), storedOffset),
+      duplicatePaths,
       dexFiles: mapPart(dex.rows, inLoadOrder),
       nativeLibs: libs.rows,
       unchecked: { dexFiles: dex.elsewhere, nativeLibs: libs.elsewhere },

@@ -1,9 +1,13 @@
 import type { DexHeader } from '../formats/dex/dexHeader';
 import type { ZipEntry } from '../formats/zip/zipDirectory';
+import type { BuildRecords } from './buildRecords';
 import type { Claims, Conflict } from './bundle/xapkManifest';
 import type { PackageIcon } from './icon/icon';
+import type { Installation } from './install/installation';
+import type { Cleartext } from './manifest/cleartext';
 import type { SplitNeeds } from './manifest/splitNeeds';
 import type { Listing, Part } from './part';
+import type { Signing } from './signing/signers';
 import type { Warning } from './warnings';
 
 export type PackageKind = 'apk' | 'xapk' | 'apks';
@@ -25,6 +29,9 @@ export interface AppDetails {
   targetSdk: Declared<SdkLevel>;
   compileSdk: Declared<SdkLevel>;
   debuggable: Declared<boolean>;
+  testOnly: Declared<boolean>;
+  allowBackup: Declared<boolean>;
+  extractNativeLibs: Declared<boolean>;
 }
 
 export type PermissionGroup = 'network' | 'storage' | 'camera' | 'location' | 'contacts' | 'phone' | 'other';
@@ -35,6 +42,14 @@ export interface Permission {
   sensitive: boolean;
   specialAccess: boolean;
   maxSdkVersion: Declared<number>;
+}
+
+/** One that Android gives an app unasked. */
+export interface AddedPermission extends Permission {
+  /** The permission that brings it, if any does. */
+  because: string | null;
+  /** Set where only an app with a lower target gets it. */
+  belowTarget: number | null;
 }
 
 export interface DeclaredPermission {
@@ -48,14 +63,37 @@ export type ComponentType = 'activity' | 'service' | 'receiver' | 'provider';
 /** Powers that an app gains through a component, with no permission request to show for it. */
 export type Capability = 'accessibility' | 'notifications' | 'keyboard' | 'vpn' | 'deviceAdmin';
 
-export interface Component {
+/** A link is any of its schemes with any of its hosts and paths. */
+export type IntentFilter = Record<'actions' | 'categories' | 'schemes' | 'hosts' | 'paths' | 'types', string[]>;
+
+export interface DeclaredComponent {
   type: ComponentType;
   name: string;
-  /** Differs from the name for an activity alias. */
-  className: string;
+  aliasOf: string | null;
+  splitName: string | null;
   exported: Declared<boolean>;
-  hasIntentFilter: boolean;
+  enabled: Declared<boolean>;
+  permission: Declared<string>;
+  provider: { authorities: string[]; readPermission: Declared<string>; writePermission: Declared<string> } | null;
+  filters: IntentFilter[];
   capability: Capability | null;
+}
+
+export interface Guard {
+  permission: string;
+  /** A provider can guard the two apart. */
+  covers: 'all' | 'reading' | 'writing';
+  /** Of normal level, so it stops no app that asks for it. */
+  weak: boolean;
+}
+
+export type Reach = 'launcher' | 'open' | 'guarded' | 'private' | 'disabled';
+
+/** A component, with what Android makes of it. */
+export interface Component extends DeclaredComponent {
+  isExported: Part<boolean>;
+  guards: Part<Guard[]>;
+  reach: Part<Reach>;
 }
 
 /** An entry, and the APK of a bundle that it is in. */
@@ -97,6 +135,10 @@ export interface BundleItem {
   aside: { why: 'waiting' | 'unreadable' | 'alternative' } | { why: 'foreign'; packageName: string } | null;
 }
 
+export interface BuildFacts extends BuildRecords {
+  cleartext: Declared<Cleartext>;
+}
+
 /** Facts and nothing else: no parser, handle or finished sentence. */
 export interface PackageReport {
   kind: PackageKind;
@@ -115,7 +157,11 @@ export interface PackageReport {
   splitNeeds: Part<SplitNeeds>;
   /** Set when this is only part of an app. */
   partial: 'split' | 'needsSplits' | null;
+  signing: Signing;
+  installation: Installation;
+  build: BuildFacts;
   permissions: Listing<Permission>;
+  addedPermissions: Listing<AddedPermission>;
   declaredPermissions: Listing<DeclaredPermission>;
   components: Listing<Component>;
   nativeLibs: Listing<NativeLib>;

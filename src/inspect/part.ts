@@ -27,6 +27,15 @@ export const mapPart = <T, U>(part: Part<T>, map: (value: T) => U): Part<U> =>
 
 export const gapsOf = (parts: Part<unknown>[]): Gap[] => parts.flatMap((part) => part.unread ?? []);
 
+/** A value that needs all of these parts, and is unread if any of them is. */
+export function withParts<T extends unknown[], U>(
+  parts: [...{ [K in keyof T]: Part<T[K]> }],
+  combine: (...values: T) => U,
+): Part<U> {
+  const [unread] = gapsOf(parts);
+  return unread ? { unread } : { value: combine(...(parts.map(({ value }) => value) as T)) };
+}
+
 /** The rows of every part that was read. */
 export function listingOf<T>(parts: Part<T[]>[]): Listing<T> {
   return { found: parts.flatMap((part) => part.value ?? []), gaps: gapsOf(parts) };

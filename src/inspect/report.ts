@@ -2,14 +2,19 @@ import type { ZipEntry } from '../formats/zip/zipDirectory';
 import type { ApkReading } from './apk';
 import { libsOfOtherAbis, listItems, packageOf, splitNameOf, type Roles } from './bundle/bundleRoles';
 import { findConflicts } from './bundle/xapkManifest';
+import { assessInstallation } from './install/installation';
 import { sumOf } from './lists';
+import { effectiveSdk } from './manifest/androidVersions';
 import { unreadDetails } from './manifest/appDetails';
 import type { ManifestFacts } from './manifest/manifestFacts';
+import { withReach } from './manifest/reach';
 import { missingSplits, requiresSplits } from './manifest/splitNeeds';
-import type { PackageReport } from './model';
+import type { PackageReport, Permission } from './model';
 import { overallVerdict } from './native/nativeLibs';
 import { gapsOf, listingOf, mapPart, type Listing, type Part } from './part';
+import { addedPermissions } from './permissions/addedPermissions';
 import { mergePermissions } from './permissions/permissions';
+import { composeSigning } from './signing/signers';
 import type { Finding, Warning } from './warnings';
 
 /** What is known of the file around its APKs. */
@@ -53,6 +58,14 @@ function fromManifests<T>(
   );
 }
 
+function requestsOf(manifests: Part<ManifestFacts>[]): Listing<Permission> {
+  const requests = manifests.flatMap((manifest) => manifest.value?.permissions ?? []);
+  return {
+    found: mergePermissions(requests.flatMap(({ found }) => found)),
+    gaps: [...gapsOf(manifests), ...requests.flatMap(({ gaps }) => gaps)],
+  };
+}
+
 /** One report from the APKs of a package. A lone APK is a list of one. */
 export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: Roles): PackageReport {
   const { lead, base, counted, unknown } = roles;
@@ -60,7 +73,21 @@ export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: 
   const details = lead.manifest.unread ? unreadDetails(lead.manifest.unread) : lead.manifest.value.details;
   const conflicts = base ? findConflicts(wrapping.claims, details) : [];
   const manifests = counted.map((apk) => apk.manifest);
-  const requests = manifests.flatMap((manifest) => manifest.value?.permissions ?? []);
+  const permissions = requestsOf(manifests);
+  const declaredPermissions = fromManifests(
+    manifests,
+    (facts) => facts.declaredPermissions,
+    ({ name }) => name,
+  );
+  const components = fromManifests(
+    manifests,
+    (facts) => {
+      const { componentDefaults } = base?.manifest.value ?? facts;
+      return facts.components.map((component) => withReach(component, componentDefaults, declaredPermissions.found));
+    },
+    ({ type, name }) => `${type} ${name}`,
+  );
+  const signing = composeSigning(counted.map(({ entry, signatures }) => ({ path: entry?.path ?? null, signatures })));
   const nativeLibs = listingOf([...counted.map((apk) => apk.nativeLibs), { value: libsOfOtherAbis(roles) }]);
   const findings: Finding[] = [
     ...conflicts.filter((conflict) => conflict.isWarning).map((conflict) => ({ code: 'conflict', conflict }) as const),
@@ -76,20 +103,13 @@ export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: 
     conflicts,
     splitNeeds: mapPart(lead.manifest, (facts) => facts.splitNeeds),
     partial: partialState(roles),
-    permissions: {
-      found: mergePermissions(requests.flatMap(({ found }) => found)),
-      gaps: [...gapsOf(manifests), ...requests.flatMap(({ gaps }) => gaps)],
-    },
-    declaredPermissions: fromManifests(
-      manifests,
-      (facts) => facts.declaredPermissions,
-      ({ name }) => name,
-    ),
-    components: fromManifests(
-      manifests,
-      (facts) => facts.components,
-      ({ type, name }) => `${type} ${name}`,
-    ),
+    signing,
+    installation: assessInstallation({ details, components, nativeLibs, signing }, roles),
+    build: lead.build,
+    permissions,
+    addedPermissions: addedPermissions(permissions, effectiveSdk(details).target),
+    declaredPermissions,
+    components,
     nativeLibs,
     pageSizeVerdict: overallVerdict(nativeLibs),
     dexFiles: listingOf(counted.map((apk) => apk.dexFiles)),

@@ -49,6 +49,15 @@ export function nameSome(names: string[]): string {
   return names.slice(0, MAX_NAMED).join(', ') + (rest > 0 ? ` and ${formatCount(rest)} more` : '');
 }
 
+/** Tests whether every word of a search is in one of some texts, so that "fine loc" finds ACCESS_FINE_LOCATION. */
+export function wordMatcher(query: string): (...texts: string[]) => boolean {
+  const words = query.toLowerCase().match(/\S+/g) ?? [];
+  return (...texts) => {
+    const all = texts.join('\n').toLowerCase();
+    return words.every((word) => all.includes(word));
+  };
+}
+
 export const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);

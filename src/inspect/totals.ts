@@ -1,20 +1,26 @@
 import { countIn } from './dex/dexFiles';
 import { onceEach } from './lists';
-import { effectiveExport } from './manifest/androidVersions';
+import { isGuarded } from './manifest/reach';
 import type { PackageReport } from './model';
-import { mapPart, totalOf } from './part';
+import { totalOf, withParts } from './part';
 
 /** Every count that the screens give of a report. */
-export function reportTotals({ details, permissions, components, dexFiles, nativeLibs }: PackageReport) {
+export function reportTotals({ permissions, addedPermissions, components, dexFiles, nativeLibs }: PackageReport) {
   const powers = onceEach(components.found, ({ capability }) => capability).filter(({ capability }) => capability);
   const special = [...permissions.found.filter(({ specialAccess }) => specialAccess), ...powers];
   return {
     permissions: totalOf(permissions),
     sensitive: totalOf(permissions, ({ sensitive }) => sensitive),
+    addedSensitive: totalOf(addedPermissions, ({ sensitive }) => sensitive),
     /** Special access, and the powers that need no permission. */
     special: totalOf({ found: special, gaps: permissions.gaps }),
     components: totalOf(components),
-    exported: totalOf(components, (component) => mapPart(effectiveExport(component, details), Boolean)),
+    exported: totalOf(components, ({ isExported }) => isExported),
+    unguarded: totalOf(
+      components,
+      ({ isExported, guards }) =>
+        isExported.value !== false && withParts([isExported, guards], (_, list) => !isGuarded(list)),
+    ),
     dexFiles: totalOf(dexFiles),
     classes: totalOf(dexFiles, (file) => countIn(file, 'classes')),
     methodReferences: totalOf(dexFiles, (file) => countIn(file, 'methods')),
@@ -25,6 +31,3 @@ export function reportTotals({ details, permissions, components, dexFiles, nativ
     failingLibs: totalOf(nativeLibs, ({ verdict }) => verdict === 'not_aligned'),
   };
 }
-
-export const abisOf = ({ nativeLibs }: PackageReport): string[] =>
-  [...new Set(nativeLibs.found.map(({ abi }) => abi))].sort();

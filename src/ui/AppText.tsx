@@ -6,17 +6,23 @@ import { MONOSPACE, themedStyles, type Tone } from '../Theme';
 // No real name is this long, and laying out a megabyte of text would freeze the screen.
 const MAX_SHOWN = 4096;
 
-const shown = (text: string) => visibleText(text.length > MAX_SHOWN ? `${text.slice(0, MAX_SHOWN)}…` : text);
+export const clipped = (text: string): string => (text.length > MAX_SHOWN ? `${text.slice(0, MAX_SHOWN)}…` : text);
+
+// A name has no spaces, so without these zero-width ones it would wrap in the middle of a word.
+const withBreaks = (text: string) => text.replace(/[._/]+/g, '$&\u200b');
 
 interface Props extends TextProps {
   /** "inherit" is for a span inside other text. */
   variant?: 'heading' | 'title' | 'body' | 'detail' | 'code' | 'inherit';
   tone?: Tone;
+  /** Lets a name wrap after its punctuation. Not for text that can be selected. */
+  breakable?: boolean;
 }
 
 /** All of the app's text goes through here, so nothing from a package can hide or reorder a character. */
-export function AppText({ variant = 'body', tone, style, children, ...rest }: Props) {
+export function AppText({ variant = 'body', tone, breakable, style, children, ...rest }: Props) {
   const styles = useStyles();
+  const shown = (text: string) => (breakable ? withBreaks : String)(visibleText(clipped(text)));
 
   return (
     <Text {...rest} style={[styles[variant], tone && styles[tone], style]}>

@@ -4,12 +4,12 @@ import { Icon } from './Icon';
 import { useAppTheme } from '../Theme';
 
 /** A line that explains what is around it, or with `caution` warns of it. */
-export function Callout({ text, caution }: { text: string; caution?: boolean }) {
+export function Callout({ text, caution, lines }: { text: string; caution?: boolean; lines?: number }) {
   const { tones } = useAppTheme();
   return (
     <View style={styles.callout}>
       <Icon name={caution ? 'warning' : 'info-circle'} size={17} color={caution ? tones.caution : undefined} />
-      <AppText variant="detail" tone={caution ? 'caution' : undefined} style={styles.text}>
+      <AppText variant="detail" tone={caution ? 'caution' : undefined} numberOfLines={lines} style={styles.text}>
         {text}
       </AppText>
     </View>

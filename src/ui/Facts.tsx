@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { copyValue } from './Notices';
 import { useIsWide, type Tone } from '../Theme';
 import { Touchable } from './Touchable';
@@ -14,6 +15,8 @@ export interface Fact {
 
 // What a line of facts needs at the usual text size. With larger text there are fewer columns.
 const LINE_WIDTH = 280;
+// What is cut off is still copied.
+const MAX_LINES = 3;
 
 /** Labelled values in a grid. Pressing one copies it. */
 export function Facts({ facts, columns = 2 }: { facts: Fact[]; columns?: number }) {
@@ -31,8 +34,11 @@ export function Facts({ facts, columns = 2 }: { facts: Fact[]; columns?: number 
             { flexBasis: `${long ? columns * share : share}%`, minWidth: (LINE_WIDTH / columns) * fontScale },
           ]}
         >
-          <AppText variant="detail">{label}</AppText>
-          <AppText variant="title" tone={tone}>
+          <View style={styles.label}>
+            <AppText variant="detail">{label}</AppText>
+            <Icon name="copy" size={11} />
+          </View>
+          <AppText variant="title" tone={tone} numberOfLines={MAX_LINES}>
             {value}
           </AppText>
         </Touchable>
@@ -43,5 +49,6 @@ export function Facts({ facts, columns = 2 }: { facts: Fact[]; columns?: number 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  fact: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 5 },
+  fact: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 4 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

@@ -7,10 +7,10 @@ export function QualifiedName({ name }: { name: string }) {
   const lastPart = name.lastIndexOf('.') + 1;
   return (
     <>
-      <AppText variant="inherit" style={styles.qualifier}>
+      <AppText variant="inherit" breakable style={styles.qualifier}>
         {name.slice(0, lastPart)}
       </AppText>
-      <AppText variant="inherit" tone="accent" style={styles.name}>
+      <AppText variant="inherit" breakable tone="accent" style={styles.name}>
         {name.slice(lastPart)}
       </AppText>
     </>

@@ -35,9 +35,16 @@ export function Row({ icon, title, tone, value, details, pills, children, opens,
             {title}
           </AppText>
           {value !== undefined && (
-            <AppText tone={tone} style={styles.value}>
+            <AppText tone={tone} numberOfLines={4} style={styles.value}>
               {value}
             </AppText>
+          )}
+          {shownPills.length > 0 && (
+            <View style={styles.pills}>
+              {shownPills.map((pill, i) => (
+                <Pill key={i} {...pill} />
+              ))}
+            </View>
           )}
         </View>
         {details?.map((line, i) =>
@@ -46,13 +53,6 @@ export function Row({ icon, title, tone, value, details, pills, children, opens,
               {line}
             </AppText>
           ) : null,
-        )}
-        {shownPills.length > 0 && (
-          <View style={styles.pills}>
-            {shownPills.map((pill, i) => (
-              <Pill key={i} {...pill} />
-            ))}
-          </View>
         )}
         {children}
       </View>
@@ -84,14 +84,13 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-
     paddingHorizontal: 10,
     paddingVertical: 7,
   },
   beside: { flex: 1 },
   body: { flex: 1, gap: 1 },
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   title: { flex: 1, fontSize: 15, lineHeight: 21 },
-  value: { flexShrink: 0, maxWidth: '55%', textAlign: 'right' },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingVertical: 2 },
+  value: { flexShrink: 0, maxWidth: '55%', textAlign: 'right', lineHeight: 21 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 4, maxWidth: '50%' },
 }));

@@ -3,15 +3,18 @@ import { List, Switch, type ListItemProps } from 'react-native-paper';
 
 interface Props extends Pick<ListItemProps, 'description' | 'left' | 'style'> {
   title: string;
+  /** For a switch that filters the list below it. */
+  dense?: boolean;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** The switch is the control. Pressing anywhere on the item works too, since a switch is smaller than a thumb. */
-export function SwitchItem({ value, onChange, ...item }: Props) {
+export function SwitchItem({ dense, value, onChange, style, ...item }: Props) {
   return (
     <List.Item
       {...item}
+      style={[dense && styles.dense, style]}
       accessible={false}
       tabIndex={-1}
       titleNumberOfLines={0}
@@ -23,5 +26,6 @@ export function SwitchItem({ value, onChange, ...item }: Props) {
 }
 
 const styles = StyleSheet.create({
+  dense: { minHeight: 48, paddingVertical: 6, paddingRight: 16, marginLeft: -4 },
   switch: { alignSelf: 'center', marginLeft: 12 },
 });

@@ -22,9 +22,9 @@ const ATTRIBUTE_IDS = {
   hardwareAccelerated: 0x2d3, largeHeap: 0x35a, parentActivityName: 0x3a7, isolatedProcess: 0x3a9,
   supportsRtl: 0x3af, banner: 0x3f2, isGame: 0x3f4, documentLaunchMode: 0x445, extractNativeLibs: 0x4ea,
   fullBackupContent: 0x4eb, usesCleartextTraffic: 0x4ec, autoVerify: 0x4ee, resizeableActivity: 0x4f6,
-  directBootAware: 0x505, networkSecurityConfig: 0x527, roundIcon: 0x52c, appCategory: 0x545, isFeatureSplit: 0x55b,
-  compileSdkVersion: 0x572, compileSdkVersionCodename: 0x573, versionCodeMajor: 0x576, appComponentFactory: 0x57a,
-  isSplitRequired: 0x591, foregroundServiceType: 0x599, hasFragileUserData: 0x59a,
+  directBootAware: 0x505, networkSecurityConfig: 0x527, roundIcon: 0x52c, appCategory: 0x545, splitName: 0x549,
+  isFeatureSplit: 0x55b, compileSdkVersion: 0x572, compileSdkVersionCodename: 0x573, versionCodeMajor: 0x576,
+  appComponentFactory: 0x57a, isSplitRequired: 0x591, foregroundServiceType: 0x599, hasFragileUserData: 0x59a,
   requestLegacyExternalStorage: 0x603, pathSuffix: 0x61e, pathAdvancedPattern: 0x620, dataExtractionRules: 0x63e,
   requiredSplitTypes: 0x64e, splitTypes: 0x64f, pageSizeCompat: 0x6ab,
 };

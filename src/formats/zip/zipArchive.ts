@@ -23,6 +23,9 @@ export interface OpenEntry {
   stored: boolean;
 }
 
+/** Null for an entry that is compressed, and so cannot be used where it lies. */
+export const storedOffset = ({ stored, dataOffset }: OpenEntry): number | null => (stored ? dataOffset : null);
+
 export const CRC_MISMATCH = 'its contents do not match its CRC';
 
 export const matchesCrc = (entry: ZipEntry, bytes: Uint8Array): boolean => crc32(bytes) >>> 0 === entry.crc;

@@ -1,4 +1,4 @@
-import type { AppDetails, Component, Declared, SdkLevel } from '../model';
+import type { AppDetails, Declared, SdkLevel } from '../model';
 import { mapPart } from '../part';
 
 /** The levels that Android works with. Null for a split that declares none, since it takes them from its base. */
@@ -14,9 +14,6 @@ export function effectiveSdk({
 /** A preview is newer than any release. */
 export const isBelow = (level: SdkLevel, release: number): boolean => typeof level === 'number' && level < release;
 
-/** Whether other apps can reach a component. Null where only the missing base could tell. */
-export function effectiveExport({ type, exported, hasIntentFilter }: Component, app: AppDetails): Declared<boolean> {
-  if (exported.value !== null) return exported;
-  if (type !== 'provider') return { value: hasIntentFilter };
-  return mapPart(effectiveSdk(app).target, (target) => (target === null ? null : isBelow(target, 17)));
-}
+/** A flag as Android takes it. Null for a split that does not declare it, since its base does. */
+export const effectiveFlag = (app: AppDetails, flag: 'debuggable' | 'allowBackup'): Declared<boolean> =>
+  mapPart(app[flag], (value) => value ?? (app.splitName.value ? null : flag === 'allowBackup'));

@@ -1,6 +1,6 @@
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
-import type { AppDetails, Declared } from '../model';
-import { mapPart, type Gap } from '../part';
+import type { AppDetails } from '../model';
+import { withParts, type Gap } from '../part';
 import { rawText, type AttributeReader } from './attributeReader';
 
 export function unreadDetails(gap: Gap): AppDetails {
@@ -15,19 +15,28 @@ export function unreadDetails(gap: Gap): AppDetails {
     targetSdk: unread,
     compileSdk: unread,
     debuggable: unread,
+    testOnly: unread,
+    allowBackup: unread,
+    extractNativeLibs: unread,
   };
 }
 
-function fullVersionCode(code: Declared<number>, major: Declared<number>): Declared<string> {
-  if (major.unread) return major;
-  return mapPart(code, (minor) =>
-    major.value ? String(BigInt(major.value) * BigInt(2 ** 32) + BigInt(minor ?? 0)) : (minor?.toString() ?? null),
-  );
+const fullVersionCode = (code: number | null, major: number | null) =>
+  major ? String(BigInt(major) * BigInt(2 ** 32) + BigInt(code ?? 0)) : (code?.toString() ?? null);
+
+/** The last uses-sdk among these elements counts. */
+export function readSdk(elements: XmlElement[], read: AttributeReader): Pick<AppDetails, 'minSdk' | 'targetSdk'> {
+  const sdk = elements.filter(({ name }) => name === 'uses-sdk').pop();
+  return { minSdk: read.level(sdk, 'minSdkVersion'), targetSdk: read.level(sdk, 'targetSdkVersion') };
 }
 
-export function readAppDetails(root: XmlElement, packageName: string, read: AttributeReader): AppDetails {
+export function readAppDetails(
+  root: XmlElement,
+  topLevel: XmlElement[],
+  packageName: string,
+  read: AttributeReader,
+): AppDetails {
   const [application] = childrenNamed(root, 'application');
-  const sdk = childrenNamed(root, 'uses-sdk').pop();
   const versionName = read.text(root, 'versionName');
   const versionId = versionName.unread && read.textOrId(root, 'versionName');
   return {
@@ -35,10 +44,15 @@ export function readAppDetails(root: XmlElement, packageName: string, read: Attr
     splitName: { value: rawText(root, 'split') },
     label: read.text(application, 'label'),
     versionName: versionId ? { value: versionId } : versionName,
-    versionCode: fullVersionCode(read.integer(root, 'versionCode'), read.integer(root, 'versionCodeMajor')),
-    minSdk: read.level(sdk, 'minSdkVersion'),
-    targetSdk: read.level(sdk, 'targetSdkVersion'),
+    versionCode: withParts(
+      [read.integer(root, 'versionCode'), read.integer(root, 'versionCodeMajor')],
+      fullVersionCode,
+    ),
+    ...readSdk(topLevel, read),
     compileSdk: read.level(root, 'compileSdkVersion'),
     debuggable: read.boolean(application, 'debuggable'),
+    testOnly: read.boolean(application, 'testOnly'),
+    allowBackup: read.boolean(application, 'allowBackup'),
+    extractNativeLibs: read.boolean(application, 'extractNativeLibs'),
   };
 }

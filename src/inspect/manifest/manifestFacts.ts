@@ -1,20 +1,27 @@
 import { FormatError } from '../../formats/errors';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
-import type { AppDetails, Component, DeclaredPermission, Permission } from '../model';
+import type { AppDetails, Declared, DeclaredComponent, DeclaredPermission, Permission } from '../model';
 import type { Listing } from '../part';
 import { readDeclaredPermissions, readRequests } from '../permissions/requests';
-import { readAppDetails } from './appDetails';
+import { effectiveSdk } from './androidVersions';
+import { readAppDetails, readSdk } from './appDetails';
 import { rawText, type AttributeReader } from './attributeReader';
 import { readComponents } from './components';
+import type { ComponentDefaults } from './reach';
+import { readRequirements, type Requirement } from './requirements';
 import { readSplitNeeds, type SplitNeeds } from './splitNeeds';
 
 /** What one APK's manifest says. */
 export interface ManifestFacts {
   details: AppDetails;
   splitNeeds: SplitNeeds;
+  requirements: Requirement[];
   permissions: Listing<Permission>;
   declaredPermissions: DeclaredPermission[];
-  components: Component[];
+  components: DeclaredComponent[];
+  componentDefaults: ComponentDefaults;
+  cleartextFlag: Declared<boolean>;
+  networkConfigPath: Declared<string>;
 }
 
 export function readManifestFacts(root: XmlElement, read: AttributeReader): ManifestFacts {
@@ -22,11 +29,25 @@ export function readManifestFacts(root: XmlElement, read: AttributeReader): Mani
   const packageName = rawText(root, 'package');
   if (!packageName) throw new FormatError('it names no package');
   const [application] = childrenNamed(root, 'application');
+  // Android passes over a second application's tag, and reads its children as the manifest's own.
+  const topLevel = root.children.flatMap((child) =>
+    child.name === 'application' && child !== application ? child.children : child,
+  );
+  const details = readAppDetails(root, topLevel, packageName, read);
+  const sdkSoFar = readSdk(topLevel.slice(0, Math.max(0, topLevel.indexOf(application))), read);
   return {
-    details: readAppDetails(root, packageName, read),
+    details,
     splitNeeds: readSplitNeeds(root, read),
-    permissions: readRequests(root, read),
-    declaredPermissions: readDeclaredPermissions(root, read),
-    components: readComponents(application, packageName, read),
+    requirements: readRequirements(topLevel, application, read),
+    permissions: readRequests(topLevel, read),
+    declaredPermissions: readDeclaredPermissions(topLevel, read),
+    components: readComponents(application, { packageName, splitName: details.splitName.value ?? null }, read),
+    componentDefaults: {
+      permission: read.text(application, 'permission'),
+      enabled: read.boolean(application, 'enabled'),
+      targetSoFar: effectiveSdk({ ...details, ...sdkSoFar }).target,
+    },
+    cleartextFlag: read.boolean(application, 'usesCleartextTraffic'),
+    networkConfigPath: read.text(application, 'networkSecurityConfig'),
   };
 }

@@ -1,7 +1,7 @@
 import { PT_GNU_RELRO, PT_LOAD, readElfHeaders, type ElfSegment } from '../../formats/elf';
-import type { ZipReader } from '../../formats/zip/zipArchive';
+import { storedOffset, type ZipReader } from '../../formats/zip/zipArchive';
 import type { ZipEntry } from '../../formats/zip/zipDirectory';
-import type { NativeLib, PageSizeVerdict, Place } from '../model';
+import type { AppDetails, NativeLib, PageSizeVerdict, Place } from '../model';
 import { mapPart, type Listing, type Part } from '../part';
 import type { Warnings } from '../warnings';
 
@@ -41,7 +41,7 @@ export async function readNativeLib(reader: ZipReader, place: Place, warnings: W
   const abi = path.split('/')[1];
   const opened = await warnings.attempt(path, () => reader.open(place.entry));
   const headers = opened.unread ? opened : await warnings.attempt(path, () => readElfHeaders(opened.value.data));
-  const storedAt = mapPart(opened, ({ stored, dataOffset }) => (stored ? dataOffset : null));
+  const storedAt = mapPart(opened, storedOffset);
   const loadable: Part<ElfSegment[]> =
     headers.value?.is64bit === false && is64bitAbi(abi)
       ? { unread: { part: path, apk: warnings.apk, cause: 'it is a 32-bit library in a 64-bit folder' } }
@@ -61,6 +61,10 @@ export function overallVerdict({ found, gaps }: Listing<NativeLib>): PageSizeVer
   if (gaps.length > 0) verdicts.add('unknown');
   return WORST_FIRST.find((verdict) => verdicts.has(verdict)) ?? null;
 }
+
+/** Whether Android copies the libraries out of the APK, so that their place in it does not matter to a phone. */
+export const unpacksLibraries = ({ extractNativeLibs, splitName }: AppDetails): boolean =>
+  extractNativeLibs.value === true || (extractNativeLibs.value === null && splitName.value === null);
 
 export const worstFirst = (a: NativeLib, b: NativeLib): number =>
   WORST_FIRST.indexOf(a.verdict) - WORST_FIRST.indexOf(b.verdict);

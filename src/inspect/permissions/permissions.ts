@@ -1,12 +1,13 @@
-import { HEALTH_PERMISSIONS } from './healthPermissions';
 import type { Declared, DeclaredPermission, Permission, PermissionGroup } from '../model';
+import { HEALTH_PERMISSIONS } from './healthPermissions';
+import { BADGE_PERMISSIONS, SYSTEM_PERMISSIONS, VENDOR_PERMISSIONS } from './otherPermissions';
 import { DANGEROUS_PERMISSIONS, NORMAL_PERMISSIONS, SPECIAL_ACCESS_PERMISSIONS } from './permissionTable';
 
-const ANDROID = 'android.permission.';
+export const ANDROID = 'android.permission.';
 
-type Level = 'dangerous' | 'special' | 'normal';
+type Level = 'dangerous' | 'special' | 'normal' | 'vendor' | 'system';
 
-/** Tried in order, on Android's own names only. */
+/** Tried in order, on the names that Android lets any app have. */
 const GROUP_RULES: [PermissionGroup, RegExp][] = [
   ['other', /^health\.|^FOREGROUND_SERVICE/],
   ['storage', /STORAGE|^READ_MEDIA_|^ACCESS_MEDIA_LOCATION$|^MANAGE_MEDIA$/],
@@ -17,18 +18,24 @@ const GROUP_RULES: [PermissionGroup, RegExp][] = [
   ['phone', /PHONE|CALL|_SMS$|_MMS$|WAP_PUSH|CELL_BROADCASTS|HANDOVER|^USE_SIP$|VOICEMAIL/],
 ];
 
-const entriesOf = (table: Record<string, string>, level: Level) =>
+const entriesOf = (table: Record<string, string>, level: Level, rules = GROUP_RULES) =>
   Object.entries(table).map(([key, description]) => {
-    const name = key.startsWith('com.') ? key : ANDROID + key;
-    const group = GROUP_RULES.find(([, pattern]) => pattern.test(key))?.[0] ?? 'other';
+    const name = /^(com|me)\./.test(key) ? key : ANDROID + key;
+    const group = rules.find(([, pattern]) => pattern.test(key))?.[0] ?? 'other';
     return [name, { level, group, description }] as const;
   });
+
+const BADGES = Object.fromEntries(
+  BADGE_PERMISSIONS.map((name) => [name, 'Show a count or badge on its launcher icon.']),
+);
 
 const KNOWN = new Map([
   ...entriesOf(DANGEROUS_PERMISSIONS, 'dangerous'),
   ...entriesOf(HEALTH_PERMISSIONS, 'dangerous'),
   ...entriesOf(SPECIAL_ACCESS_PERMISSIONS, 'special'),
   ...entriesOf(NORMAL_PERMISSIONS, 'normal'),
+  ...entriesOf({ ...VENDOR_PERMISSIONS, ...BADGES }, 'vendor', []),
+  ...entriesOf(SYSTEM_PERMISSIONS, 'system', []),
 ]);
 
 export function classifyPermission(name: string, maxSdkVersion: Declared<number> = { value: null }): Permission {
@@ -53,11 +60,26 @@ export function mergePermissions(requests: Permission[]): Permission[] {
   return [...merged.values()];
 }
 
+/** Whether any app that asks for it is given it. */
+export function isNormalPermission(name: string, declared: DeclaredPermission[]): boolean {
+  const level = KNOWN.get(name)?.level ?? declared.find((own) => own.name === name)?.protectionLevel.value;
+  return level?.startsWith('normal') ?? false;
+}
+
+const HOW_GRANTED: Partial<Record<Level, string>> = {
+  special: ' You grant it in Settings.',
+  system: ' Reserved for the system: asking does not get it.',
+};
+
 export function describePermission(name: string, declared: DeclaredPermission[]): string {
   const known = KNOWN.get(name);
-  if (known) return known.level === 'special' ? `${known.description} You grant it in Settings.` : known.description;
-  if (declared.some((permission) => permission.name === name)) return 'Declared by this package itself.';
+  if (known) return known.description + (HOW_GRANTED[known.level] ?? '');
+  if (declared.some((permission) => permission.name === name)) {
+    return name.endsWith('.DYNAMIC_RECEIVER_NOT_EXPORTED_PERMISSION')
+      ? 'Added by AndroidX, to keep other apps from its own receivers.'
+      : 'Declared by this package itself.';
+  }
   return name.startsWith(ANDROID)
-    ? 'Not in this app’s table. It may be reserved for system apps, retired or very new.'
+    ? 'The inspector has no description of it. It may be reserved for the system, retired or very new.'
     : 'Defined by another app or by the phone’s maker, so its effect is not known here.';
 }

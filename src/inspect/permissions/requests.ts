@@ -1,6 +1,6 @@
 import { hex32 } from '../../formats/bytes';
 import { nameAttributeValue } from '../../formats/resources/attributeValueNames';
-import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
+import type { XmlElement } from '../../formats/resources/binaryXml';
 import type { AttributeReader } from '../manifest/attributeReader';
 import type { DeclaredPermission, Permission } from '../model';
 import { listingOf, mapPart, type Listing } from '../part';
@@ -8,8 +8,8 @@ import { classifyPermission } from './permissions';
 
 const REQUEST_ELEMENTS = ['uses-permission', 'uses-permission-sdk-23', 'uses-permission-sdk-m'];
 
-export function readRequests(root: XmlElement, read: AttributeReader): Listing<Permission> {
-  const requests = root.children.filter((element) => REQUEST_ELEMENTS.includes(element.name));
+export function readRequests(topLevel: XmlElement[], read: AttributeReader): Listing<Permission> {
+  const requests = topLevel.filter((element) => REQUEST_ELEMENTS.includes(element.name));
   return listingOf(
     requests.map((element) =>
       mapPart(read.text(element, 'name'), (name) =>
@@ -19,11 +19,13 @@ export function readRequests(root: XmlElement, read: AttributeReader): Listing<P
   );
 }
 
-export const readDeclaredPermissions = (root: XmlElement, read: AttributeReader): DeclaredPermission[] =>
-  childrenNamed(root, 'permission').map((element) => ({
-    name: read.textOrId(element, 'name') ?? '',
-    protectionLevel: mapPart(
-      read.integer(element, 'protectionLevel'),
-      (level) => nameAttributeValue('protectionLevel', level ?? 0) ?? hex32(level ?? 0),
-    ),
-  }));
+export const readDeclaredPermissions = (topLevel: XmlElement[], read: AttributeReader): DeclaredPermission[] =>
+  topLevel
+    .filter(({ name }) => name === 'permission')
+    .map((element) => ({
+      name: read.textOrId(element, 'name') ?? '',
+      protectionLevel: mapPart(
+        read.integer(element, 'protectionLevel'),
+        (level) => nameAttributeValue('protectionLevel', level ?? 0) ?? hex32(level ?? 0),
+      ),
+    }));

@@ -1,0 +1,47 @@
+import { describeGuards, reachPill } from './ComponentWords';
+import { shownDetails } from './inspect/bundle/xapkManifest';
+import type { PackageReport, Permission } from './inspect/model';
+import { visibleText } from './inspect/text';
+import { describeInstallation, PROBLEMS } from './InstallWords';
+import { cardsOf } from './OverviewCards';
+import { buildFacts, headerFacts } from './OverviewFacts';
+import { describePartial } from './PackageScreen';
+import { describePart } from './PartWords';
+import { describeMaxSdk, permissionPill } from './PermissionWords';
+import { signerPills, signerSummary } from './SignerWords';
+import { describeConflict, describeWarning } from './WarningWords';
+
+const line = (label: string, value: string, ...notes: (string | null | undefined)[]) => {
+  const remarks = notes.filter(Boolean).join('; ');
+  return `${label}: ${value}${remarks && ` (${remarks})`}`;
+};
+
+const permissionLine = (label: string) => (permission: Permission) =>
+  line(label, permission.name, permissionPill(permission)?.text, describeMaxSdk(permission));
+
+/** One fact to a line, sorted and free of the file's name and of this phone, so that two builds can be diffed. */
+export function overviewLines(report: PackageReport): string[] {
+  const { installation, signing } = report;
+  const { answer, notes } = describeInstallation(installation, null);
+  const partial = describePartial(report);
+  const exported = report.components.found.filter(({ isExported }) => isExported.value !== false);
+  const lists = [
+    installation.problems.found.map(({ code }) => line('Install problem', PROBLEMS[code].title)),
+    signing.signers.found.map(({ sha256, schemes }) => line('Signer SHA-256', sha256, schemes.join(', '))),
+    report.permissions.found.map(permissionLine('Permission')),
+    report.addedPermissions.found.map(permissionLine('Added by Android')),
+    exported.map((each) => line(`Exported ${each.type}`, each.name, reachPill(each).text, ...describeGuards(each))),
+    report.conflicts.filter(({ isWarning }) => !isWarning).map((conflict) => line('Note', describeConflict(conflict))),
+    report.warnings.map((warning) => line('Warning', describeWarning(warning))),
+  ];
+  return [
+    line('Name', describePart(shownDetails(report).label)),
+    line('Kind', report.kind.toUpperCase(), partial, report.complete ? null : 'still being read'),
+    ...headerFacts(report).map(({ label, value }) => line(label, value)),
+    line('Installs on', answer, ...notes),
+    line('Signed by', signerSummary(signing), ...signerPills(signing).map(({ text }) => text)),
+    ...cardsOf(report).map(({ label, value, note }) => line(label, value, note)),
+    ...buildFacts(report).map(({ label, value }) => line(label, value)),
+    ...lists.flatMap((lines) => lines.sort()),
+  ].map(visibleText);
+}
