@@ -46,12 +46,13 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
   const columns = useIsWide() && !oneColumn ? 2 : 1;
   const { bottom } = useSafeAreaInsets();
   const list = useRef<FlashListRef<T | Section>>(null);
+  const hasRow = (row: number) => LazyList.of(rows).first(row + 1).length > row;
   const wanted = { startOverOn, place, row: scrollToRow ?? null };
-  const { from, limit, start, arrive, growUp, growDown, notePosition } = useListPlace(list, wanted);
+  const { from, limit, start, arrive, growUp, growDown, notePosition } = useListPlace(list, wanted, hasRow);
   const [isOpen, setOpen] = useState(false);
   const drawn = isOpen ? limit : from + FIRST_FRAME;
   const data = useMemo(() => LazyList.of(rows).first(drawn).slice(from), [rows, from, drawn]);
-  useScrollTo(list, start, isOpen && from + data.length > (start.position?.row ?? 0), arrive);
+  useScrollTo(list, start, isOpen && data.length > 0, arrive);
 
   if (data.length === 0) {
     return (
@@ -83,6 +84,7 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
       onStartReached={growUp}
       onStartReachedThreshold={1}
       onScroll={notePosition}
+      onCommitLayoutEffect={notePosition}
       onEndReachedThreshold={3}
       onLoad={() => setOpen(true)}
       overrideProps={ALL_AT_ONCE}

@@ -54,11 +54,14 @@ function visitFor(wanted: Wanted, before?: Visit): Visit {
 }
 
 /** Decides where a list starts and which rows it holds, and remembers where each place was left. */
-export function useListPlace<T>(list: List<T>, wanted: Wanted) {
+export function useListPlace<T>(list: List<T>, asked: Wanted, hasRow: (row: number) => boolean) {
+  const wanted = asked.row === null || hasRow(asked.row) ? asked : { ...asked, row: null };
   const [shown, setShown] = useState(() => visitFor(wanted));
   const isSame = shown.startOverOn === wanted.startOverOn && shown.place === wanted.place && shown.row === wanted.row;
-  const visit = isSame ? shown : visitFor(wanted, shown);
-  if (!isSame) setShown(visit);
+  let visit = isSame ? shown : visitFor(wanted, shown);
+  // The rows can have become fewer since the place was left.
+  if (visit.start.position && !hasRow(visit.start.position.row)) visit = visitFor(wanted);
+  if (visit !== shown) setShown(visit);
   const { from, limit, start, place, left, hasArrived } = visit;
 
   // Rows are reused, so the one that was tapped now stands for another.
@@ -72,7 +75,7 @@ export function useListPlace<T>(list: List<T>, wanted: Wanted) {
     growUp: () => hasArrived && from > 0 && setShown(grownUp),
     growDown: () => setShown((now) => ({ ...now, limit: limit + Math.min(limit - from, LARGEST_PAGE) })),
     notePosition() {
-      if (!list.current || place === undefined) return;
+      if (place === undefined || !list.current?.getLayout(0)) return;
       const index = Math.max(0, list.current.getFirstVisibleIndex());
       left.set(place, { row: from + index, past: list.current.getAbsoluteLastScrollOffset() - topOf(list, index) });
     },
