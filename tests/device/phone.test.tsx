@@ -178,7 +178,7 @@ test('the screen stays on through a long copy, and may sleep after it', async ()
   expect(isScreenKeptOn()).toBe(false);
 });
 
-test('the screen stays on for as long as any job keeps pausing', async () => {
+test('the screen stays on while a job keeps pausing', async () => {
   const { device } = jest.requireActual('../../src/device');
   for (let second = 0; second < 30; second++) {
     void device.pause();
