@@ -32,10 +32,7 @@ function Certificate({ signer, title }: { signer: Signer; title: string }) {
   const [owner, issuer] = [signer.subject, signer.issuer].map(describeName);
   return (
     <View>
-      <SectionTitle
-        title={title}
-        value={`${signer.schemes.length > 1 ? 'Schemes' : 'Scheme'} ${signer.schemes.join(', ')}`}
-      />
+      <SectionTitle title={title} />
       <Row
         title={signerName(signer)}
         tone="accent"
@@ -44,6 +41,7 @@ function Certificate({ signer, title }: { signer: Signer; title: string }) {
       />
       <HashRow title="SHA-256" hash={formatFingerprint(signer.sha256)} />
       <HashRow title="SHA-1" hash={formatFingerprint(sha1)} />
+      <Row title="Schemes" value={signer.schemes.join(', ')} />
       <CopyRow title={issuer === owner ? 'Owner and issuer' : 'Owner'} text={owner} />
       {issuer !== owner && <CopyRow title="Issuer" text={issuer} />}
       <Row title="Valid from" value={describeDay(signer.validFrom)} />
@@ -103,7 +101,7 @@ export function Signers() {
         header={
           <>
             {found.length > 0 ? (
-              <Callout text="This app does not verify the signature: Android does so when it installs. Only the fingerprint identifies a signer, since anyone can type a name." />
+              <Callout text="Not verified here: Android does that when it installs. Only the fingerprint identifies a signer." />
             ) : (
               <NothingFound
                 listing={signing.signers}
