@@ -44,13 +44,13 @@ test('an unsigned file says so, and its SHA-256 is worked out on a tap', async (
 });
 
 test('hashing shows its progress, and stops on a tap and on leaving', async ({ app, page }) => {
-  await openSigner(app, writeApk({ files: [{ path: 'assets/big', data: new Uint8Array(30e6), stored: true }] }));
+  await openSigner(app, writeApk({ files: [{ path: 'assets/big', data: new Uint8Array(12e6), stored: true }] }));
   await page.evaluate(`{
     window.reads = 0;
     const read = Blob.prototype.arrayBuffer;
     Blob.prototype.arrayBuffer = async function () {
       window.reads++;
-      await new Promise((resolve) => setTimeout(resolve, 300));
+      await new Promise((resolve) => setTimeout(resolve, 500));
       return read.call(this);
     };
   }`);
