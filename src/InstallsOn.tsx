@@ -57,7 +57,7 @@ function rowsOf({ details, installation, complete }: PackageReport) {
       ...requirements.found.filter(({ kind }) => kind === 'library').map(requirementRow),
     ]),
     ...section(
-      'Features that stores require of a device',
+      'Features that it requires',
       requirements.found.filter(({ kind }) => kind !== 'library').map(requirementRow),
     ),
   ];

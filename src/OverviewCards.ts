@@ -13,23 +13,22 @@ type Face = Omit<Figure, 'label'>;
 
 const counted = (total: Total, word: string) => totalWithNoun(total, word, word);
 const unlessNone = (total: Total, word: string) => (total.value === 0 ? null : counted(total, word));
-const listed = (...notes: (string | null)[]) => notes.filter(Boolean).join(', ');
-const faceOf = (total: Total, note: string | null): Face => ({
+const faceOf = (total: Total, ...note: (string | null)[]): Face => ({
   value: describeTotal(total),
   tone: total.unread && !total.unread.waiting ? 'caution' : undefined,
   note,
 });
 
 function permissionsFace({ permissions, sensitive, special, addedSensitive }: Totals): Face {
-  const more = listed(unlessNone(addedSensitive, 'added by Android'), unlessNone(special, 'special'));
-  const noteTone = sensitive.value !== 0 || more ? 'caution' : undefined;
-  return { ...faceOf(permissions, listed(counted(sensitive, 'sensitive'), more)), noteTone };
+  const more = [unlessNone(addedSensitive, 'added by Android'), unlessNone(special, 'special')];
+  const noteTone = sensitive.value !== 0 || more.some(Boolean) ? 'caution' : undefined;
+  return { ...faceOf(permissions, counted(sensitive, 'sensitive'), ...more), noteTone };
 }
 
 function dexFace({ unchecked }: PackageReport, { dexFiles, classes }: Totals): Face {
   const elsewhere = unchecked.dexFiles.length > 0 ? `${formatCount(unchecked.dexFiles.length)} not checked` : null;
   if (dexFiles.value === 0) return faceOf(dexFiles, elsewhere ?? 'No code');
-  return faceOf(dexFiles, listed(totalWithNoun(classes, 'class', 'classes'), elsewhere));
+  return faceOf(dexFiles, totalWithNoun(classes, 'class', 'classes'), elsewhere);
 }
 
 function pageSizeFace(report: PackageReport, { failingLibs, assessedLibs }: Totals): Face {
@@ -42,7 +41,7 @@ function pageSizeFace(report: PackageReport, { failingLibs, assessedLibs }: Tota
   switch (pageSizeVerdict) {
     case 'not_aligned': {
       const failing = `${describeTotal(failingLibs)} of ${describeTotal(assessedLibs)} ${failingLibs.value === 1 ? 'fails' : 'fail'}`;
-      return { value: 'Not aligned', tone: 'bad', note: listed(failing, doubt || null) };
+      return { value: 'Not aligned', tone: 'bad', note: [failing, doubt || null] };
     }
     case 'ok':
       return { value: 'OK', tone: 'good', ...doubtNote };
@@ -66,11 +65,11 @@ export function cardsOf(report: PackageReport): Card[] {
   const { items, installation } = report;
   const totals = reportTotals(report);
   const { components, exported, unguarded } = totals;
-  const reach = listed(counted(exported, 'exported'), exported.value === 0 ? null : counted(unguarded, 'unguarded'));
+  const reach = [counted(exported, 'exported'), exported.value === 0 ? null : counted(unguarded, 'unguarded')];
   const abis = installation.abis.length > 0 ? countOf(installation.abis.length, 'ABI') : null;
   const cards: Card[] = [
     { route: 'Permissions', label: 'Permissions', ...permissionsFace(totals) },
-    { route: 'Manifest', label: 'Manifest', ...faceOf(components, reach) },
+    { route: 'Manifest', label: 'Manifest', ...faceOf(components, ...reach) },
     { route: 'NativeLibraries', label: '16KB', ...pageSizeFace(report, totals) },
     { route: 'DexFiles', label: 'DEX files', ...dexFace(report, totals) },
     { route: 'NativeLibraries', label: 'Native libraries', ...faceOf(totals.nativeLibs, abis) },

@@ -7,6 +7,7 @@ import { NativeLibraries } from './NativeLibraries';
 import { Overview } from './Overview';
 import { Permissions } from './Permissions';
 import { Stack, type OfPackage } from './Routes';
+import { Signers } from './Signers';
 import { Warnings } from './Warnings';
 
 export type OverviewRoutes = {
@@ -28,6 +29,7 @@ export const overviewScreens = (
     <Stack.Screen name="Warnings" component={Warnings} />
     <Stack.Screen name="Permissions" component={Permissions} />
     <Stack.Screen name="InstallsOn" component={InstallsOn} />
+    <Stack.Screen name="Signers" component={Signers} />
     <Stack.Screen name="Manifest" component={Manifest} />
     <Stack.Screen name="ManifestComponent" component={ManifestComponent} />
     <Stack.Screen name="NativeLibraries" component={NativeLibraries} />

@@ -40,7 +40,7 @@ export function overviewLines(report: PackageReport): string[] {
     ...headerFacts(report).map(({ label, value }) => line(label, value)),
     line('Installs on', answer, ...notes),
     line('Signed by', signerSummary(signing), ...signerPills(signing).map(({ text }) => text)),
-    ...cardsOf(report).map(({ label, value, note }) => line(label, value, note)),
+    ...cardsOf(report).map(({ label, value, note }) => line(label, value, ...[note].flat())),
     ...buildFacts(report).map(({ label, value }) => line(label, value)),
     ...lists.flatMap((lines) => lines.sort()),
   ].map(visibleText);

@@ -1,9 +1,10 @@
-import { intentFilter, writeApk, writeSplit } from './writers/apk';
+import { apkFiles, buildRecordFiles, intentFilter, type ApkSpec } from './writers/apk';
 import { element } from './writers/binaryXml';
 import { writeDex, type ClassSpec } from './writers/dex';
 import { writeElf } from './writers/elf';
 import { writePng } from './writers/png';
 import { reference, writeResourceTable } from './writers/resources';
+import { DEBUG_KEY, writeSignedApk } from './writers/signing';
 import { writeZip } from './writers/zip';
 
 const PACKAGE = 'org.example.trailnotes';
@@ -95,6 +96,8 @@ function iconColorAt(x: number, y: number): number {
   return Math.hypot(x - 0.72, y - 0.27) < 0.1 ? 0xffc53dff : 0xbfe3f5ff;
 }
 
+const writeApk = (spec: ApkSpec) => writeSignedApk(apkFiles(spec), { v2: DEBUG_KEY, v3: DEBUG_KEY });
+
 function baseApk(): Uint8Array {
   const table = writeResourceTable([
     { type: 'string', name: 'app_name', value: 'Trail Notes' },
@@ -116,6 +119,7 @@ function baseApk(): Uint8Array {
     ],
     elements: [
       element('uses-permission', { name: 'android.permission.READ_EXTERNAL_STORAGE', maxSdkVersion: 32 }),
+      element('uses-feature', { name: 'android.hardware.location.gps' }),
       element('permission', { name: `${PACKAGE}.READ_TRAILS`, protectionLevel: 2 }),
     ],
     application: {
@@ -127,7 +131,19 @@ function baseApk(): Uint8Array {
       element(
         'activity',
         { name: '.MainActivity', exported: true, launchMode: 1 },
-        intentFilter('android.intent.action.MAIN'),
+        intentFilter('android.intent.action.MAIN', 'android.intent.category.LAUNCHER'),
+        element(
+          'intent-filter',
+          {},
+          element('action', { name: 'android.intent.action.VIEW' }),
+          element('category', { name: 'android.intent.category.BROWSABLE' }),
+          element('data', { scheme: 'https', host: 'trails.example', pathPrefix: '/t/' }),
+        ),
+      ),
+      element(
+        'activity-alias',
+        { name: '.ShareTrail', targetActivity: '.MainActivity', exported: true },
+        intentFilter('android.intent.action.SEND'),
       ),
       element('activity', { name: '.PhotoActivity', screenOrientation: 1, configChanges: 0x480 }),
       element('service', { name: '.TrackingService', exported: false, foregroundServiceType: 8 }),
@@ -136,7 +152,12 @@ function baseApk(): Uint8Array {
         { name: '.BootReceiver', exported: true },
         intentFilter('android.intent.action.BOOT_COMPLETED'),
       ),
-      element('provider', { name: '.data.TrailProvider', exported: false, authorities: `${PACKAGE}.trails` }),
+      element('provider', {
+        name: '.data.TrailProvider',
+        exported: true,
+        permission: `${PACKAGE}.READ_TRAILS`,
+        authorities: `${PACKAGE}.trails`,
+      }),
     ],
     files: [
       { path: 'classes.dex', data: appDex() },
@@ -144,25 +165,28 @@ function baseApk(): Uint8Array {
       { path: 'assets/about.txt', data: 'A made-up package for trying the inspector. It holds no program.\n' },
       { path: 'assets/trails/ridge.json', data: '{ "name": "Ridge", "lengthKm": 12.4 }\n' },
       { path: 'res/mipmap-xxxhdpi/ic_launcher.png', data: writePng(192, iconColorAt), stored: true },
-      { path: 'resources.arsc', data: table.bytes, stored: true },
+      { path: 'resources.arsc', data: table.bytes, stored: true, align: 4 },
+      ...buildRecordFiles('8.7.3', '2.1.0', '5a3c9e1f7b2d4c6a8e0f1b3d5c7a9e2f4b6d8c01'),
     ],
   });
 }
 
-/** An XAPK, since only a bundle has something for every screen. One library fails the 16KB check on purpose. */
+/** An XAPK, since only a bundle has something for every screen. Its debug key and one failing library are on purpose. */
 export function writeSamplePackage(): Uint8Array {
   const libraries = (abi: string, is64bit: boolean) => ({
     path: `config.${abi.replace('-', '_')}.apk`,
     stored: true,
-    data: writeSplit(`config.${abi.replace('-', '_')}`, {
+    data: writeApk({
       packageName: PACKAGE,
-      manifest: { versionCode: 42, versionName: undefined },
+      manifest: { ':split': `config.${abi.replace('-', '_')}`, versionCode: 42, versionName: undefined },
+      sdk: {},
+      application: {},
       files: [
         {
           path: `lib/${abi}/libterrain.so`,
           data: writeElf({ is64bit, align: is64bit ? 16384 : 4096, sizeBytes: 48_000 }),
         },
-        { path: `lib/${abi}/libcompass.so`, data: writeElf({ is64bit, align: 4096, sizeBytes: 21_000 }) },
+        { path: `lib/${abi}/libcompass.so`, data: writeElf({ is64bit, align: 4096, sizeBytes: 21_000, ndk: 'r21e' }) },
       ],
     }),
   });

@@ -1,17 +1,19 @@
 import { writeSamplePackage } from './samplePackage';
-import { apkFiles } from './writers/apk';
+import { apkFiles, buildRecordFiles, intentFilter } from './writers/apk';
 import { element, writeBinaryXml } from './writers/binaryXml';
 import { writeDex, writeDexContainer } from './writers/dex';
 import { writeElf } from './writers/elf';
 import { writePng } from './writers/png';
 import { reference, writeResourceTable } from './writers/resources';
-import { writeZip, type ZipFile } from './writers/zip';
+import { RELEASE_KEY, writeSignedApk } from './writers/signing';
+import type { ZipFile } from './writers/zip';
 
 /** The entries of a small APK that uses every parser. */
 export function soundFiles(): ZipFile[] {
   const table = writeResourceTable(
     [
       { type: 'string', name: 'label', value: 'Größe' },
+      { type: 'xml', name: 'network', value: 'res/network.xml' },
       { type: 'mipmap', name: 'icon', value: 'ic_launcher.xml', density: 0xfffe },
       { type: 'drawable', name: 'front', value: 'ic_launcher.png' },
     ],
@@ -28,8 +30,14 @@ export function soundFiles(): ZipFile[] {
   };
   return apkFiles({
     permissions: ['CAMERA'],
-    application: { label: resource('string/label'), icon: resource('mipmap/icon') },
-    components: [element('activity', { name: '.Main', configChanges: 0xa0 })],
+    application: {
+      label: resource('string/label'),
+      icon: resource('mipmap/icon'),
+      networkSecurityConfig: resource('xml/network'),
+    },
+    components: [
+      element('activity', { name: '.Main', configChanges: 0xa0, exported: true }, intentFilter('a.B', 'a.C')),
+    ],
     xml: { utf8: true },
     files: [
       { path: 'resources.arsc', data: table.bytes, stored: true },
@@ -40,6 +48,13 @@ export function soundFiles(): ZipFile[] {
         ),
       },
       { path: 'ic_launcher.png', data: writePng(2) },
+      {
+        path: 'res/network.xml',
+        data: writeBinaryXml(
+          element('network-security-config', {}, element('domain-config', { ':cleartextTrafficPermitted': true })),
+        ),
+      },
+      ...buildRecordFiles('8.7.3', '2.1.0', 'c0ffee'),
       { path: 'classes.dex', data: writeDex(spec) },
       { path: 'classes2.dex', data: writeDexContainer([spec, spec]) },
       { path: 'lib/x86_64/liba.so', data: writeElf({ writable: [[0x9010, 0xa000]], relro: [0x9010, 0xa000] }) },
@@ -52,8 +67,8 @@ export function soundFiles(): ZipFile[] {
 export function soundPackages(): Record<string, Uint8Array> {
   const files = soundFiles();
   return {
-    'plain.apk': writeZip(files),
-    'zip64.apk': writeZip(files, { zip64: true, dataDescriptors: true }),
+    'plain.apk': writeSignedApk(files, { v1: RELEASE_KEY, v2: RELEASE_KEY, v3: RELEASE_KEY }),
+    'zip64.apk': writeSignedApk(files, { v1: RELEASE_KEY }, { zip64: true, dataDescriptors: true }),
     'sample.xapk': writeSamplePackage(),
   };
 }

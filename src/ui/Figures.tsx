@@ -7,7 +7,8 @@ export interface Figure {
   label: string;
   value: string;
   tone?: Tone;
-  note?: string | null;
+  /** Several get a line each. */
+  note?: string | null | (string | null)[];
   noteTone?: Tone;
   onPress?: () => void;
 }
@@ -24,8 +25,9 @@ export function Figures({ figures }: { figures: Figure[] }) {
   return (
     <View style={styles.figures}>
       {figures.map(({ label, value, tone = 'accent', note, noteTone, onPress }) => {
+        const notes = [note].flat().filter(Boolean);
         const Cell = onPress ? Touchable : View;
-        const press = onPress && { onPress, 'aria-label': [label, value, note].filter(Boolean).join(', ') };
+        const press = onPress && { onPress, 'aria-label': [label, value, ...notes].join(', ') };
         return (
           <Cell key={label} {...press} style={[styles.cell, size, onPress && styles.card]}>
             <AppText
@@ -38,11 +40,11 @@ export function Figures({ figures }: { figures: Figure[] }) {
             <AppText variant="title" style={[styles.centred, styles.label]}>
               {label}
             </AppText>
-            {!!note && (
-              <AppText variant="detail" tone={noteTone} style={styles.centred}>
-                {note}
+            {notes.map((line) => (
+              <AppText key={line} variant="detail" tone={noteTone} style={styles.centred}>
+                {line}
               </AppText>
-            )}
+            ))}
           </Cell>
         );
       })}
@@ -55,6 +57,6 @@ const useStyles = themedStyles(({ colors }) => ({
   cell: { flexGrow: 1, margin: 2, paddingHorizontal: 2, paddingVertical: 10 },
   card: { borderRadius: 2, backgroundColor: colors.elevation.level1 },
   centred: { textAlign: 'center' },
-  words: { fontSize: 18 },
+  words: { fontSize: 18, lineHeight: 22, paddingVertical: 4 },
   label: { color: colors.onSurfaceVariant },
 }));

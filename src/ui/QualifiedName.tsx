@@ -1,6 +1,9 @@
 import { AppText } from './AppText';
 import { themedStyles } from '../Theme';
 
+// In capitals, beside a pill, on a small phone.
+const FITS_A_LINE = 22;
+
 /** A whole dotted name in which the last part stands out. It goes inside other text. */
 export function QualifiedName({ name }: { name: string }) {
   const styles = useStyles();
@@ -10,7 +13,7 @@ export function QualifiedName({ name }: { name: string }) {
       <AppText variant="inherit" breakable style={styles.qualifier}>
         {name.slice(0, lastPart)}
       </AppText>
-      <AppText variant="inherit" breakable tone="accent" style={styles.name}>
+      <AppText variant="inherit" breakable={name.length - lastPart > FITS_A_LINE} tone="accent" style={styles.name}>
         {name.slice(lastPart)}
       </AppText>
     </>

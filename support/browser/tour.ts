@@ -9,12 +9,22 @@ export async function tourSample(app: AppDriver, visit: (screen: string) => Prom
   await stop('home-empty', 'No files opened yet');
   await app.tap('Try a sample');
   await stop('overview', 'org.example.trailnotes');
+  await app.tap(/^Installs on/);
+  await stop('installs-on', 'What it needs');
+  await app.back();
+  await app.tap(/^Signed by/);
+  await stop('signer', /^SHA-256/);
+  await app.back();
   await app.tap(/^Permissions,/);
   await stop('permissions', 'android.permission.CAMERA');
   await app.back();
-  await app.tap(/^Components,/);
+  await app.tap(/^Manifest,/);
   await stop('manifest', 'Activities');
+  await app.tap(/MainActivity launcher/);
+  await stop('component', 'Actions');
+  await app.back();
   await app.tap('XML');
+  await app.field('Find in XML').fill('version');
   await stop('manifest-xml', '<manifest');
   await app.back();
   await app.tap(/^16KB,/);
@@ -37,7 +47,7 @@ export async function tourSample(app: AppDriver, visit: (screen: string) => Prom
 
   await app.tap(/^Included files,/);
   await stop('bundle-contents', 'base');
-  await app.tap(/^org\.example\.trailnotes\.apk/, /^Files, 7/);
+  await app.tap(/^org\.example\.trailnotes\.apk/, /^Files, 10/);
   await app.page.getByRole('checkbox', { name: 'Select assets' }).click();
   await stop('files', /2 files selected/);
   await app.tap(/^Extract$/);

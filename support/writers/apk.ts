@@ -38,5 +38,26 @@ export const writeApk = (spec?: ApkSpec): Uint8Array => writeZip(apkFiles(spec))
 export const writeSplit = (split: string, spec: ApkSpec = {}): Uint8Array =>
   writeApk({ sdk: {}, application: {}, ...spec, manifest: { ':split': split, ...spec.manifest } });
 
-export const intentFilter = (action: string): Element =>
-  element('intent-filter', {}, element('action', { name: action }));
+export const intentFilter = (action: string, ...categories: string[]): Element =>
+  element(
+    'intent-filter',
+    {},
+    element('action', { name: action }),
+    ...categories.map((name) => element('category', { name })),
+  );
+
+/** What the Android Gradle plugin records of a build. */
+export const buildRecordFiles = (plugin: string, kotlin: string, commit: string): ZipFile[] => [
+  {
+    path: 'META-INF/com/android/build/gradle/app-metadata.properties',
+    data: `appMetadataVersion=1.1\nandroidGradlePluginVersion=${plugin}\n`,
+  },
+  {
+    path: 'kotlin-tooling-metadata.json',
+    data: JSON.stringify({ buildSystemVersion: '8.9', buildPluginVersion: kotlin }, null, 2),
+  },
+  {
+    path: 'META-INF/version-control-info.textproto',
+    data: `repositories {\n  system: GIT\n  revision: "${commit}"\n}\n`,
+  },
+];

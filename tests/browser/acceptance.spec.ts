@@ -60,9 +60,9 @@ test('check 5: an XAPK lists its base, two splits and OBB, and the base opens', 
   await app.tap('Included files, 4');
   for (const row of [
     /^two.apk.* base$/,
-    /^one.apk.*config.en split$/,
-    /^three.apk.*config.x86_64 split$/,
-    /^main.obb 4 B.* OBB$/,
+    /^one.apk.* split .*config.en$/,
+    /^three.apk.* split .*config.x86_64$/,
+    /^main.obb 4 B OBB/,
   ]) {
     await expect(app.button(row)).toBeVisible();
   }
@@ -74,7 +74,7 @@ test('check 5: an XAPK lists its base, two splits and OBB, and the base opens', 
 test('check 6: an arm64-v8a library aligned at 4096 is not aligned, and neither is the verdict', async ({ app }) => {
   await app.open(apkWith({ path: 'lib/arm64-v8a/libold.so', data: writeElf({ align: 4096 }) }));
   await app.tap('16KB, Not aligned');
-  await expect(app.text('Alignment 4 KB')).toBeVisible();
+  await expect(app.text('LOAD segments are aligned to 4 KB, not 16 KB.')).toBeVisible();
   await expect(app.text('Not aligned')).toHaveCount(2);
   await expect(app.text('16KB OK')).toHaveCount(0);
 });
@@ -123,7 +123,7 @@ test('check 10: every screen works in airplane mode', async ({ app, page, contex
   await tourSample(app, async (screen) => void visited.push(screen));
   await page.getByRole('tab', { name: 'Open' }).click();
   await app.open(apkWith());
-  expect([visited.length, requests.filter((url) => !url.endsWith('favicon.ico'))]).toEqual([17, []]);
+  expect([visited.length, requests.filter((url) => !url.endsWith('favicon.ico'))]).toEqual([20, []]);
 });
 
 test('check 11: of three entries, swiping one leaves two, and Clear history leaves the empty state', async ({

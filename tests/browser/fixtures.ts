@@ -58,7 +58,7 @@ export function linesOnScreen(page: Page): Promise<string[]> {
           text.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
           !text.closest('[aria-hidden="true"]'),
       )
-      .map((text) => ({ top: text.getBoundingClientRect().top, words: text.innerText }))
+      .map((text) => ({ top: text.getBoundingClientRect().top, words: text.innerText.replaceAll('\u200b', '') }))
       .sort((a, b) => a.top - b.top)
       .map(({ words }) => words),
   );

@@ -19,7 +19,7 @@ test('a manifest that cannot be decoded leaves the other screens working, and is
   await expect(app.text('broken.apk').first()).toBeVisible();
   for (const [card, sign] of [
     ['Permissions, Unknown', 'Manifest could not be decoded'],
-    ['Components, Unknown', 'Manifest could not be decoded'],
+    ['Manifest, Unknown', 'Manifest could not be decoded'],
     ['16KB, OK', 'liba.so'],
     ['DEX files, 0', 'No code'],
   ]) {
@@ -33,7 +33,7 @@ test('a lone split says that it is only part of an app', async ({ app }) => {
   await app.open(asFile(writeSplit('config.en')));
   await expect(app.text(/^Only part of an app: this is the split “config.en”/)).toBeVisible();
   await expect(app.button('Parse warnings')).toHaveCount(0);
-  await app.tap('16KB, –, Only part of an app');
+  await app.tap('16KB, Unknown, Only part of an app');
   await expect(app.text('No native libraries')).toBeVisible();
 });
 
@@ -56,7 +56,7 @@ test('permissions name the powers that are not requests, and can be searched', a
     element('service', { name: '.Watcher', permission: 'android.permission.BIND_ACCESSIBILITY_SERVICE' }),
   ];
   await app.open(asFile(writeApk({ components, permissions: ['SYSTEM_ALERT_WINDOW', 'ACCESS_FINE_LOCATION'] })));
-  await app.tap('Permissions, 2, 1 sensitive, 2 special');
+  await app.tap('Permissions, 2, 1 sensitive, 1 added by Android, 2 special');
   for (const text of ['Accessibility service', 'org.example.app.Watcher', 'special access'])
     await expect(app.text(text)).toBeVisible();
   await app.field('Search permissions').fill('fine loc');
@@ -83,7 +83,7 @@ test('the XML view is cut at 2 MB, says so, and draws only what is in view', asy
     element('activity', { name: `A${i}`, label: 'x'.repeat(600) }),
   );
   await app.open(asFile(writeApk({ components })));
-  await app.tap(/^Components,/, 'XML');
+  await app.tap(/^Manifest,/, 'XML');
   await expect(app.text(/truncated/)).toBeVisible();
   expect(await page.getByText('<activity').count()).toBeLessThan(60);
 });
@@ -91,7 +91,7 @@ test('the XML view is cut at 2 MB, says so, and draws only what is in view', asy
 test('the XML view scrolls to the end of a long manifest', async ({ app, page }) => {
   const components = Array.from({ length: 700 }, (_, i) => element('activity', { name: `A${i}` }));
   await app.open(asFile(writeApk({ components })));
-  await app.tap(/^Components,/, 'XML');
+  await app.tap(/^Manifest,/, 'XML');
   await page.mouse.move(200, 600);
   const scrollAndLook = () => page.mouse.wheel(0, 100_000).then(() => app.text('</manifest>').count());
   await expect.poll(scrollAndLook, { intervals: [100] }).toBe(1);

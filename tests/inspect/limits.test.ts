@@ -46,8 +46,8 @@ test('many references into a type with many configurations', async () => {
 test('a small bundle of APKs that each say a great deal', async () => {
   const components = Array.from({ length: 2000 }, () => element('activity', { name: `a.${'A'.repeat(4000)}` }));
   const data = writeApk({ components });
-  const report = await flatReportOf(writeZip(['a', 'b', 'c', 'd'].map((name) => ({ path: `${name}.apk`, data }))));
-  expect(report.items!.map(({ role, note }) => note ?? role)).toEqual(['base', ...Array(3).fill(expect.any(String))]);
+  const report = await flatReportOf(writeZip([...'abcdef'].map((name) => ({ path: `${name}.apk`, data }))));
+  expect(report.components).toHaveLength(2000);
   expect(report.warnings).toEqual(Array(2).fill(expect.stringContaining('characters of facts about the APKs')));
 });
 

@@ -62,3 +62,55 @@ test('a repeated request is one row with the widest reach, and a declaration is 
   ]);
   expect(report.declaredPermissions).toEqual([{ name: 'own.P', protectionLevel: 'signature' }]);
 });
+
+test.each<[string[], number, string[]]>([
+  [
+    [],
+    3,
+    [
+      'WRITE_EXTERNAL_STORAGE',
+      'READ_PHONE_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'ACCESS_MEDIA_LOCATION',
+      'READ_MEDIA_AUDIO',
+      'READ_MEDIA_VIDEO',
+      'READ_MEDIA_IMAGES',
+    ],
+  ],
+  [[], 4, []],
+  [['ACCESS_FINE_LOCATION'], 28, ['ACCESS_COARSE_LOCATION', 'ACCESS_BACKGROUND_LOCATION']],
+  [['ACCESS_FINE_LOCATION', 'ACCESS_COARSE_LOCATION'], 29, []],
+  [['READ_CONTACTS'], 15, ['READ_CALL_LOG']],
+  [['WRITE_CONTACTS'], 16, []],
+  [['BLUETOOTH_ADMIN', 'BLUETOOTH_SCAN'], 30, ['BLUETOOTH_CONNECT', 'BLUETOOTH_ADVERTISE']],
+  [['BODY_SENSORS'], 32, ['BODY_SENSORS_BACKGROUND']],
+  [['WRITE_EXTERNAL_STORAGE', 'BLUETOOTH'], 33, ['READ_EXTERNAL_STORAGE']],
+])('to %j at target %i Android adds %j', async (permissions, targetSdkVersion, added) => {
+  const report = await flatReportOf(writeApk({ permissions, sdk: { targetSdkVersion } }));
+  expect(report.impliedPermissions).toEqual(added.map((name) => `android.permission.${name}`));
+  expect(report.permissions).toHaveLength(permissions.length);
+});
+
+test('a request that has expired adds nothing, and does not stand in for an addition', async () => {
+  const until = (name: string, maxSdkVersion: number) =>
+    element('uses-permission', { name: `android.permission.${name}`, maxSdkVersion });
+  const elements = [
+    until('WRITE_EXTERNAL_STORAGE', 35),
+    until('ACCESS_FINE_LOCATION', 36),
+    until('ACCESS_COARSE_LOCATION', 28),
+  ];
+  expect((await flatReportOf(writeApk({ elements }))).impliedPermissions).toEqual([
+    'android.permission.ACCESS_COARSE_LOCATION',
+  ]);
+});
+
+test.each([
+  ['com.google.android.gms.permission.AD_ID', 'advertising id'],
+  ['android.permission.ACCESS_ADSERVICES_TOPICS', 'adverts'],
+  ['com.android.vending.BILLING', 'purchases'],
+  ['me.everything.badger.permission.BADGE_COUNT_READ', 'badge'],
+  ['android.permission.READ_PRIVILEGED_PHONE_STATE', 'Reserved for the system'],
+])('%s is described, and is neither sensitive nor in a group', (name, words) => {
+  expect(describePermission(name, [])).toContain(words);
+  expect(classifyPermission(name)).toMatchObject({ group: 'other', sensitive: false });
+});

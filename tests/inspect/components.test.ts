@@ -1,0 +1,126 @@
+import { linksOf, reachPill } from '../../src/ComponentWords';
+import { reportTotals } from '../../src/inspect/totals';
+import { flatReportOf, reportOf } from '../../support/engine';
+import { intentFilter, writeApk, writeSplit, type ApkSpec } from '../../support/writers/apk';
+import { element, writeBinaryXml, type Attributes, type Element } from '../../support/writers/binaryXml';
+import { reference } from '../../support/writers/resources';
+import { writeZip } from '../../support/writers/zip';
+
+const [SIGNATURE, NORMAL] = ['android.permission.BIND_JOB_SERVICE', 'android.permission.INTERNET'];
+const LAUNCHER = intentFilter('android.intent.action.MAIN', 'android.intent.category.LAUNCHER');
+const one = (tag: string, attributes: Attributes, ...children: Element[]) => ({
+  components: [element(tag, { name: 'A', ...attributes }, ...children)],
+});
+const exported = (tag: string, attributes: Attributes = {}) => one(tag, { exported: true, ...attributes });
+const guardedApp = { application: { permission: SIGNATURE } };
+const declaring = (protectionLevel?: number) => ({
+  elements: [element('permission', { name: 'own.P', protectionLevel })],
+});
+
+test.each<[string, ApkSpec, string]>([
+  ['a launcher', one('activity', {}, LAUNCHER), 'launcher'],
+  ['a launcher that is not exported', one('activity', { exported: false }, LAUNCHER), 'not exported'],
+  ['one with a filter', one('receiver', {}, intentFilter('a.B')), 'open to any app'],
+  ['one without', one('service', {}), 'not exported'],
+  ['a disabled one', exported('service', { enabled: false }), 'disabled'],
+  ['one of a disabled application', { ...exported('service'), application: { enabled: false } }, 'disabled'],
+  ['one with a guard', exported('service', { permission: SIGNATURE }), 'guarded'],
+  ['one under the application’s guard', { ...exported('activity'), ...guardedApp }, 'guarded'],
+  [
+    'one whose empty guard lifts that',
+    { ...exported('activity', { permission: '' }), ...guardedApp },
+    'open to any app',
+  ],
+  [
+    'an alias, which has only its own',
+    { ...exported('activity-alias', { targetActivity: 'B' }), ...guardedApp },
+    'open to any app',
+  ],
+  ['one with a normal guard', exported('service', { permission: NORMAL }), 'weak guard'],
+  [
+    'one with its own guard of no level',
+    { ...exported('service', { permission: 'own.P' }), ...declaring() },
+    'weak guard',
+  ],
+  ['one with its own signature guard', { ...exported('service', { permission: 'own.P' }), ...declaring(2) }, 'guarded'],
+  ['a provider guarded for reading alone', exported('provider', { readPermission: SIGNATURE }), 'open to any app'],
+  ['a provider guarded both ways', exported('provider', { readPermission: 'a.R', permission: SIGNATURE }), 'guarded'],
+  ['a provider at target 16', { ...one('provider', {}), sdk: { targetSdkVersion: 16 } }, 'open to any app'],
+  ['a provider at target 17', { ...one('provider', {}), sdk: { targetSdkVersion: 17 } }, 'not exported'],
+  ['a provider of a lone split', { ...one('provider', {}), sdk: {}, manifest: { ':split': 'maps' } }, 'Unknown'],
+  ['one whose flag leads nowhere', one('activity', { exported: reference(0x7f010000) }), 'Unknown'],
+  ['one whose guard leads nowhere', exported('activity', { permission: reference(0x7f010000) }), 'Unknown'],
+])('the reach of %s', async (_, spec, text) => {
+  expect(reachPill((await reportOf(writeApk(spec))).components.found[0]).text).toBe(text);
+});
+
+test('names are qualified, an alias has its class, and a queried provider is no component', async () => {
+  const { components } = await flatReportOf(
+    writeApk({
+      elements: [element('queries', {}, element('provider', { authorities: 'other' }))],
+      components: [
+        element('activity', { name: '.Main' }),
+        element('activity-alias', { name: 'Alias', targetActivity: '.Main', exported: false }),
+        element('service', { name: 'other.Sync' }),
+      ],
+    }),
+  );
+  expect(components.map((c) => [c.type, c.name, c.className, c.exported])).toEqual([
+    ['activity', 'org.example.app.Main', 'org.example.app.Main', null],
+    ['activity', 'org.example.app.Alias', 'org.example.app.Main', false],
+    ['service', 'other.Sync', 'other.Sync', null],
+  ]);
+});
+
+test('elements count in Android’s order', async () => {
+  const manifest = element(
+    'manifest',
+    { ':package': 'a.b' },
+    element('application', {}, element('provider', { name: 'Early' })),
+    element('uses-sdk', { targetSdkVersion: 35 }),
+    element('application', {}, element('uses-permission', { name: 'android.permission.READ_SMS' })),
+  );
+  const report = await flatReportOf(writeZip([{ path: 'AndroidManifest.xml', data: writeBinaryXml(manifest) }]));
+  expect(report).toMatchObject({ targetSdk: 35, components: [{ reach: 'open' }], permissions: [{ group: 'phone' }] });
+});
+
+test('a split’s components take the base’s guard and target, and name their split', async () => {
+  const components = [element('provider', { name: 'P' }), element('service', { name: 'S', exported: true })];
+  const apks = { 'base.apk': writeApk(guardedApp), 'maps.apk': writeSplit('maps', { components }) };
+  const report = await flatReportOf(writeZip(Object.entries(apks).map(([path, data]) => ({ path, data }))));
+  expect(report.components.map(({ reach, splitName }) => [reach, splitName])).toEqual([
+    ['private', 'maps'],
+    ['guarded', 'maps'],
+  ]);
+});
+
+test('counts the exported and the unguarded', async () => {
+  const specs = [
+    one('activity', {}, LAUNCHER),
+    exported('receiver'),
+    exported('service', { permission: SIGNATURE }),
+    one('provider', {}),
+  ];
+  const totals = reportTotals(await reportOf(writeApk({ components: specs.flatMap((spec) => spec.components) })));
+  expect([totals.components, totals.exported, totals.unguarded]).toEqual([{ value: 4 }, { value: 3 }, { value: 2 }]);
+});
+
+test('links are every scheme with every host and path, up to a bound', async () => {
+  const linksFor = async (...data: Attributes[]) => {
+    const filter = element(
+      'intent-filter',
+      {},
+      element('action', { name: 'a.VIEW' }),
+      ...data.map((each) => element('data', each)),
+    );
+    return linksOf((await reportOf(writeApk(one('activity', {}, filter)))).components.found[0].filters[0]);
+  };
+  expect(
+    await linksFor({ scheme: 'https', host: 'a.org', port: '81' }, { scheme: 'app' }, { pathPrefix: '/t/' }),
+  ).toEqual(['https://a.org:81/t/*', 'app://a.org:81/t/*']);
+  expect(await linksFor({ scheme: 'geo', path: '/unused' })).toEqual(['geo:']);
+  const many = await linksFor(
+    ...Array.from({ length: 300 }, (_, i) => ({ scheme: `s${i}`, host: `h${i}`, path: `/${i}` })),
+  );
+  expect([many.length, many[100]]).toEqual([101, 'and 26999900 more in the XML']);
+});

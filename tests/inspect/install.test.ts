@@ -1,0 +1,165 @@
+import { fitOf } from '../../src/inspect/install/installation';
+import { describeInstallation } from '../../src/InstallWords';
+import { reportOf } from '../../support/engine';
+import { apkFiles, intentFilter, writeApk, type ApkSpec } from '../../support/writers/apk';
+import { element } from '../../support/writers/binaryXml';
+import { writeElf } from '../../support/writers/elf';
+import { reference, writeResourceTable } from '../../support/writers/resources';
+import { DEBUG_KEY, RELEASE_KEY, writeSignedApk } from '../../support/writers/signing';
+import { writeZip, type ZipFile } from '../../support/writers/zip';
+
+const ALL_SCHEMES = { v1: RELEASE_KEY, v2: RELEASE_KEY };
+const signed = (spec: ApkSpec, signers: object = ALL_SCHEMES) => writeSignedApk(apkFiles(spec), signers);
+const split = (name: string, spec: ApkSpec = {}, signers?: object) =>
+  signed({ sdk: {}, application: {}, ...spec, manifest: { ':split': name, ...spec.manifest } }, signers);
+const bundle = (...apks: Uint8Array[]) => writeZip(apks.map((data, i) => ({ path: `${i}.apk`, data, stored: true })));
+const targeting = (targetSdkVersion: number, spec: ApkSpec = {}) => ({
+  ...spec,
+  sdk: { minSdkVersion: 8, targetSdkVersion },
+});
+const lib = (abi: string, zip: Partial<ZipFile> = {}) => ({
+  path: `lib/${abi}/liba.so`,
+  data: writeElf({ is64bit: abi.includes('64') }),
+  ...zip,
+});
+const table = (zip: Partial<ZipFile>) => ({
+  files: [{ path: 'resources.arsc', data: writeResourceTable([]).bytes, ...zip }],
+});
+const inPlace = (zip: Partial<ZipFile>) => ({ application: { extractNativeLibs: false }, files: [lib('x86_64', zip)] });
+const undecided = (tag: string, filter = intentFilter('a.B')) => ({
+  components: [element(tag, { name: 'A' }, filter)],
+});
+const needing = { manifest: { requiredSplitTypes: 'base__abi' } };
+const abiSplit = (spec: ApkSpec = {}) =>
+  split('config.x86_64', { ...spec, manifest: { splitTypes: 'base__abi', ...spec.manifest } });
+const twice = { path: 'a', data: '' };
+
+test.each<[string, Uint8Array, string[], string]>([
+  ['a sound APK', signed({}), [], 'Android 7.0 and later'],
+  ['no signature', writeApk(), ['unsigned'], 'No phone'],
+  ['v1 alone at target 29', signed(targeting(29), { v1: RELEASE_KEY }), [], 'Android 2.2 and later'],
+  [
+    'v1 alone at target 30',
+    signed(targeting(30), { v1: RELEASE_KEY }),
+    ['needsV2'],
+    'Android 2.2 to 10. Newer phones refuse it',
+  ],
+  ['v2 alone', signed(targeting(30), { v2: RELEASE_KEY }), [], 'Android 7.0 and later'],
+  ['target 22', signed(targeting(22)), ['lowTarget'], 'Android 2.2 to 13. Newer phones refuse it'],
+  ['target 23', signed(targeting(23)), ['lowTarget'], 'Android 2.2 to 14. Newer phones refuse it'],
+  ['target 24', signed(targeting(24)), [], 'Android 2.2 and later'],
+  ['no SDK levels', signed({ sdk: {} }), ['lowTarget'], 'Android 1.0 to 13. Newer phones refuse it'],
+  ['a preview', signed({ sdk: { minSdkVersion: 'Baklava' } }), [], 'Only the Baklava preview'],
+  ['testOnly', signed({ application: { testOnly: true } }), ['testOnly'], 'No phone'],
+  [
+    'a receiver with no exported',
+    signed(undecided('receiver')),
+    ['exportedMissing'],
+    'Android 7.0 to 11. Newer phones refuse it',
+  ],
+  ['the same at target 30', signed(targeting(30, undecided('receiver'))), [], 'Android 2.2 and later'],
+  ['a provider with no exported', signed(undecided('provider')), [], 'Android 7.0 and later'],
+  [
+    'an activity whose filter has no action',
+    signed(undecided('activity', element('intent-filter'))),
+    [],
+    'Android 7.0 and later',
+  ],
+  ['a compressed table', signed(table({})), ['tableNotStored'], 'Android 7.0 to 10. Newer phones refuse it'],
+  [
+    'a table off its boundary',
+    signed(table({ stored: true, align: 4099 })),
+    ['tableNotStored'],
+    'Android 7.0 to 10. Newer phones refuse it',
+  ],
+  ['a stored table', signed(table({ stored: true, align: 4 })), [], 'Android 7.0 and later'],
+  ['a compressed table at target 29', signed(targeting(29, table({}))), [], 'Android 2.2 and later'],
+  ['a compressed library that is not unpacked', signed(inPlace({})), ['librariesNotStored'], 'No phone'],
+  ['one off a 4 KB boundary', signed(inPlace({ stored: true, align: 2052 })), ['librariesNotStored'], 'No phone'],
+  ['one on a 4 KB boundary', signed(inPlace({ stored: true, align: 4096 })), [], 'Android 7.0 and later'],
+  ['32-bit libraries alone', signed({ files: [lib('x86')] }), ['no64Bit'], 'Android 7.0 and later'],
+  ['two entries of one name', signed({ files: [twice, twice] }), ['duplicateEntries'], 'No phone'],
+  [
+    'a base without splits',
+    signed({ manifest: { isSplitRequired: true } }),
+    ['missingSplits'],
+    'Android 7.0 to 9. Newer phones refuse it',
+  ],
+  [
+    'a missing type of split',
+    bundle(signed(needing), split('config.en')),
+    ['missingSplits'],
+    'Android 7.0 to 12L. Newer phones refuse it',
+  ],
+  ['every type of split', bundle(signed(needing), abiSplit()), [], 'Android 7.0 and later'],
+  [
+    'a split of another version',
+    bundle(signed({}), abiSplit({ manifest: { versionCode: 22 } })),
+    ['mismatchedSplits'],
+    'No phone',
+  ],
+  [
+    'a split of another signer',
+    bundle(signed({}), split('a', {}, { v2: DEBUG_KEY })),
+    ['mismatchedSplits'],
+    'No phone',
+  ],
+  [
+    'a split’s library, under the base’s flag',
+    bundle(signed({ application: { extractNativeLibs: false } }), abiSplit({ files: [lib('x86_64')] })),
+    ['librariesNotStored'],
+    'No phone',
+  ],
+  ['a lone split', split('config.en'), [], 'Only with its base APK'],
+  ['a broken manifest', writeSignedApk([{ path: 'AndroidManifest.xml', data: 'junk' }]), [], 'Unknown'],
+])('%s', async (_, bytes, codes, answer) => {
+  const { installation } = await reportOf(bytes);
+  expect([
+    installation.problems.found.map(({ code }) => code),
+    describeInstallation(installation, null).answer,
+  ]).toEqual([codes, answer]);
+});
+
+test('a problem is no parse warning', async () => {
+  expect((await reportOf(writeApk(targeting(9, { application: { testOnly: true } })))).warnings).toEqual([]);
+});
+
+test('a test that could not be made is said, and no phone is told that it fits', async () => {
+  const { installation } = await reportOf(signed({ application: { testOnly: reference(0x7f010000) } }));
+  expect(describeInstallation(installation, { apiLevel: 34, abis: [] })).toEqual({
+    answer: 'Android 7.0 and later',
+    notes: ['As far as it could be read.'],
+    tone: 'caution',
+  });
+});
+
+test('says whether a phone fits, by version and ABI', async () => {
+  const { installation } = await reportOf(
+    signed({ sdk: { minSdkVersion: 21, targetSdkVersion: 23 }, files: [lib('armeabi-v7a')] }),
+  );
+  const both = ['arm64-v8a', 'armeabi-v7a'];
+  const phones = [
+    { apiLevel: 19, abis: both },
+    { apiLevel: 34, abis: both },
+    { apiLevel: 35, abis: both },
+    { apiLevel: 34, abis: ['arm64-v8a'] },
+  ];
+  expect(phones.map((phone) => fitOf(installation, phone))).toEqual(['tooOld', 'fits', 'refused', 'otherAbi']);
+});
+
+test('lists what the package requires, and not what it only uses', async () => {
+  const elements = [
+    element('uses-feature', { name: 'android.hardware.type.watch' }),
+    element('uses-feature', { name: 'android.hardware.camera', required: false }),
+    element('uses-feature', { glEsVersion: 0x30001 }),
+  ];
+  const { installation } = await reportOf(
+    signed({ elements, components: [element('uses-library', { name: 'a.wear' })] }),
+  );
+  expect(installation.requirements.found.map(({ name }) => name)).toEqual([
+    'android.hardware.type.watch',
+    '3.1',
+    'a.wear',
+  ]);
+  expect(describeInstallation(installation, null).notes).toEqual(['Made for a watch.']);
+});
