@@ -103,14 +103,14 @@ test('the XML is searched with next and previous, keeps its place, and wraps bet
   ] as const) {
     if (step) await app.tap(step);
     await expect(app.text(`${count} of 3`)).toBeVisible();
-    await expect(app.text(`Activity${number}">`)).toBeInViewport();
+    await expect(app.text(`Activity${number}"`)).toBeInViewport();
   }
   const wrapped = (await linesOnScreen(page)).find((line) => line.includes('Activity370'));
   expect(wrapped).toBe('android:name="org.example.someplace.\nsomewhere.NeedleActivity370">');
 
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, 400);
-  await expect(app.text('Activity370">')).not.toBeInViewport();
+  await expect(app.text(`Activity370"`)).not.toBeInViewport();
   await expect(page.getByText('HayActivity374')).toBeInViewport();
   await app.tap('Summary', 'XML');
   await expect(page.getByText('HayActivity374')).toBeInViewport();
