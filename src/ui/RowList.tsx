@@ -48,11 +48,12 @@ export function RowList<T>({ rows, renderRow, header, empty, oneColumn, startOve
   const list = useRef<FlashListRef<T | Section>>(null);
   const hasRow = (row: number) => LazyList.of(rows).first(row + 1).length > row;
   const wanted = { startOverOn, place, row: scrollToRow ?? null };
-  const { from, limit, start, arrive, growUp, growDown, notePosition } = useListPlace(list, wanted, hasRow);
+  const listPlace = useListPlace(list, wanted, hasRow);
+  const { from, limit, start, growUp, growDown, notePosition } = listPlace;
   const [isOpen, setOpen] = useState(false);
   const drawn = isOpen ? limit : from + FIRST_FRAME;
   const data = useMemo(() => LazyList.of(rows).first(drawn).slice(from), [rows, from, drawn]);
-  useScrollTo(list, start, isOpen && data.length > 0, arrive);
+  useScrollTo(list, listPlace, isOpen && data.length > 0);
 
   if (data.length === 0) {
     return (

@@ -7,7 +7,9 @@ const LARGEST_PAGE = 1000;
 // Even, so that rows keep their columns.
 const ROWS_ABOVE = 8;
 const ROOM_ABOVE = 96;
-const FRAMES_TO_SETTLE = 6;
+// One a frame. A row moves while those above it are measured, and a scroll can come before the room for it does.
+// Arriving adds the rows above, which at the list's very end can leave it a little short again.
+const STEPS = ['aim', 'aim', 'aim', 'aim', 'aim', 'aim', 'arrive', 'wait', 'wait', 'wait', 'aim'] as const;
 
 type List<T> = RefObject<FlashListRef<T> | null>;
 
@@ -82,20 +84,24 @@ export function useListPlace<T>(list: List<T>, asked: Wanted, hasRow: (row: numb
   };
 }
 
+type ListPlace = ReturnType<typeof useListPlace>;
+
 /** Goes to each new start, once its row is there. */
-export function useScrollTo<T>(list: List<T>, start: Visit['start'], isDrawn: boolean, onArrived: () => void): void {
-  const arrive = useEffectEvent(onArrived);
+export function useScrollTo<T>(list: List<T>, { start, from, arrive }: ListPlace, isDrawn: boolean): void {
+  const step = useEffectEvent((name: (typeof STEPS)[number], { row, past }: Position) => {
+    if (name === 'arrive') arrive();
+    if (name === 'aim')
+      list.current?.scrollToOffset({ offset: Math.max(0, topOf(list, row - from) + past), animated: false });
+  });
   useLayoutEffect(() => {
-    const { position, from } = start;
+    const { position } = start;
     if (!isDrawn) return;
     if (!position) return list.current?.scrollToOffset({ offset: 0, animated: false });
-    // The row moves while those above it are measured, and Android scrolls before it makes room for new rows.
     let frame = 0;
-    (function aim(tries: number) {
-      const offset = topOf(list, position.row - from) + position.past;
-      list.current?.scrollToOffset({ offset: Math.max(0, offset), animated: false });
-      frame = requestAnimationFrame(() => (tries > 1 ? aim(tries - 1) : arrive()));
-    })(FRAMES_TO_SETTLE);
+    (function run(i: number) {
+      step(STEPS[i], position);
+      if (i + 1 < STEPS.length) frame = requestAnimationFrame(() => run(i + 1));
+    })(0);
     return () => cancelAnimationFrame(frame);
   }, [list, start, isDrawn]);
 }
