@@ -61,8 +61,8 @@ test('every screen of the sample is drawn, and leaving it empties the cache', as
   await tap('Try a sample');
   const visits: [(string | RegExp)[], string | RegExp][] = [
     [[/^Permissions,/], 'Take photos and record video.'],
-    [[/^Components,/, 'XML'], /android:versionCode/],
-    [[/^Components,/, /MainActivity/], 'public final class'],
+    [[/^Manifest,/, 'XML'], /android:versionCode/],
+    [[/^Manifest,/, /MainActivity/, /Open its class/], 'public final class'],
     [[/^16KB,/], /max-page-size/],
     [[/^DEX files,/, /^classes2.dex/], 'Holds'],
     [[/^DEX files,/, /Which libraries/, 'Search classes'], 'Find a class'],
@@ -283,7 +283,7 @@ test('a cancelled folder pick leaves the sheet as it was', async () => {
 
 test('a clipboard that cannot take the XML says so', async () => {
   await open();
-  await tap(/^Components,/, 'XML', 'Copy XML');
+  await tap(/^Manifest,/, 'XML', 'Copy XML');
   expect(device.clipboard).toContain('android.permission.CAMERA');
   device.clipboardCapacity = 10;
   await tap('Copy XML');
