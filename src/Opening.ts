@@ -6,6 +6,7 @@ import { device } from './device';
 import { Cancelled } from './formats/errors';
 import { Job } from './formats/job';
 import type { ZipEntry } from './formats/zip/zipDirectory';
+import { shownDetails } from './inspect/bundle/xapkManifest';
 import type { OpenPackage } from './inspect/open/openPackage';
 import { asRefusal, type PickedFile } from './inspect/open/packageShelf';
 import type { Refusal } from './inspect/refusal';
@@ -81,9 +82,11 @@ function remember({ uri, name }: PickedFile, opened: OpenPackage): void {
   const saved = useSaved.getState();
   const earlier = saved.recents.find((file) => file.uri === uri);
   // Until a slow bundle says what it is, its row keeps what it said the last time.
-  const identity = ({ packageName, versionName, complete } = opened.report.getState()) => {
-    const known = packageName || complete || !earlier ? { packageName, versionName } : earlier;
-    return { packageName: known.packageName || null, versionName: known.versionName };
+  const identity = (report = opened.report.getState()) => {
+    const { packageName, versionName } = shownDetails(report);
+    if (earlier && packageName.unread?.waiting)
+      return { packageName: earlier.packageName, versionName: earlier.versionName };
+    return { packageName: packageName.value ?? null, versionName: versionName.value ?? null };
   };
   const { kind, sizeBytes } = opened.report.getState();
   const id = device.newId();

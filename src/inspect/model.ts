@@ -149,9 +149,6 @@ export interface PackageReport {
   /** What the APK itself declares, which is what Android goes by. */
   details: AppDetails;
   claims: Claims;
-  /** What history keeps. The name is empty while it is unknown. */
-  packageName: string;
-  versionName: string | null;
   conflicts: Conflict[];
   icon: PackageIcon | null;
   splitNeeds: Part<SplitNeeds>;

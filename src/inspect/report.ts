@@ -98,8 +98,6 @@ export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: 
     ...wrapping,
     apkBytes: sumOf(counted, (apk) => apk.entry?.sizeBytes ?? wrapping.sizeBytes),
     details,
-    packageName: wrapping.claims.packageName ?? details.packageName.value ?? '',
-    versionName: wrapping.claims.versionName ?? details.versionName.value ?? null,
     conflicts,
     splitNeeds: mapPart(lead.manifest, (facts) => facts.splitNeeds),
     partial: partialState(roles),

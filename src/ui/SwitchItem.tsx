@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { List, Switch, type ListItemProps } from 'react-native-paper';
+import { useTap } from './Taps';
 
 interface Props extends Pick<ListItemProps, 'description' | 'left' | 'style'> {
   title: string;
@@ -19,7 +20,7 @@ export function SwitchItem({ dense, value, onChange, style, ...item }: Props) {
       tabIndex={-1}
       titleNumberOfLines={0}
       descriptionNumberOfLines={0}
-      onPress={() => onChange(!value)}
+      onPress={useTap(() => onChange(!value))}
       right={() => <Switch aria-label={item.title} value={value} onValueChange={onChange} style={styles.switch} />}
     />
   );

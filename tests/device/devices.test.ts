@@ -137,7 +137,7 @@ describe('on Android', () => {
     async (isPipe) => {
       offerOnAndroid(writeApk(), isPipe);
       const opened = await openPicked();
-      expect([opened.report.getState().packageName, disk.openHandles]).toEqual(['org.example.app', 1]);
+      expect([opened.report.getState().details.packageName.value, disk.openHandles]).toEqual(['org.example.app', 1]);
       opened.release();
       expect([disk.openHandles, android.cache.list(), disk.nodes.has(URI)]).toEqual([0, [], true]);
     },
