@@ -1,64 +1,77 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { AppText } from './ui/AppText';
+import { SHOWN_SIZE } from './inspect/icon/drawables';
 import type { PackageIcon } from './inspect/icon/icon';
+import type { Bitmap, Picture } from './inspect/icon/picture';
+import { replaceHidden } from './inspect/text';
+import { OverviewIconShape } from './OverviewIconShape';
 import { themedStyles } from './Theme';
 
-const SIZE = 64;
-// A launcher shows the middle two thirds of an adaptive icon's layers.
-const LAYER_SIZE = SIZE * 1.5;
+// Spaces, joiners, fillers, and the accents and selectors that only change the character before them.
+const BLANK =
+  /\s|[\u0300-\u036f]|[\ufe00-\ufe0f]|\u200c|\u200d|[\u115f\u1160\u2800\u3164\uffa0]|\udb40[\udc00-\uddef]/g;
 
-/** The package's bitmap, or a tile with its first letter where there is none or it cannot be decoded. */
+function initialOf(name: string): string {
+  const [initial = '?'] = replaceHidden(name, () => '').replace(BLANK, '');
+  return initial.toUpperCase();
+}
+
+/** The package's icon, or a tile with its first letter where there is none or it cannot be decoded. */
 export function OverviewIcon({ icon, name }: { icon: PackageIcon | null; name: string }) {
   const styles = useStyles();
-  const [undecodable, setUndecodable] = useState<PackageIcon | null>(null);
-  if (!icon || icon === undecodable) {
-    const [letter = '?'] = name.trim();
+  const [undecodable, setUndecodable] = useState<Picture[]>([]);
+  const picture = icon?.pictures.find((each) => !undecodable.includes(each));
+  if (!picture) {
     return (
-      <View aria-hidden style={[styles.frame, styles.tile]}>
+      <View aria-hidden testID="package-tile" style={[styles.frame, styles.tile]}>
         <AppText allowFontScaling={false} style={styles.letter}>
-          {letter.toUpperCase()}
+          {initialOf(name)}
         </AppText>
       </View>
     );
   }
-  const layer = (uri: string) => (
+  const giveUp = () => setUndecodable((others) => [...others, picture]);
+  return (
+    // With a new key, a late error of the picture before cannot count against this one.
+    <View key={undecodable.length} aria-hidden testID="package-icon" style={styles.frame}>
+      {picture.layers.map((layer, i) =>
+        layer.kind === 'bitmap' ? (
+          <BitmapLayer key={i} bitmap={layer} scale={SHOWN_SIZE / picture.size} onError={giveUp} />
+        ) : (
+          <OverviewIconShape key={i} shape={layer} size={picture.size} />
+        ),
+      )}
+    </View>
+  );
+}
+
+/** react-native-svg's own image reports no failure, and decodes at full size. */
+function BitmapLayer({ bitmap, scale, onError }: { bitmap: Bitmap; scale: number; onError: () => void }) {
+  const { uri, box, alpha, tint } = bitmap;
+  const place = { left: box.x * scale, top: box.y * scale, width: box.width * scale, height: box.height * scale };
+  return (
     <Image
       source={{ uri }}
-      // Decodes at the size shown, so that a huge bitmap cannot exhaust memory.
       resizeMethod="resize"
-      resizeMode="contain"
-      onError={() => setUndecodable(icon)}
-      style={icon.adaptive ? styles.layer : styles.whole}
+      resizeMode="stretch"
+      fadeDuration={0}
+      tintColor={tint ?? undefined}
+      onError={onError}
+      style={{ position: 'absolute', opacity: alpha, ...place }}
     />
-  );
-  return (
-    <View
-      aria-hidden
-      testID="package-icon"
-      style={[
-        styles.frame,
-        icon.adaptive && styles.tile,
-        !!icon.backgroundColor && { backgroundColor: icon.backgroundColor },
-      ]}
-    >
-      {icon.backgroundUri && layer(icon.backgroundUri)}
-      {layer(icon.uri)}
-    </View>
   );
 }
 
 const useStyles = themedStyles(({ tones, onTone }) => ({
   frame: {
-    width: SIZE,
-    height: SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+    width: SHOWN_SIZE,
+    height: SHOWN_SIZE,
     borderRadius: 12,
     overflow: 'hidden',
+    // To test a touch, react-native-svg would work out the area of every path.
+    pointerEvents: 'none',
   },
-  tile: { backgroundColor: tones.accent },
+  tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: tones.accent },
   letter: { fontSize: 32, lineHeight: 40, fontWeight: 'bold', color: onTone },
-  whole: { width: SIZE, height: SIZE },
-  layer: { position: 'absolute', width: LAYER_SIZE, height: LAYER_SIZE },
 }));

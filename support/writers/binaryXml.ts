@@ -1,4 +1,5 @@
 import { attributeId, type AndroidAttribute } from '../../src/formats/resources/androidAttributes';
+import { DRAWABLE_ATTRIBUTES, type DrawableAttribute } from '../../src/formats/resources/drawableAttributes';
 import { ByteWriter } from './byteWriter';
 import { chunk, PoolWriter, type PoolEncoding, type Value } from './resources';
 
@@ -6,7 +7,7 @@ const ANDROID = 'http://schemas.android.com/apk/res/android';
 const NONE = 0xffffffff;
 
 /** An attribute is in the android namespace, unless its name begins with ":". */
-export type Attributes = { [name in AndroidAttribute | `:${string}`]?: Value };
+export type Attributes = { [name in AndroidAttribute | DrawableAttribute | `:${string}`]?: Value };
 
 export interface Element {
   name: string;
@@ -30,6 +31,8 @@ export interface XmlOptions {
 const attributesOf = ({ attributes }: Element) =>
   Object.entries(attributes).filter((entry): entry is [string, Value] => entry[1] !== undefined);
 
+const idOf = (name: string) => DRAWABLE_ATTRIBUTES[name as DrawableAttribute] ?? attributeId(name as AndroidAttribute);
+
 export function writeBinaryXml(root: Element, { utf8 = false, blankNames, attributeBytes = 20 }: XmlOptions = {}) {
   const pool = new PoolWriter();
   const ids: number[] = [];
@@ -37,7 +40,7 @@ export function writeBinaryXml(root: Element, { utf8 = false, blankNames, attrib
   // Names with an id come first in the pool, in the order of the resource map.
   (function noteIds(current: Element) {
     for (const [name] of attributesOf(current)) {
-      if (!name.startsWith(':')) ids[nameIndex(name)] = attributeId(name as AndroidAttribute);
+      if (!name.startsWith(':')) ids[nameIndex(name)] = idOf(name);
     }
     current.children.forEach(noteIds);
   })(root);

@@ -1,38 +1,26 @@
-import { fromByteArray } from 'base64-js';
+import { Cancelled } from '../../formats/errors';
 import { androidAttribute } from '../../formats/resources/androidAttributes';
-import { childrenNamed, parseBinaryXml, type XmlElement } from '../../formats/resources/binaryXml';
-import { fromCodeUnits, hex32 } from '../../formats/bytes';
-import type { ResourceTable } from '../../formats/resources/resourceTable';
-import { isColor, isReference, type ResourceValue } from '../../formats/resources/resourceValue';
+import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
+import { isReference, ValueType, type ResourceValue } from '../../formats/resources/resourceValue';
 import type { ZipArchive } from '../../formats/zip/zipArchive';
+import { PLAIN_DENSITY, readPicture } from './drawables';
+import {
+  IconReader,
+  isPresent,
+  isXmlFile,
+  MEDIUM_DENSITY,
+  NotDrawn,
+  type Piece,
+  type ResourceHolder,
+} from './iconReader';
+import type { Picture } from './picture';
 
 export interface PackageIcon {
+  /** The file that the first picture is drawn from. */
   path: string;
-  uri: string;
-  /** An adaptive icon's foreground, which has a wide margin and needs its background. */
-  adaptive: boolean;
-  backgroundUri: string | null;
-  backgroundColor: string | null;
+  /** The first shows. A second takes its place if a bitmap in it cannot be decoded. */
+  pictures: Picture[];
 }
-
-/** An APK that may hold a piece of the icon. */
-export interface ResourceHolder {
-  archive: ZipArchive;
-  resources: ResourceTable;
-}
-
-const IMAGE_SIGNATURES: [string, RegExp][] = [
-  ['image/png', /^\x89PNG/],
-  ['image/webp', /^RIFF[^]{4}WEBP/],
-  ['image/jpeg', /^\xff\xd8\xff/],
-  ['image/gif', /^GIF8/],
-];
-const BINARY_XML = 3;
-const ANY_DENSITY = 0xfffe;
-const NO_DENSITY = 0xffff;
-const MEDIUM_DENSITY = 160;
-// Real icons take a handful. The cap also ends a cycle of drawables.
-const MAX_LOOKUPS = 48;
 
 const DENSEST_FIRST = ['xxxhdpi', 'xxhdpi', 'xhdpi', 'hdpi', 'tvdpi', 'mdpi', 'ldpi'].map((name) => `config.${name}`);
 
@@ -40,71 +28,59 @@ const DENSEST_FIRST = ['xxxhdpi', 'xxhdpi', 'xhdpi', 'hdpi', 'tvdpi', 'mdpi', 'l
 export const densestSplitName = (names: (string | null)[]): string | undefined =>
   DENSEST_FIRST.find((name) => names.includes(name));
 
-function densityRank(density: number): number {
-  if (density === ANY_DENSITY) return 0;
-  return density === 0 || density === NO_DENSITY ? MEDIUM_DENSITY : density;
-}
-
-/** Shrunk builds rename their files, so the bytes decide and not the extension. */
-function asBitmap(path: string, bytes: Uint8Array): PackageIcon | null {
-  const head = fromCodeUnits(bytes.subarray(0, 12));
-  const type = IMAGE_SIGNATURES.find(([, signature]) => signature.test(head))?.[0];
-  if (!type) return null;
-  const uri = `data:${type};base64,${fromByteArray(bytes)}`;
-  return { path, uri, adaptive: false, backgroundUri: null, backgroundColor: null };
-}
-
+/** A bitmap that a bundle names as its icon. */
 export async function readIconFile(archive: ZipArchive, path: string): Promise<PackageIcon | null> {
-  const entry = archive.directory.find(path);
-  return entry ? asBitmap(path, await archive.readWhole(entry, 'iconBytes')) : null;
+  const file = { archive, value: { type: ValueType.string, data: 0, text: path } };
+  try {
+    return { path, pictures: [await readPicture(new IconReader(archive, [], PLAIN_DENSITY), file)] };
+  } catch (error) {
+    if (error instanceof NotDrawn) return null;
+    throw error;
+  }
 }
 
-/** The densest bitmap of the application's icon, also behind an adaptive icon. Null for a vector. */
-export function findIcon(manifest: XmlElement, holders: ResourceHolder[]): Promise<PackageIcon | null> {
+/**
+ * The icon that a current phone shows, or else the bitmap beside it, or else the round icon. Damage is thrown where it
+ * leaves no icon, and goes to `onDamage` where another takes its place.
+ */
+export async function findIcon(
+  manifest: XmlElement,
+  holders: ResourceHolder[],
+  onDamage?: (error: unknown) => void,
+): Promise<PackageIcon | null> {
   const [application] = childrenNamed(manifest, 'application');
-  let lookups = 0;
+  const tried: string[] = [];
+  const failures: unknown[] = [];
+  const isNewFile = (piece: Piece) =>
+    piece.value.text !== null && !tried.includes(piece.value.text) && isPresent(piece);
+  const isNewBitmap = (piece: Piece) => !isXmlFile(piece) && isNewFile(piece);
 
-  async function fromValue(value: ResourceValue | undefined): Promise<PackageIcon | null> {
-    if (!value || !isReference(value) || ++lookups > MAX_LOOKUPS) return null;
-    const variants = holders
-      .flatMap(({ archive, resources }) => resources.variants(value.data).map((variant) => ({ archive, ...variant })))
-      .sort((a, b) => densityRank(b.density) - densityRank(a.density));
-    for (const { archive, value: variant } of variants) {
-      const icon = await (variant.text ? fromFile(archive, variant.text) : fromValue(variant));
-      if (icon) return icon;
+  // Each has the limits to itself, so that a drawing which is over one still leaves the bitmap.
+  async function attempt(value: ResourceValue, accepts: (piece: Piece) => boolean, density = PLAIN_DENSITY) {
+    try {
+      const reader = new IconReader(holders[0].archive, holders, density);
+      const file = reader.find(value, accepts);
+      if (!file?.value.text) return null;
+      tried.push(file.value.text);
+      return { file, path: file.value.text, picture: await readPicture(reader, file) };
+    } catch (error) {
+      if (error instanceof Cancelled) throw error;
+      if (!(error instanceof NotDrawn)) failures.push(error);
+      return null;
     }
-    return null;
   }
 
-  async function fromFile(archive: ZipArchive, path: string): Promise<PackageIcon | null> {
-    const entry = archive.directory.find(path);
-    if (!entry || ++lookups > MAX_LOOKUPS) return null;
-    const bytes = await archive.readWhole(entry, 'iconBytes');
-    return bytes[0] === BINARY_XML ? fromDrawable(parseBinaryXml(bytes).root) : asBitmap(path, bytes);
+  for (const name of ['icon', 'roundIcon'] as const) {
+    const value = androidAttribute(application, name);
+    if (!value || !isReference(value)) continue;
+    const found = (await attempt(value, isNewFile)) ?? (await attempt(value, isNewBitmap));
+    if (!found) continue;
+    if (failures.length > 0) onDamage?.(failures[0]);
+    // A spare is read on every opening and hardly ever shows, so it is the lightest.
+    const needsSpare = isXmlFile(found.file) && found.picture.layers.some(({ kind }) => kind === 'bitmap');
+    const spare = needsSpare && (await attempt(value, isNewBitmap, MEDIUM_DENSITY));
+    return { path: found.path, pictures: spare ? [found.picture, spare.picture] : [found.picture] };
   }
-
-  async function fromDrawable(element: XmlElement | undefined): Promise<PackageIcon | null> {
-    if (!element || element.name === 'vector') return null;
-    if (element.name === 'adaptive-icon') {
-      const foreground = await fromDrawable(childrenNamed(element, 'foreground')[0]);
-      const [background] = childrenNamed(element, 'background');
-      if (!foreground) return null;
-      const backgroundUri = (await fromDrawable(background))?.uri ?? null;
-      return { ...foreground, adaptive: true, backgroundUri, backgroundColor: colorOf(background) };
-    }
-    const named = await fromValue(androidAttribute(element, 'drawable') ?? androidAttribute(element, 'src'));
-    // The last child is the top layer.
-    return named ?? fromDrawable(element.children[element.children.length - 1]);
-  }
-
-  function colorOf(layer: XmlElement | undefined): string | null {
-    const drawable = androidAttribute(layer, 'drawable');
-    const value = drawable && holders[0].resources.resolve(drawable);
-    // Android puts the alpha first, and React Native last.
-    return value && isColor(value) ? `#${hex32((value.data << 8) | (value.data >>> 24)).slice(2)}` : null;
-  }
-
-  return fromValue(androidAttribute(application, 'icon')).then(
-    (icon) => icon ?? fromValue(androidAttribute(application, 'roundIcon')),
-  );
+  if (failures.length > 0) throw failures[0];
+  return null;
 }
