@@ -1,139 +1,154 @@
-import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from './ui/AppText';
-import { Callout } from './ui/Callout';
-import { describeDuplicate } from './DexDuplicates';
-import { describeNotLoaded, placeOf } from './DexFileFlags';
-import { IndexProgress, RENAMED_HINT, UnindexedFiles, useIndexing, type Indexing } from './DexIndexing';
+import { useMemo, useState } from 'react';
+import { DexClassHeader } from './DexClassHeader';
+import { placeOf } from './DexFileFlags';
+import { IndexProgress, UnindexedFiles, useDexIndex, useIndexing } from './DexIndexing';
 import { DexMemberRow } from './DexMemberRow';
-import { EmptyState } from './ui/EmptyState';
-import { Facts } from './ui/Facts';
+import { describeAbsence, RENAMED_HINT } from './DexWords';
 import type { DexClass as ClassContents, DexField, DexMethod } from './formats/dex/dexClass';
-import { useLoaded } from './ui/Hooks';
-import { classRow, inOrderOfUse, UNNAMED_PACKAGE, type ClassRow } from './inspect/dex/classRows';
-import { binaryName, classKind, isSynthetic, splitName } from './inspect/dex/javaNames';
+import type { ClassRow } from './inspect/dex/classRows';
+import type { IndexView } from './inspect/dex/indexView';
+import { binaryName, membersMatching, membersNamed, splitName } from './inspect/dex/javaNames';
 import { formatSize, sentence } from './inspect/text';
-import { copyValue } from './ui/Notices';
 import { describePartial, PackageScreen, usePackage } from './PackageScreen';
-import { Page } from './ui/Page';
-import { Pill } from './ui/Pill';
-import { QualifiedName } from './ui/QualifiedName';
 import { useStack, type ScreenProps } from './Routes';
+import { EmptyState } from './ui/EmptyState';
+import { useBackStep, useLoaded } from './ui/Hooks';
+import { copyValue } from './ui/Notices';
+import { Page } from './ui/Page';
+import { QualifiedName } from './ui/QualifiedName';
 import { Row } from './ui/Row';
 import { RowList, section } from './ui/RowList';
 import { HeaderAction } from './ui/Screen';
+import { SearchField } from './ui/SearchField';
 
-interface Supertype {
-  supertype: string;
-}
+type Line = { supertype: string } | { copy: ClassRow } | DexField | DexMethod;
 
-function findClass({ index }: Indexing, className: string, fileId: string | undefined): ClassRow | undefined {
-  if (!index) return undefined;
-  const { tree, files } = index;
-  const rows = inOrderOfUse(tree, files, tree.definitionsOf(className)).map((record) => classRow(tree, files, record));
-  return rows.find((row) => row.file.id === fileId) ?? rows[0];
-}
+const NO_NAMES: string[] = [];
+// Rows this near the top are in view under the class's name.
+const ROWS_IN_VIEW = 5;
 
 function SupertypeRow({ name }: { name: string }) {
   const navigation = useStack();
   const { packageId } = usePackage();
   const indexing = useIndexing();
   const title = <QualifiedName name={name} />;
-  if (findClass(indexing, name, undefined)) {
+  if (indexing.definitionsOf(name).length > 0) {
     return <Row opens title={title} onPress={() => navigation.push('DexClass', { packageId, className: name })} />;
   }
-  return <Row title={title} details={[indexing.complete ? 'Not in this package' : 'Not found so far']} />;
+  return <Row title={title} details={[describeAbsence(indexing.doubt)]} />;
 }
 
-function ClassHeader({ row, contents }: { row: ClassRow; contents: ClassContents }) {
-  const duplicate = describeDuplicate(row);
-  return (
-    <View>
-      <View style={styles.identity}>
-        <AppText variant="title" tone="accent" style={styles.name}>
-          {row.name}
-        </AppText>
-        <AppText>{row.packagePath || UNNAMED_PACKAGE}</AppText>
-        <View style={styles.pills}>
-          <Pill text={classKind(contents)} tone="accent" />
-          {isSynthetic(contents) && <Pill text="synthetic" tone="neutral" />}
-          {duplicate && <Pill {...duplicate.pill} />}
-        </View>
-      </View>
-      {duplicate && <Callout caution text={`More than one DEX file defines this class. ${duplicate.explanation}`} />}
-      {row.file.notLoaded && (
-        <Callout caution text={`Its file is not loaded. ${describeNotLoaded(row.file.notLoaded)}`} />
-      )}
-      <Facts
-        facts={[
-          { label: 'Source file', value: contents.sourceFile || 'Not recorded' },
-          { label: 'Code size', value: formatSize(row.codeBytes) },
-          { label: 'DEX file', value: placeOf(row.file), long: true },
-        ]}
-      />
-    </View>
-  );
+function CopyRow({ copy: { className, file, codeBytes } }: { copy: ClassRow }) {
+  const navigation = useStack();
+  const { packageId } = usePackage();
+  const open = () => navigation.push('DexClass', { packageId, className, fileId: file.id });
+  return <Row opens title={placeOf(file)} tone="accent" value={formatSize(codeBytes)} onPress={open} />;
 }
 
-function ClassMembers({ row, contents }: { row: ClassRow; contents: ClassContents }) {
+interface MembersProps {
+  row: ClassRow;
+  otherCopies: ClassRow[];
+  contents: ClassContents;
+  searched: string[];
+  filter: string;
+}
+
+function ClassMembers({ row, otherCopies, contents, searched, filter }: MembersProps) {
+  const marked = useMemo(() => searched.flatMap((name) => membersNamed(contents, name)), [contents, searched]);
   const rows = useMemo(() => {
-    const supertypes = (descriptors: string[]) =>
-      descriptors.map((descriptor) => ({ supertype: binaryName(descriptor) }));
-    return [
-      ...section<Supertype | DexField | DexMethod>(
-        'Superclass',
-        supertypes(contents.superclass ? [contents.superclass] : []),
+    const { fields, methods } = filter ? membersMatching(contents, filter) : contents;
+    const supertypes = (descriptors: (string | null)[]) =>
+      descriptors.flatMap((descriptor) => (descriptor ? { supertype: binaryName(descriptor) } : []));
+    const relatives = [
+      ...section<Line>(
+        'Other copies',
+        otherCopies.map((copy) => ({ copy })),
       ),
+      ...section('Superclass', supertypes([contents.superclass])),
       ...section('Interfaces', supertypes(contents.interfaces)),
-      ...section('Fields', contents.fields),
-      ...section('Methods', contents.methods),
     ];
-  }, [contents]);
+    return [...(filter ? [] : relatives), ...section('Fields', fields), ...section('Methods', methods)];
+  }, [contents, otherCopies, filter]);
+  // Found once: rows that come later must not move the list.
+  const [firstMarked] = useState(() => rows.indexOf(marked[0]));
+  const missing = searched.filter((name) => !marked.some((member) => member.name === name));
+
+  function renderLine(line: Line) {
+    if ('supertype' in line) return <SupertypeRow name={line.supertype} />;
+    if ('copy' in line) return <CopyRow copy={line.copy} />;
+    return <DexMemberRow member={line} owner={contents} isMarked={marked.includes(line)} />;
+  }
   return (
     <RowList
       rows={rows}
-      header={<ClassHeader row={row} contents={contents} />}
-      renderRow={(item) =>
-        'supertype' in item ? <SupertypeRow name={item.supertype} /> : <DexMemberRow member={item} owner={contents} />
+      startOverOn={filter}
+      scrollToRow={!filter && firstMarked >= ROWS_IN_VIEW ? firstMarked : null}
+      header={filter ? null : <DexClassHeader row={row} contents={contents} missing={missing} />}
+      empty={
+        filter ? <EmptyState icon="search" title="No matching member" hint="No field or method has that text." /> : null
       }
+      renderRow={renderLine}
     />
   );
 }
 
-function ClassNotFound({ className, indexing }: { className: string; indexing: Indexing }) {
+function ClassNotFound({ className, indexing }: { className: string; indexing: IndexView }) {
   const { report } = usePackage();
-  if (!indexing.complete) return <EmptyState icon="hourglass" title="Looking for the class" hint={className} />;
-  const reason =
-    describePartial(report) ?? (indexing.index?.tree.looksObfuscated ? RENAMED_HINT : 'It may be loaded at run time.');
+  const { doubt, looksObfuscated } = indexing;
+  if (doubt === 'waiting') return <EmptyState icon="hourglass" title="Looking for the class" hint={className} />;
+  const hint = [
+    `${doubt ? 'No DEX file that was read' : 'No DEX file here'} defines ${className}.`,
+    describePartial(report),
+    looksObfuscated && RENAMED_HINT,
+  ];
   return (
     <>
       <UnindexedFiles indexing={indexing} />
       <EmptyState
         icon="file-unknown"
-        title="Class not found"
-        hint={`No DEX file here defines ${className}. ${reason}`}
+        title={doubt ? describeAbsence(doubt) : 'Class not found'}
+        hint={hint.filter(Boolean).join(' ')}
       />
     </>
   );
 }
 
 export function DexClass({ route }: ScreenProps<'DexClass'>) {
-  const { className, fileId } = route.params;
+  const { className, fileId, members = NO_NAMES } = route.params;
+  const index = useDexIndex();
   const indexing = useIndexing();
-  const { index } = indexing;
-  const row = useMemo(() => findClass(indexing, className, fileId), [indexing, className, fileId]);
-  const record = row?.record;
+  const [filter, setFilter] = useState<string | null>(null);
+  useBackStep(filter === null ? null : () => setFilter(null));
+  const { row, otherCopies } = useMemo(() => {
+    const copies = indexing.definitionsOf(className);
+    const shown: ClassRow | undefined = copies.find(({ file }) => file.id === fileId) ?? copies[0];
+    return { row: shown, otherCopies: copies.filter((copy) => copy !== shown) };
+  }, [indexing, className, fileId]);
+  const file = row?.file;
+
   const contents = useLoaded(
-    useMemo(() => (index && record !== undefined ? () => index.readClass(record) : null), [index, record]),
+    useMemo(() => (file ? () => index.readDefinition(className, file) : null), [index, className, file]),
   );
 
+  const actions = (
+    <>
+      {contents?.value && filter === null && (
+        <HeaderAction icon="filter" label="Filter members" onPress={() => setFilter('')} />
+      )}
+      <HeaderAction icon="copy" label="Copy class name" onPress={() => copyValue('Class name', className)} />
+    </>
+  );
   return (
-    <PackageScreen
-      title={splitName(className).simpleName}
-      actions={<HeaderAction icon="copy" label="Copy class name" onPress={() => copyValue('Class name', className)} />}
-    >
+    <PackageScreen title={splitName(className).simpleName} actions={actions}>
+      {filter !== null && <SearchField autoFocus label="Filter members" value={filter} onChange={setFilter} />}
       {row && contents?.value ? (
-        <ClassMembers row={row} contents={contents.value} />
+        <ClassMembers
+          row={row}
+          otherCopies={otherCopies}
+          contents={contents.value}
+          searched={members}
+          filter={filter?.trim() ?? ''}
+        />
       ) : (
         <Page>
           {!row && <ClassNotFound className={className} indexing={indexing} />}
@@ -142,13 +157,7 @@ export function DexClass({ route }: ScreenProps<'DexClass'>) {
           )}
         </Page>
       )}
-      {index && <IndexProgress index={index} />}
+      <IndexProgress />
     </PackageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { gap: 1, padding: 10 },
-  name: { fontSize: 18, lineHeight: 24, fontWeight: 'bold' },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, paddingTop: 4 },
-});

@@ -1,8 +1,9 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Bar } from './ui/Bar';
 import { Callout } from './ui/Callout';
 import { androidNeededFor, flagsOf } from './DexFileFlags';
-import { IndexProgress, useIndexing } from './DexIndexing';
+import { DexMappingRow } from './DexMappingRow';
+import { IndexProgress, useDexIndex, useIndexing, usePreferred } from './DexIndexing';
 import { DexSectionsBar } from './DexSectionsBar';
 import { EmptyState } from './ui/EmptyState';
 import { Facts } from './ui/Facts';
@@ -11,8 +12,8 @@ import type { DexHeader, DexTableName } from './formats/dex/dexHeader';
 import type { CompilerMarker } from './formats/dex/dexMarkers';
 import { STORED } from './formats/zip/zipDirectory';
 import { useLoaded } from './ui/Hooks';
-import { fullestCount, REFERENCE_LIMIT, totalCount } from './inspect/dex/dexFiles';
-import type { DexIndex, DexSummary } from './inspect/dex/dexIndex';
+import { fullestCount, isDesugaredLibrary, REFERENCE_LIMIT, totalCount } from './inspect/dex/dexFiles';
+import type { DexSummary } from './inspect/dex/indexView';
 import type { DexFile } from './inspect/model';
 import { formatCount, formatShare, formatSize, sentence } from './inspect/text';
 import { PackageScreen, usePackage } from './PackageScreen';
@@ -20,6 +21,9 @@ import { Page } from './ui/Page';
 import type { ScreenProps } from './Routes';
 import { Row } from './ui/Row';
 import { SectionTitle } from './ui/SectionTitle';
+
+const LIMIT_HINT =
+  'References count, calls into Android included. The limit is per file, and full files are normal in a multidex app.';
 
 const describeMarker = ({ tool, version, mode, minApi }: CompilerMarker) =>
   [[tool, version].join(' ').trim(), mode, minApi !== null && `min API ${minApi}`].filter(Boolean).join(' · ');
@@ -50,7 +54,8 @@ function LimitRow({
   );
 }
 
-function ChecksumRow({ index, file }: { index: DexIndex; file: DexFile }) {
+function ChecksumRow({ file }: { file: DexFile }) {
+  const index = useDexIndex();
   const { opened } = usePackage();
   const check = useMemo(
     () => (onLeave: (stop: () => void) => void) => {
@@ -75,32 +80,50 @@ function ChecksumRow({ index, file }: { index: DexIndex; file: DexFile }) {
   );
 }
 
-function Build({ index, file, summary }: { index: DexIndex; file: DexFile; summary: DexSummary }) {
-  const { markers, sections } = summary;
+function CompilerRows({ markers }: Pick<DexSummary, 'markers'>) {
+  if (markers.unread) return <Row title="Built with" value="Unknown" details={[sentence(markers.unread.cause)]} />;
+  const [marker] = markers.value;
+  if (!marker) {
+    return (
+      <Row
+        title="Built with"
+        value="Not recorded"
+        details={['Older compilers leave no marker, and in a multidex app only one file may have it.']}
+      />
+    );
+  }
+  const library =
+    isDesugaredLibrary(markers.value) &&
+    'This file is the Java library that desugaring adds. It is built apart, so it says nothing of the app’s own build.';
+  return (
+    <>
+      <Row title="Built with" value={marker.tool} details={[...markers.value.map(describeMarker), library]} />
+      {marker.mappingId !== null && <DexMappingRow id={marker.mappingId} />}
+    </>
+  );
+}
+
+function Build({ file, summary: { markers, sections } }: { file: DexFile; summary: DexSummary }) {
   return (
     <>
       <SectionTitle title="Where the bytes go" value={`${formatCount(file.entry.sizeBytes)} bytes`} />
-      {sections ? <DexSectionsBar sections={sections} /> : <Callout caution text="Its section map is damaged." />}
+      {sections.unread ? (
+        <Callout caution text={`Unknown. Its section map could not be read: ${sections.unread.cause}.`} />
+      ) : (
+        <DexSectionsBar sections={sections.value} />
+      )}
       <SectionTitle title="Build" />
-      <Row
-        title="Built with"
-        value={markers[0]?.tool ?? 'No marker'}
-        details={
-          markers.length > 0
-            ? markers.map(describeMarker)
-            : ['Older compilers leave none, and in a multidex app only one file may have it.']
-        }
-      />
-      <ChecksumRow index={index} file={file} />
+      <CompilerRows markers={markers} />
+      <ChecksumRow file={file} />
     </>
   );
 }
 
 export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
   const { report, packageId } = usePackage();
-  const { index, results } = useIndexing();
+  const indexing = useIndexing();
   const file = report.dexFiles.found.find(({ id }) => id === route.params.fileId);
-  useEffect(() => file && index?.prefer(file), [index, file]);
+  usePreferred(file);
   if (!file) {
     return (
       <PackageScreen title="DEX file">
@@ -115,8 +138,7 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
 
   const { version, entry, apk } = file;
   const headers = file.headers.value ?? [];
-  const result = results.get(file.id);
-  const summary = result?.summary;
+  const { value: summary, unread } = indexing.summaryOf(file);
   const defined = (count: number | undefined) => (count === undefined ? null : `${formatCount(count)} defined`);
   const count = (table: DexTableName) => formatCount(totalCount(headers, table));
   return (
@@ -133,13 +155,13 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
             { label: 'Version', value: version ?? 'Unknown', note: version && androidNeededFor(version) },
           ]}
         />
-        {flagsOf(file, report, result).map(({ text, explanation }) => (
+        {flagsOf(file, report, indexing).map(({ text, explanation }) => (
           <Callout key={text} caution text={`${text}. ${explanation}`} />
         ))}
         {headers.length > 1 && (
           <Callout text={`A container of ${headers.length} DEX files. The counts are their totals.`} />
         )}
-        {headers.length > 0 && !result?.fault && (
+        {(summary || unread.waiting) && (
           <Row
             opens
             icon="apartment"
@@ -150,7 +172,7 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
         )}
         {headers.length > 0 && (
           <>
-            <SectionTitle title="Against the limit" value="65,536 of each" />
+            <SectionTitle title="Against the limit" value="65,536 of each" hint={LIMIT_HINT} />
             <LimitRow title="Methods" headers={headers} table="methods" defined={defined(summary?.definedMethods)} />
             <LimitRow title="Fields" headers={headers} table="fields" defined={defined(summary?.definedFields)} />
             <LimitRow title="Types" headers={headers} table="types" defined={defined(totalCount(headers, 'classes'))} />
@@ -164,9 +186,9 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
             />
           </>
         )}
-        {index && summary && <Build index={index} file={file} summary={summary} />}
+        {summary && <Build file={file} summary={summary} />}
       </Page>
-      {index && !result && <IndexProgress index={index} />}
+      {unread?.waiting && <IndexProgress />}
     </PackageScreen>
   );
 }

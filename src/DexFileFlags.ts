@@ -1,6 +1,6 @@
 import { androidRelease } from './AndroidWords';
 import { API_LEVEL_OF_VERSION, versionProblem } from './inspect/dex/dexFiles';
-import type { DexResult } from './inspect/dex/dexIndex';
+import type { IndexView } from './inspect/dex/indexView';
 import type { DexFile, NotLoaded, PackageReport } from './inspect/model';
 import { sentence } from './inspect/text';
 import type { PillSpec } from './ui/Pill';
@@ -27,13 +27,15 @@ export function androidNeededFor(version: string): string {
   return apiLevel === 1 ? 'Any Android' : `${androidRelease(apiLevel)} or later`;
 }
 
-export function flagsOf(file: DexFile, report: PackageReport, result: DexResult | undefined): DexFileFlag[] {
+export function flagsOf(file: DexFile, report: PackageReport, indexing: IndexView): DexFileFlag[] {
   const { headers, version, notLoaded } = file;
   const problem = versionProblem(file, report.details);
+  const { unread } = indexing.summaryOf(file);
   const flags: DexFileFlag[] = [];
   if (headers.unread)
     flags.push({ text: 'Unknown', tone: 'caution', explanation: `Bad header: ${headers.unread.cause}.` });
-  else if (result?.fault) flags.push({ text: 'Damaged', tone: 'bad', explanation: sentence(result.fault) });
+  else if (unread && !unread.waiting)
+    flags.push({ text: 'Not indexed', tone: 'caution', explanation: sentence(unread.cause) });
   if (notLoaded) flags.push({ text: 'Not loaded', tone: 'caution', explanation: describeNotLoaded(notLoaded) });
   if (problem) {
     const explanation =

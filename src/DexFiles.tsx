@@ -1,105 +1,101 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { AppText } from './ui/AppText';
-import { Bar } from './ui/Bar';
+import { StyleSheet, View } from 'react-native';
 import { flagsOf } from './DexFileFlags';
-import { IndexProgress, NoCode, useIndexing, type Indexing } from './DexIndexing';
-import { definedMethodsIn, dexListingLines } from './DexListing';
-import { DexSearchResults } from './DexSearch';
-import { Figures } from './ui/Figures';
-import { useBackStep } from './ui/Hooks';
-import { countIn, fullestCount, REFERENCE_LIMIT } from './inspect/dex/dexFiles';
-import type { DexResult } from './inspect/dex/dexIndex';
+import { IndexProgress, NoCode, UncheckedFiles, useIndexing } from './DexIndexing';
+import { dexListingLines } from './DexListing';
+import { describeBuild } from './DexWords';
+import { countIn, fullestTable, REFERENCE_LIMIT, totalCount, type LimitedTable } from './inspect/dex/dexFiles';
+import type { IndexView } from './inspect/dex/indexView';
 import type { DexFile } from './inspect/model';
 import { countOf, formatCount, formatShare, formatSize } from './inspect/text';
-import { copyLines } from './ui/Notices';
 import { reportTotals } from './inspect/totals';
 import { MissingRows } from './PackageGaps';
-import { describeTotal } from './PartWords';
 import { PackageScreen, usePackage } from './PackageScreen';
-import { useStack } from './Routes';
+import { describeTotal, totalWithNoun } from './PartWords';
+import { useStack, type ScreenProps } from './Routes';
+import { AppText } from './ui/AppText';
+import { Bar } from './ui/Bar';
+import { Figures } from './ui/Figures';
+import { copyLines } from './ui/Notices';
 import { Row } from './ui/Row';
 import { RowList } from './ui/RowList';
 import { HeaderAction } from './ui/Screen';
-import { SearchField } from './ui/SearchField';
 import { SectionTitle } from './ui/SectionTitle';
 import { SortMenu } from './ui/SortMenu';
 
 const SORTS = { order: 'Numeric order', size: 'Size', classes: 'Classes', methods: 'Methods' };
+const TABLE_NAMES: Record<LimitedTable, string> = { methods: 'Methods', fields: 'Fields', types: 'Types' };
 
 function measure(file: DexFile, sort: keyof typeof SORTS): number {
   if (sort === 'order') return 0;
   return sort === 'size' ? file.entry.sizeBytes : (countIn(file, sort).value ?? -1);
 }
 
-const LIMIT_HINT =
-  'Bars show method references, calls into Android included, against the limit of 65,536. ' +
-  'The limit is per file, and full files are normal in a multidex app.';
-
-function describeBuild({ index, results }: Indexing): string | null {
-  const markers = [...results.values()].flatMap((result) => result.summary?.markers ?? []);
-  const marker =
-    markers.find(({ tool }) => tool === 'R8') ?? markers.find(({ mode }) => mode === 'debug') ?? markers[0];
-  const built =
-    marker &&
-    `${marker.tool === 'R8' ? 'Shrunk' : 'Built'} with ${marker.tool}${marker.mode ? ` in ${marker.mode} mode` : ''}.`;
-  return [built, index?.tree.looksObfuscated && 'Names look obfuscated.'].filter(Boolean).join(' ') || null;
-}
-
-function Totals({ indexing }: { indexing: Indexing }) {
+function Summary({ indexing }: { indexing: IndexView }) {
   const navigation = useStack();
   const { report, packageId } = usePackage();
   const { dexFiles, classes, methodReferences, dexBytes, dexCompressedBytes } = reportTotals(report);
-  const definedMethods = definedMethodsIn(report, indexing.results);
+  const { duplicates, definedMethods, complete } = indexing;
+  const hasDuplicates = (duplicates.unread ? duplicates.atLeast : duplicates.value) > 0;
+  const share = dexCompressedBytes.unread
+    ? ''
+    : ` · ${formatShare(dexCompressedBytes.value, report.apkBytes)} of the package`;
   return (
     <View>
       <Figures
         figures={[
-          { label: dexFiles.value === 1 ? 'File' : 'Files', value: describeTotal(dexFiles) },
-          { label: 'Classes', value: describeTotal(classes) },
+          { label: 'Classes', value: describeTotal(classes), note: duplicates.value === 0 ? 'No duplicates' : null },
           {
             label: 'Method refs',
             value: describeTotal(methodReferences),
-            note: definedMethods === null ? null : `${formatCount(definedMethods)} defined`,
+            note: totalWithNoun(definedMethods, 'defined', 'defined'),
           },
-          { label: 'Unpacked', value: describeTotal(dexBytes, formatSize) },
           {
-            label: 'In package',
-            value: describeTotal(dexCompressedBytes, formatSize),
-            note: dexCompressedBytes.unread
-              ? null
-              : `${formatShare(dexCompressedBytes.value, report.apkBytes)} of the whole`,
+            label: 'Size',
+            value: describeTotal(dexBytes, formatSize),
+            note: `${describeTotal(dexCompressedBytes, formatSize)} packed`,
           },
         ]}
       />
-      <MissingRows listing={report.dexFiles} />
       <Row
         opens
         icon="apartment"
         tone="accent"
         title="Packages"
-        details={[
-          'Which libraries are in here, and what takes the space.',
-          indexing.complete && describeBuild(indexing),
-        ]}
+        details={['Which libraries are in here, and what takes the space.', complete && describeBuild(indexing)]}
         onPress={() => navigation.navigate('DexPackages', { packageId })}
       />
-      <SectionTitle title="Files" hint={LIMIT_HINT} />
+      {hasDuplicates && (
+        <Row
+          opens
+          icon="block"
+          tone="caution"
+          title="Defined more than once"
+          value={totalWithNoun(duplicates, 'class', 'classes') ?? undefined}
+          onPress={() => navigation.navigate('DexDuplicates', { packageId })}
+        />
+      )}
+      <SectionTitle title="Files" value={describeTotal(dexFiles) + share} />
+      <MissingRows listing={report.dexFiles} />
+      <UncheckedFiles />
     </View>
   );
 }
 
-function DexFileRow({ file, result }: { file: DexFile; result: DexResult | undefined }) {
+function DexFileRow({ file, indexing }: { file: DexFile; indexing: IndexView }) {
   const navigation = useStack();
   const { report, packageId } = usePackage();
-  const { entry, apk } = file;
-  const headers = file.headers.value ?? [];
-  const [classCount = null, methodCount = null] = [countIn(file, 'classes').value, countIn(file, 'methods').value];
-  const flags = flagsOf(file, report, result);
-  const fullest = fullestCount(headers, 'methods');
-  const defined = result?.summary ? `, ${formatCount(result.summary.definedMethods)} defined` : '';
-  const share = `${formatShare(fullest, REFERENCE_LIMIT)} of limit`;
-  const container = headers.length > 1 ? ` · container of ${headers.length}` : '';
+  const { entry, apk, version } = file;
+  const headers = file.headers.value;
+  const flags = flagsOf(file, report, indexing);
+  const fullest = headers && fullestTable(headers);
+  const summary = indexing.summaryOf(file).value;
+  const counts = headers && [
+    `Version ${version}`,
+    ...(headers.length > 1 ? [`container of ${headers.length}`] : []),
+    countOf(totalCount(headers, 'classes'), 'class', 'classes'),
+  ];
+  const defined = summary ? `, ${formatCount(summary.definedMethods)} defined` : '';
   return (
     <Row
       opens
@@ -108,34 +104,35 @@ function DexFileRow({ file, result }: { file: DexFile; result: DexResult | undef
       value={formatSize(entry.sizeBytes)}
       details={[
         apk && `In ${apk.path}`,
-        classCount === null
-          ? 'Classes and methods: Unknown'
-          : `Version ${file.version}${container} · ${countOf(classCount, 'class', 'classes')}`,
-        methodCount !== null && `${countOf(methodCount, 'method ref')}${defined} · ${share}`,
+        counts?.join(' · ') ?? 'Classes and methods: Unknown',
+        headers && `${countOf(totalCount(headers, 'methods'), 'method ref')}${defined}`,
+        ...flags.map(({ explanation }) => explanation),
       ]}
       pills={flags}
       onPress={() => navigation.navigate('DexDetails', { packageId, fileId: file.id })}
     >
-      {flags.map(({ text, explanation }) => (
-        <AppText key={text} variant="detail">
-          {explanation}
-        </AppText>
-      ))}
-      {methodCount !== null && <Bar share={fullest / REFERENCE_LIMIT} tone="neutral" />}
+      {fullest && (
+        <View style={styles.limit}>
+          <View style={styles.bar}>
+            <Bar share={fullest.count / REFERENCE_LIMIT} tone="neutral" />
+          </View>
+          <AppText variant="detail" style={styles.share}>
+            {`${TABLE_NAMES[fullest.table]} ${formatShare(fullest.count, REFERENCE_LIMIT)} of limit`}
+          </AppText>
+        </View>
+      )}
     </Row>
   );
 }
 
-export function DexFiles() {
-  const { report } = usePackage();
+export function DexFiles({ navigation }: ScreenProps<'DexFiles'>) {
+  const { report, packageId } = usePackage();
   const indexing = useIndexing();
   const [sort, setSort] = useState<keyof typeof SORTS>('order');
-  const [query, setQuery] = useState('');
   const files = useMemo(
     () => [...report.dexFiles.found].sort((a, b) => measure(b, sort) - measure(a, sort)),
     [report.dexFiles, sort],
   );
-  useBackStep(query ? () => setQuery('') : null);
 
   if (files.length === 0) {
     return (
@@ -144,30 +141,35 @@ export function DexFiles() {
       </PackageScreen>
     );
   }
-  const isSearching = query.trim() !== '';
-  const actions = !isSearching && (
+  const actions = (
     <>
+      <HeaderAction
+        icon="search"
+        label="Search classes"
+        onPress={() => navigation.navigate('DexSearch', { packageId })}
+      />
       <SortMenu labels={SORTS} value={sort} onChange={setSort} />
       <HeaderAction
         icon="copy"
         label="Copy listing"
-        onPress={() => copyLines('Listing', dexListingLines(files, report, indexing.results))}
+        onPress={() => copyLines('Listing', dexListingLines(files, report, indexing))}
       />
     </>
   );
   return (
     <PackageScreen title="DEX Files" actions={actions}>
-      <SearchField label="Search classes" value={query} onChange={setQuery} />
-      {isSearching ? (
-        <DexSearchResults query={query} />
-      ) : (
-        <RowList
-          rows={files}
-          header={<Totals indexing={indexing} />}
-          renderRow={(file) => <DexFileRow file={file} result={indexing.results.get(file.id)} />}
-        />
-      )}
-      {indexing.index && <IndexProgress index={indexing.index} />}
+      <RowList
+        rows={files}
+        header={<Summary indexing={indexing} />}
+        renderRow={(file) => <DexFileRow file={file} indexing={indexing} />}
+      />
+      <IndexProgress />
     </PackageScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  limit: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  bar: { flex: 1 },
+  share: { minWidth: 136, flexShrink: 1, textAlign: 'right' },
+});

@@ -1,55 +1,41 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Callout } from './ui/Callout';
-import { useLive } from './ui/Hooks';
-import { ownPackagePath } from './inspect/dex/classRows';
-import type { DexIndex, DexResult } from './inspect/dex/dexIndex';
+import type { DexIndex } from './inspect/dex/dexIndex';
+import type { IndexView } from './inspect/dex/indexView';
+import type { DexFile } from './inspect/model';
 import { countOf, formatCount, nameSome } from './inspect/text';
 import { describeUnchecked, NothingFound } from './PackageGaps';
 import { usePackage } from './PackageScreen';
+import { describeGap } from './PartWords';
+import { Callout } from './ui/Callout';
+import { useLive } from './ui/Hooks';
 import { Progress } from './ui/Progress';
 
-export interface Indexing {
-  /** Null until a bundle's DEX files are all known. */
-  index: DexIndex | null;
-  /** Changes each time that a file is done, so lists can be rebuilt on it. */
-  results: ReadonlyMap<string, DexResult>;
-  complete: boolean;
-  ownPath: string | null;
+const MAX_EXPLAINED = 2;
+
+export const useDexIndex = (): DexIndex => usePackage().opened.dexIndex();
+
+/** The package's class index as it is now. The first screen that uses it starts it, once that is drawn. */
+export function useIndexing(): IndexView {
+  const index = useDexIndex();
+  useEffect(() => void index.start(), [index]);
+  return useLive(index.view);
 }
 
-const NO_RESULTS: Indexing['results'] = new Map();
-const noUpdates = () => () => {};
-
-export const RENAMED_HINT = 'Many names here look obfuscated, so a class may have been renamed.';
-
-/** The package's class index. Using it is what starts it. */
-export function useIndexing(): Indexing {
-  const { opened, report } = usePackage();
-  const index = opened.dexIndex();
-  const packageName = report.details.packageName.value ?? '';
-  const results = useSyncExternalStore(
-    index?.state.subscribe ?? noUpdates,
-    () => index?.state.getState().results ?? NO_RESULTS,
-  );
-  return useMemo(
-    () => ({
-      index,
-      results,
-      complete: results.size === index?.files.length,
-      ownPath: index && ownPackagePath(index.tree, packageName),
-    }),
-    [index, results, packageName],
-  );
+/** Has the file that a screen is about read early. */
+export function usePreferred(file: DexFile | undefined): void {
+  const index = useDexIndex();
+  useEffect(() => file && index.prefer(file), [index, file]);
 }
 
 /** Goes at the foot of a screen, so that nothing moves under the finger when it is done. */
-export function IndexProgress({ index }: { index: DexIndex }) {
-  const { progress, results } = useLive(index.state);
+export function IndexProgress() {
+  const { files, filesDone } = useIndexing();
+  const progress = useLive(useDexIndex().progress);
   const { bottom } = useSafeAreaInsets();
-  if (results.size === index.files.length) return null;
-  const done = `${formatCount(results.size)} of ${countOf(index.files.length, 'file')}`;
+  if (filesDone === files.length) return null;
+  const done = `${formatCount(filesDone)} of ${countOf(files.length, 'file')}`;
   return (
     <View style={{ paddingBottom: bottom }}>
       <Progress label={`Indexing classes: ${done} done. Results are partial.`} fraction={progress} />
@@ -57,12 +43,26 @@ export function IndexProgress({ index }: { index: DexIndex }) {
   );
 }
 
-/** Names the files whose classes are missing from a tree or a search. */
-export function UnindexedFiles({ indexing: { index, results } }: { indexing: Indexing }) {
-  const names = index?.files.filter((file) => results.get(file.id)?.fault).map((file) => file.entry.path) ?? [];
-  return names.length > 0 ? (
-    <Callout caution text={`Left out, because they could not be read: ${nameSome(names)}.`} />
-  ) : null;
+export function UncheckedFiles() {
+  const text = describeUnchecked(usePackage().report.unchecked.dexFiles);
+  return text === null ? null : <Callout text={text} />;
+}
+
+/** Names all that the index leaves out: what could not be read, and the DEX files that Android does not look for. */
+export function UnindexedFiles({ indexing }: { indexing: IndexView }) {
+  const failed = indexing.gaps.filter(({ waiting }) => !waiting);
+  const rest = failed.slice(MAX_EXPLAINED).map(({ part, apk }) => (apk ? `${apk}: ${part}` : part));
+  const sentences = [
+    'There may be more classes.',
+    ...failed.slice(0, MAX_EXPLAINED).map(describeGap),
+    ...(rest.length > 0 ? [`Also left out: ${nameSome(rest)}.`] : []),
+  ];
+  return (
+    <>
+      {failed.length > 0 && <Callout caution text={sentences.join(' ')} />}
+      <UncheckedFiles />
+    </>
+  );
 }
 
 export function NoCode() {

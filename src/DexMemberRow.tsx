@@ -5,7 +5,14 @@ import { fieldSignature, isNative, isSynthetic, methodSignature } from './inspec
 import { formatSize } from './inspect/text';
 import { Row } from './ui/Row';
 
-export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; owner: DexClass }) {
+interface Props {
+  member: DexField | DexMethod;
+  owner: DexClass;
+  /** The text that was searched for names it. */
+  isMarked: boolean;
+}
+
+export function DexMemberRow({ member, owner, isMarked }: Props) {
   const isMethod = 'parameters' in member;
   const { before, name, after } = isMethod ? methodSignature(member, owner) : fieldSignature(member);
   return (
@@ -21,7 +28,10 @@ export function DexMemberRow({ member, owner }: { member: DexField | DexMethod; 
       }
       value={isMethod && member.codeBytes !== null ? formatSize(member.codeBytes) : undefined}
       details={[isSynthetic(member) && 'Added by the compiler']}
-      pills={[isMethod && isNative(member) && { text: 'native', tone: 'caution' }]}
+      pills={[
+        isMarked && { text: 'searched', tone: 'accent' },
+        isMethod && isNative(member) && { text: 'native', tone: 'caution' },
+      ]}
     />
   );
 }

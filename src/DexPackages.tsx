@@ -1,18 +1,21 @@
-import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { placeOf } from './DexFileFlags';
+import { IndexProgress, NoCode, UnindexedFiles, useIndexing, usePreferred } from './DexIndexing';
+import { DexTreeRow, measureOf, nameBelow } from './DexTreeRow';
+import { RENAMED_HINT } from './DexWords';
+import type { TreeRow, TreeSort } from './inspect/dex/classRows';
+import type { Gap } from './inspect/part';
+import { formatSize } from './inspect/text';
+import { Unread } from './PackageGaps';
+import { PackageScreen, usePackage } from './PackageScreen';
+import { describeTotal, totalWithNoun } from './PartWords';
+import type { ScreenProps } from './Routes';
 import { Breadcrumb } from './ui/Breadcrumb';
 import { Callout } from './ui/Callout';
-import { placeOf } from './DexFileFlags';
-import { IndexProgress, NoCode, RENAMED_HINT, UnindexedFiles, useIndexing } from './DexIndexing';
-import { DexTreeRow } from './DexTreeRow';
 import { EmptyState } from './ui/EmptyState';
 import { Figures } from './ui/Figures';
 import { useBackStep } from './ui/Hooks';
-import { totalsOf, treeRows, type PackageRow, type TreeSort } from './inspect/dex/classRows';
-import type { DexIndex } from './inspect/dex/dexIndex';
-import { formatCount, formatSize } from './inspect/text';
-import { PackageScreen, usePackage } from './PackageScreen';
-import { useStack, type ScreenProps } from './Routes';
 import { RowList } from './ui/RowList';
 import { HeaderAction } from './ui/Screen';
 import { SortMenu } from './ui/SortMenu';
@@ -20,104 +23,95 @@ import { SwitchItem } from './ui/SwitchItem';
 
 const SORTS: Record<TreeSort, string> = { size: 'Size', methods: 'Methods', name: 'Name' };
 
-export function DexPackages({ route }: ScreenProps<'DexPackages'>) {
-  const { index } = useIndexing();
-  if (index?.files.length) return <PackageTree index={index} fileId={route.params.fileId} />;
-  return (
-    <PackageScreen title="Packages">
-      <NoCode />
-    </PackageScreen>
-  );
+function NoRows({ gap }: { gap: Gap | undefined }) {
+  if (!gap) return <EmptyState icon="inbox" title="No classes" hint="Nothing is defined here." />;
+  if (gap.waiting) return <EmptyState icon="hourglass" title="Indexing" hint="Packages appear as each file is read." />;
+  return <Unread title="Classes could not be read" gap={gap} />;
 }
 
-function PackageTree({ index, fileId }: { index: DexIndex; fileId: string | undefined }) {
-  const navigation = useStack();
-  const { packageId } = usePackage();
+export function DexPackages({ route, navigation }: ScreenProps<'DexPackages'>) {
+  const { packageId, fileId, namespace: start } = route.params;
+  const files = usePackage().report.dexFiles.found;
   const indexing = useIndexing();
-  const [trail, setTrail] = useState<PackageRow[]>([]);
+  const [trail, setTrail] = useState(start === undefined ? [] : [start]);
   const [sort, setSort] = useState<TreeSort>('size');
   const [withReferenced, setWithReferenced] = useState(false);
-  const { tree, files } = index;
-  const onlyFile = files.find((file) => file.id === fileId);
-  const node = trail[trail.length - 1]?.node ?? tree.root;
+  const file = files.find(({ id }) => id === fileId);
+  const path = trail[trail.length - 1] ?? null;
 
-  useEffect(() => onlyFile && index.prefer(onlyFile), [index, onlyFile]);
-  useBackStep(trail.length > 0 ? () => setTrail(trail.slice(0, -1)) : null);
+  usePreferred(file);
+  // Back leaves from the namespace that the screen was opened at.
+  useBackStep(path !== null && path !== start ? () => setTrail(trail.slice(0, -1)) : null);
+  const options = useMemo(() => ({ file: file ?? null, sort, withReferenced }), [file, sort, withReferenced]);
+  const rows = useMemo(() => indexing.rowsAt(path, options), [indexing, path, options]);
 
-  const view = useMemo(
-    () => ({ file: onlyFile ? files.indexOf(onlyFile) : null, sort, withReferenced }),
-    [files, onlyFile, sort, withReferenced],
-  );
-  // The tree grows in place, so `results` is what says that the rows are out of date.
-  const { results, ownPath } = indexing;
-  const { rows, totals } = useMemo(
-    () => ({ results, rows: treeRows(tree, files, node, view), totals: { ...totalsOf(node, view.file) } }),
-    [results, tree, files, node, view],
-  );
-  const isDone = onlyFile ? results.has(onlyFile.id) : indexing.complete;
-  const references = withReferenced ? `${formatCount(totals.references)} references` : null;
+  if (files.length === 0) {
+    return (
+      <PackageScreen title="Packages">
+        <NoCode />
+      </PackageScreen>
+    );
+  }
+  const totals = indexing.totalsAt(path, file);
+  const measured = totals[measureOf(options)];
+  const gap = totals.classes.unread;
+  const open = (row: TreeRow) =>
+    row.kind === 'namespace'
+      ? setTrail([...trail, row.path])
+      : navigation.navigate('DexClass', { packageId, className: row.className, fileId: row.file.id });
 
   const header = (
     <View>
       <Figures
         figures={[
-          { label: 'Classes', value: formatCount(totals.classes) },
-          { label: 'Methods', value: formatCount(totals.methods), note: references },
-          { label: 'Code size', value: formatSize(totals.codeBytes) },
+          { label: 'Classes', value: describeTotal(totals.classes) },
+          {
+            label: 'Methods',
+            value: describeTotal(totals.methods),
+            note: withReferenced ? totalWithNoun(totals.references, 'reference') : null,
+          },
+          { label: 'Code size', value: describeTotal(totals.codeBytes, formatSize) },
         ]}
       />
-      {node === tree.root && tree.looksObfuscated && <Callout text={RENAMED_HINT} />}
-      {!onlyFile && <UnindexedFiles indexing={indexing} />}
-      <SwitchItem
-        title="Show referenced classes"
-        style={styles.switch}
-        value={withReferenced}
-        onChange={setWithReferenced}
-      />
+      {path === null && indexing.looksObfuscated && <Callout text={RENAMED_HINT} />}
+      {!file && <UnindexedFiles indexing={indexing} />}
+      <SwitchItem dense title="Show referenced classes" value={withReferenced} onChange={setWithReferenced} />
     </View>
-  );
-  const empty = isDone ? (
-    <EmptyState icon="inbox" title="No classes" hint="Nothing is defined here." />
-  ) : (
-    <EmptyState icon="hourglass" title="Indexing" hint="Packages appear as each file is read." />
   );
   const actions = (
     <>
       <HeaderAction
         icon="search"
         label="Search classes"
-        onPress={() => navigation.navigate('DexSearch', { packageId })}
+        onPress={() => navigation.navigate('DexSearch', { packageId, fileId })}
       />
       <SortMenu labels={SORTS} value={sort} onChange={setSort} />
     </>
   );
-
   return (
     <PackageScreen title="Packages" actions={actions}>
       <Breadcrumb
-        steps={[onlyFile ? placeOf(onlyFile) : 'All DEX files', ...trail.map((step) => step.label)]}
+        steps={[file ? placeOf(file) : 'All DEX files', ...trail.map((step, i) => nameBelow(trail[i - 1], step))]}
         onPress={(step) => setTrail(trail.slice(0, step))}
       />
       <RowList
-        startOverOn={`${node.id} ${sort}`}
+        place={path}
+        startOverOn={sort}
         rows={rows}
         header={header}
-        empty={empty}
+        empty={<NoRows gap={gap} />}
         renderRow={(row) => (
           <DexTreeRow
             row={row}
-            view={view}
-            whole={totals}
-            ownPath={ownPath}
-            onEnter={(entered) => setTrail([...trail, entered])}
+            options={options}
+            parent={path}
+            whole={measured.unread ? measured.atLeast : measured.value}
+            doubt={indexing.doubt}
+            onPress={() => open(row)}
           />
         )}
       />
-      {!isDone && <IndexProgress index={index} />}
+      {gap?.waiting && <IndexProgress />}
     </PackageScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  switch: { minHeight: 48, paddingVertical: 6, paddingRight: 16, marginLeft: -4 },
-});

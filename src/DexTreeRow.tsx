@@ -1,68 +1,71 @@
-import { Bar } from './ui/Bar';
-import { describeDuplicate } from './DexDuplicates';
-import { isWithin, qualifiedName, type PackageRow, type TreeRow, type TreeView } from './inspect/dex/classRows';
-import type { Totals } from './inspect/dex/classTree';
+import { placeOf } from './DexFileFlags';
+import { describeDuplicate, describeReferenced, namespaceName } from './DexWords';
+import type { TreeOptions, TreeRow } from './inspect/dex/classRows';
+import type { Doubt } from './inspect/dex/indexView';
 import { countOf, formatShare, formatSize } from './inspect/text';
-import { usePackage } from './PackageScreen';
-import type { PillSpec } from './ui/Pill';
-import { useStack } from './Routes';
+import { Bar } from './ui/Bar';
 import { Row } from './ui/Row';
 
 interface Props {
   row: TreeRow;
-  view: TreeView;
-  /** The totals of the package that the row is in. */
-  whole: Totals;
-  ownPath: string | null;
-  onEnter: (row: PackageRow) => void;
+  options: TreeOptions;
+  /** The namespace that the row is in, and how much of the sorted measure that has. */
+  parent: string | null;
+  whole: number;
+  doubt: Doubt;
+  onPress: () => void;
 }
 
-function ownPill({ node, label }: PackageRow, ownPath: string | null): PillSpec | null {
-  if (ownPath === null || node.path === '') return null;
-  // A folded row stands for every package from its first part to its last.
-  const firstPath = node.path.slice(0, node.path.length - label.length) + label.split('.')[0];
-  if (!isWithin(ownPath, firstPath)) return null;
-  if (isWithin(node.path, ownPath)) return { text: 'this app', tone: 'accent' };
-  return isWithin(ownPath, node.path) ? { text: 'holds this app', tone: 'accent' } : null;
-}
+const OWN_PILLS = { is: 'this app', holds: 'holds this app' };
 
-export function DexTreeRow({ row, view, whole, ownPath, onEnter }: Props) {
-  const navigation = useStack();
-  const { packageId } = usePackage();
-  const isPackage = row.kind === 'package';
-  const counts = isPackage ? row.totals : row;
-  const references = countOf(counts.references, 'method ref');
-  const title = isPackage ? row.label : row.name;
-  const icon = isPackage ? 'folder' : 'file-text';
+export const measureOf = ({ sort }: TreeOptions) => (sort === 'methods' ? 'methods' : 'codeBytes');
 
-  if (isPackage ? row.totals.classes === 0 : !row.defined) {
-    const onPress = isPackage ? () => onEnter(row) : undefined;
-    return <Row icon={icon} title={title} value={references} details={['Referenced only']} onPress={onPress} />;
+/** The part of a path that lies below another. */
+export const nameBelow = (parent: string | null, path: string): string =>
+  namespaceName(parent ? path.slice(parent.length + 1) : path);
+
+export function DexTreeRow({ row, options, parent, whole, doubt, onPress }: Props) {
+  const isNamespace = row.kind === 'namespace';
+  const references = countOf(row.references, 'method ref');
+  const title = isNamespace ? nameBelow(parent, row.path) : row.name;
+  const icon = isNamespace ? 'folder' : 'file-text';
+
+  if (isNamespace ? row.classes === 0 : !row.defined) {
+    // In one file's tree, another file may well define it.
+    const detail = options.file ? 'Not defined in this file' : describeReferenced(doubt);
+    return (
+      <Row
+        icon={icon}
+        title={title}
+        value={references}
+        details={[detail]}
+        onPress={isNamespace ? onPress : undefined}
+      />
+    );
   }
 
-  const measure = view.sort === 'methods' ? 'methods' : 'codeBytes';
+  const measure = measureOf(options);
   const summary = [
-    isPackage && countOf(row.totals.classes, 'class', 'classes'),
-    countOf(counts.methods, 'method'),
-    view.withReferenced && references,
-    `${formatShare(counts[measure], whole[measure])} of ${measure === 'methods' ? 'methods' : 'code'}`,
+    isNamespace && countOf(row.classes, 'class', 'classes'),
+    countOf(row.methods, 'method'),
+    options.withReferenced && references,
+    `${formatShare(row[measure], whole)} of ${measure === 'methods' ? 'methods' : 'code'}`,
   ];
-  const duplicate = isPackage ? null : describeDuplicate(row);
+  const duplicate = isNamespace ? null : describeDuplicate(row);
   return (
     <Row
       icon={icon}
       title={title}
       tone="accent"
-      value={formatSize(counts.codeBytes)}
-      details={[summary.filter(Boolean).join(' · '), duplicate?.explanation]}
-      pills={[isPackage ? ownPill(row, ownPath) : duplicate?.pill]}
-      onPress={() =>
-        isPackage
-          ? onEnter(row)
-          : navigation.navigate('DexClass', { packageId, className: qualifiedName(row), fileId: row.file.id })
-      }
+      value={formatSize(row.codeBytes)}
+      details={[
+        summary.filter(Boolean).join(' · '),
+        !isNamespace && duplicate && `In ${placeOf(row.file)}. ${duplicate.explanation}`,
+      ]}
+      pills={[isNamespace ? row.own && { text: OWN_PILLS[row.own], tone: 'accent' } : duplicate?.pill]}
+      onPress={onPress}
     >
-      <Bar share={counts[measure] / whole[measure]} />
+      <Bar share={row[measure] / whole} />
     </Row>
   );
 }

@@ -1,11 +1,10 @@
 // Damaged packages from a seed, and what must hold for every one of them.
+import { buildIndex } from './plainDex';
 import { plainReport } from './plainReport';
 import { sourceOf } from '../src/formats/bytes';
-import { treeRows } from '../src/inspect/dex/classRows';
-import { searchClasses } from '../src/inspect/dex/classSearch';
-import { DexIndex } from '../src/inspect/dex/dexIndex';
 import { buildFileTree } from '../src/inspect/files/fileTree';
 import { inspectPackage } from '../src/inspect/inspectPackage';
+import { sumOf } from '../src/inspect/lists';
 import { renderManifestXml } from '../src/inspect/manifest/manifestXml';
 import { archiveOf, newJob } from './engine';
 import { seededRandom } from './writers/byteWriter';
@@ -82,21 +81,22 @@ export async function checkSurvives(bytes: Uint8Array) {
   if (unexpected) throw new Error(unexpected[0]);
   if ('error' in plain) return null;
 
-  const { directory, report, manifest } = await inspectPackage(sourceOf(bytes), 'damaged.apk', newJob());
-  if (manifest) renderManifestXml(manifest);
-  await buildFileTree(directory, newJob());
-  const index = new DexIndex(report.dexFiles.found, async (inflated) => inflated);
-  await index.build(await archiveOf(bytes));
-  const { tree, files } = index;
-  let listed = 0;
-  for (const node of tree.nodes) {
-    for (const row of treeRows(tree, files, node, { file: null, withReferenced: true, sort: 'size' })) {
-      listed += Number(row.kind === 'class' && row.defined);
-    }
+  const inspection = await inspectPackage(sourceOf(bytes), 'damaged.apk', newJob());
+  if (inspection.manifest) renderManifestXml(inspection.manifest);
+  await buildFileTree(inspection.directory, newJob());
+  const view = (await buildIndex(inspection, sourceOf(bytes), newJob())).view.getState();
+  const classesIn = (path: string | null): number =>
+    sumOf([...view.rowsAt(path, { file: null, withReferenced: true, sort: 'size' })], (row) =>
+      row.kind === 'namespace' ? classesIn(row.path) : Number(row.defined),
+    );
+  const { classes } = view.totalsAt(null);
+  const total = classes.unread ? classes.atLeast : classes.value;
+  if (classesIn(null) !== total || sumOf(view.namespaces, (own) => own.classes) !== total) {
+    throw new Error('The tree does not add up');
   }
-  if (listed !== tree.root.totals.classes) throw new Error('The tree does not add up');
-  for (const hit of searchClasses(tree, files, 'a', null)) {
-    if (!hit.defined) throw new Error('A search hit is not a defined class');
+  for (const { className } of (await view.search('a', newJob())).hits) {
+    if (!/a/i.test(className)) throw new Error('A search hit does not match');
   }
+  for (const { duplicate } of view.duplicateRows()) if (!duplicate) throw new Error('A duplicate has one definition');
   return plain;
 }

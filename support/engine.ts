@@ -34,7 +34,8 @@ export function until<T>(store: StoreApi<T>, holds: (state: T) => boolean): Prom
   );
 }
 
-export const indexed = (index: DexIndex) => until(index.state, ({ results }) => results.size === index.files.length);
+/** The index's last view. */
+export const indexed = (index: DexIndex) => index.start().then(() => index.view.getState());
 
 /** Opens bytes as the app does, on the in-memory device. */
 export async function openInMemory(bytes: Uint8Array, device = new MemoryDevice()) {

@@ -34,10 +34,11 @@ export const LIMITS = {
   dexFiles: count(1000, 'DEX files'),
   dexBytes: megabytes(128, 'a DEX file'),
   nameLength: count(4096, 'characters in a name'),
-  packageDepth: count(128, 'levels of packages'),
-  indexedTypes: count(2_000_000, 'classes in the index'),
+  namespaceDepth: count(128, 'levels of packages'),
+  indexedClasses: count(2_000_000, 'classes in the index'),
+  indexedTypes: count(5_000_000, 'defined and referenced types in the index'),
   indexedCharacters: count(150_000_000, 'characters of class names in the index'),
-  indexedPackages: count(200_000, 'packages in the index'),
+  indexedNamespaces: count(200_000, 'packages in the index'),
 };
 
 export type Limit = keyof typeof LIMITS;

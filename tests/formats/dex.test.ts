@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { sourceOf } from '../../src/formats/bytes';
 import { readDexClass } from '../../src/formats/dex/dexClass';
+import { countTypes } from '../../src/formats/dex/dexCounts';
 import { dexLayoutFault, readDexHeaders } from '../../src/formats/dex/dexHeader';
 import { readCompilerMarkers } from '../../src/formats/dex/dexMarkers';
 import { measureSections } from '../../src/formats/dex/dexSections';
 import { DexTables } from '../../src/formats/dex/dexTables';
-import { readDexTypes } from '../../src/formats/dex/dexTypes';
 import { PagedBytes } from '../../src/formats/dex/pagedBytes';
 import { sumOf } from '../../src/inspect/lists';
 import { countingSource, newJob, patched } from '../../support/engine';
@@ -48,7 +48,7 @@ test('reads back whatever was written, non-ASCII names included', () => {
     fc.asyncProperty(fc.uniqueArray(dexClass, { selector: (each) => each.descriptor }), async (classes) => {
       const bytes = writeDex({ classes });
       const [dex] = await tablesOf(bytes);
-      const types = await readDexTypes(dex, newJob());
+      const types = await countTypes(dex, newJob());
       for (const [i, { members, descriptor, interfaces, sourceFile = null }] of classes.entries()) {
         const found = await readDexClass(new PagedBytes(sourceOf(bytes)), dex.header, i);
         expect(found).toMatchObject({ descriptor, interfaces, sourceFile, superclass: 'Ljava/lang/Object;' });
@@ -59,7 +59,9 @@ test('reads back whatever was written, non-ASCII names included', () => {
           ),
         ];
         expect(listed.sort()).toEqual(members.map((m) => `${m.signature} ${m.flags} ${m.codeBytes ?? 0}`).sort());
-        expect(types.codeBytes[types.descriptors.indexOf(descriptor)]).toBe(sumOf(members, (m) => m.codeBytes ?? 0));
+        expect(types.codeBytes[dex.descriptors(0, dex.header.types.count).indexOf(descriptor)]).toBe(
+          sumOf(members, (m) => m.codeBytes ?? 0),
+        );
       }
       expect(sumOf(Object.values(measureSections([dex])), Number)).toBe(bytes.length);
     }),
@@ -75,7 +77,7 @@ test('counts defined members beside referenced ones', async () => {
     methods: { count: 2 },
     fields: { count: 1 },
   });
-  expect(await readDexTypes(dex, newJob())).toMatchObject({ definedMethods: 1, definedFields: 1 });
+  expect(await countTypes(dex, newJob())).toMatchObject({ definedMethods: 1, definedFields: 1 });
   expect(measureSections([dex])).toMatchObject({ code: 26, debugInfo: 0, annotations: 0 });
 });
 
@@ -87,6 +89,24 @@ test('reads a class of a large file from a few pages', async () => {
   const [header] = await readDexHeaders(source);
   expect((await readDexClass(new PagedBytes(source), header, 2500)).descriptor).toBe('La/C2500;');
   expect(source.bytesRead).toBeLessThan(source.size / 10);
+});
+
+test('takes memory for a class’s pages, and not for its file', async () => {
+  const bytes = writeDex(ONE_CLASS);
+  const [header] = await readDexHeaders(sourceOf(bytes));
+  const read = async (offset: number, length: number) => Buffer.concat([bytes.subarray(offset)], length);
+  const before = process.memoryUsage().arrayBuffers;
+  const pages = new PagedBytes({ size: 2 ** 27, read });
+  expect((await readDexClass(pages, header, 0)).descriptor).toBe('La/A;');
+  expect(process.memoryUsage().arrayBuffers - before).toBeLessThan(2 ** 20);
+});
+
+test('reads a class whose members and names cross pages', async () => {
+  const members = Array.from({ length: 9000 }, (_, i) => ({ signature: `método${i}(I)V`, codeBytes: 2 }));
+  const bytes = writeDex({ classes: [{ descriptor: 'La/A;', members }] });
+  const [header] = await readDexHeaders(sourceOf(bytes));
+  const { methods } = await readDexClass(new PagedBytes(sourceOf(bytes)), header, 0);
+  expect(methods.map(({ name }) => `${name}(I)V`).sort()).toEqual(members.map(({ signature }) => signature).sort());
 });
 
 test('follows a version 041 container to every DEX in it', async () => {
@@ -101,14 +121,16 @@ test('finds the compilers that made the DEX, and passes over the rest', async ()
   const strings = [
     '~~D8{"backend":"dex","compilation-mode":"debug","min-api":21,"version":"8.1.0"}',
     '~~L8{"backend":"cf","version":"1"}',
-    '~~R8{"compilation-mode":"release","min-api":24,"version":"8.5.3"}',
+    '~~R8{"backend":"cf","version":"2"}',
+    '~~R8{"compilation-mode":"release","min-api":24,"pg-map-id":"091d088","version":"8.5.3"}',
     '~~R8{broken',
     '~~~{"La/A;":"1"}',
     'über',
   ];
   expect(readCompilerMarkers((await tablesOf(writeDex({ classes: [], strings })))[0])).toEqual([
-    { tool: 'R8', version: '8.5.3', mode: 'release', minApi: 24 },
-    { tool: 'D8', version: '8.1.0', mode: 'debug', minApi: 21 },
+    { tool: 'R8', version: '8.5.3', mode: 'release', minApi: 24, mappingId: '091d088' },
+    { tool: 'D8', version: '8.1.0', mode: 'debug', minApi: 21, mappingId: null },
+    { tool: 'L8', version: '1', mode: null, minApi: null, mappingId: null },
   ]);
   expect(readCompilerMarkers((await tablesOf(writeDex(ONE_CLASS)))[0])).toEqual([]);
 });

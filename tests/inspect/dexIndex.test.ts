@@ -1,52 +1,30 @@
 import { MemoryDevice } from '../../src/device/memory';
-import {
-  classRow,
-  ownPackagePath,
-  qualifiedName,
-  totalsOf,
-  treeRows,
-  type TreeView,
-} from '../../src/inspect/dex/classRows';
-import { searchClasses } from '../../src/inspect/dex/classSearch';
-import type { PackageNode } from '../../src/inspect/dex/classTree';
 import { flagsOf } from '../../src/DexFileFlags';
-import { countIn } from '../../src/inspect/dex/dexFiles';
-import type { DexIndex } from '../../src/inspect/dex/dexIndex';
-import { classKind, fieldSignature, methodSignature } from '../../src/inspect/dex/javaNames';
+import { describeAbsence, describeBuild } from '../../src/DexWords';
+import { ownNamespace, type TreeOptions } from '../../src/inspect/dex/classRows';
+import { countIn, fullestTable } from '../../src/inspect/dex/dexFiles';
+import type { IndexView } from '../../src/inspect/dex/indexView';
+import {
+  classKind,
+  fieldSignature,
+  looksRenamed,
+  mappingIdOf,
+  membersMatching,
+  membersNamed,
+  methodSignature,
+} from '../../src/inspect/dex/javaNames';
+import { PackageShelf } from '../../src/inspect/open/packageShelf';
 import { sumOf } from '../../src/inspect/lists';
-import { flatReportOf, indexed, newJob, openInMemory, patched, reportOf, until } from '../../support/engine';
-import { writeApk } from '../../support/writers/apk';
+import { apkOf, dexOf, indexOf, specOf } from '../../support/dexFixtures';
+import { flatReportOf, indexed, newJob, openInMemory, patched, until } from '../../support/engine';
+import { writeApk, writeSplit } from '../../support/writers/apk';
 import { noise } from '../../support/writers/byteWriter';
-import { writeDex, writeDexContainer, type DexSpec } from '../../support/writers/dex';
+import { writeDex, writeDexContainer } from '../../support/writers/dex';
+import { writeZip } from '../../support/writers/zip';
 
-/** Each class gets as many methods as its place in the list. */
-const specOf = (names: string[], calls: string[] = []): DexSpec => ({
-  calls,
-  classes: names.map((name, i) => ({
-    descriptor: `L${name.replace(/\./g, '/')};`,
-    members: Array.from({ length: (i % 7) + 1 }, (_, m) => ({ signature: `m${m}()V`, codeBytes: 20 })),
-  })),
-});
-const dexOf = (names: string[], calls?: string[]) => writeDex(specOf(names, calls));
-const apkOf = (files: Record<string, Uint8Array>) =>
-  writeApk({ files: Object.entries(files).map(([path, data]) => ({ path, data })) });
-
-async function indexOf(files: Record<string, Uint8Array>, device?: MemoryDevice) {
-  const { opened } = await openInMemory(apkOf(files), device);
-  const index = opened.dexIndex()!;
-  await indexed(index);
-  return index;
-}
-
-const ALL: TreeView = { file: null, withReferenced: false, sort: 'name' };
-const rowsOf = ({ tree, files }: DexIndex, node: PackageNode, view = ALL) => [...treeRows(tree, files, node, view)];
-const labelsOf = (index: DexIndex, path: string | null, view?: Partial<TreeView>) =>
-  rowsOf(index, path === null ? index.tree.root : index.tree.packageAt(path)!, { ...ALL, ...view }).map((row) =>
-    row.kind === 'package' ? row.label : row.name,
-  );
-const hitsOf = ({ tree, files }: DexIndex, query: string, ownPath: string | null = null) => [
-  ...searchClasses(tree, files, query, ownPath),
-];
+const ALL: TreeOptions = { file: null, withReferenced: false, sort: 'name' };
+const labelsOf = (view: IndexView, path: string | null, options?: Partial<TreeOptions>) =>
+  [...view.rowsAt(path, { ...ALL, ...options })].map((row) => (row.kind === 'namespace' ? row.path : row.name));
 
 const TWO_FILES = {
   'classes.dex': dexOf(
@@ -87,179 +65,245 @@ describe('the files', () => {
     ['039', 'DEX 039 needs Android 9, but the package installs from Android 7.0.'],
     ['036', 'No known Android loads DEX version 036.'],
   ])('of version %s, with a minimum SDK of 24', async (version, problem) => {
-    const report = await reportOf(apkOf({ 'classes.dex': writeDex({ classes: [], version }) }));
-    expect(flagsOf(report.dexFiles.found[0], report, undefined)[0]?.explanation ?? null).toBe(problem);
+    const { index, view } = await indexOf({ 'classes.dex': writeDex({ classes: [], version }) });
+    expect(flagsOf(view.files[0], index.report, view)[0]?.explanation ?? null).toBe(problem);
   });
 
   test('count every DEX of a container', async () => {
-    const index = await indexOf({
+    const { index } = await indexOf({
       'classes.dex': writeDexContainer([specOf(['a.One']), specOf(['a.Two', 'b.Three'])]),
     });
     const [file] = index.files;
     expect([file.version, countIn(file, 'classes').value, countIn(file, 'methods').value]).toEqual(['041', 3, 4]);
-    expect((await index.readClass(index.tree.definitionsOf('b.Three')[0])).methods).toHaveLength(2);
-    expect(await index.checksumHolds(index.files[0], newJob())).toBe(true);
+    expect((await index.readDefinition('b.Three', file)).methods).toHaveLength(2);
+    expect(await index.checksumHolds(file, newJob())).toBe(true);
+  });
+
+  test('name the table that is nearest to the limit', async () => {
+    const members = Array.from({ length: 65_520 }, (_, i) => ({ signature: `f${i}:I` }));
+    const { view } = await indexOf({
+      'classes.dex': writeDex({ classes: [{ descriptor: 'La/R;', members }] }),
+      'classes2.dex': dexOf(['a.A', 'a.B', 'a.C', 'a.D']),
+    });
+    expect(view.files.map((file) => fullestTable(file.headers.value!))).toEqual([
+      { table: 'fields', count: 65_520 },
+      { table: 'methods', count: 10 },
+    ]);
   });
 
   test('each report their own damage, and hide no other', async () => {
     const good = dexOf(['a.Good']);
     const classDefs = new DataView(good.buffer).getUint32(0x64, true);
-    const index = await indexOf({
+    const { index, view } = await indexOf({
       'classes.dex': noise(300),
       'classes2.dex': good.subarray(0, -8),
       'classes3.dex': patched(good, classDefs + 24, 0x7fffffff),
       'classes4.dex': patched(patched(good, 8, 0), 0x34, 2),
     });
-    const results = index.files.map((file) => index.state.getState().results.get(file.id));
-    expect(results.map((result) => result?.fault)).toEqual([
+    expect(view.files.map((file) => view.summaryOf(file).unread?.cause)).toEqual([
       'it does not start with the DEX signature',
       'it is shorter than its header says',
       'it is cut short',
       undefined,
     ]);
-    expect(results[3]?.summary).toMatchObject({ definedMethods: 1, sections: null });
-    expect(index.tree.root.totals.classes).toBe(1);
+    expect(view.summaryOf(view.files[3]).value).toMatchObject({
+      definedMethods: 1,
+      sections: { unread: { cause: expect.stringContaining('misaligned') } },
+    });
+    expect(view.totalsAt(null).classes).toMatchObject({ atLeast: 1, unread: { part: 'classes.dex' } });
+    expect(view.totalsAt(null, view.files[3]).classes).toEqual({ value: 1 });
     expect(await index.checksumHolds(index.files[3], newJob())).toBe(false);
+  });
+});
+
+describe('what was not read is no fact', () => {
+  const code = [{ path: 'classes.dex', data: dexOf(['a.Main']) }];
+  const withSplit = (data: Uint8Array) =>
+    writeZip([
+      { path: 'base.apk', data: writeApk({ files: code }) },
+      { path: 'split_maps.apk', data },
+    ]);
+
+  test.each([
+    ['a bad header', apkOf({ 'classes.dex': code[0].data, 'classes2.dex': noise(300) })],
+    ['an unreadable split', withSplit(writeSplit('maps', { files: code }).subarray(0, 300))],
+  ])('with %s', async (_, bytes) => {
+    const { view } = await indexOf(bytes);
+    expect([view.complete, describeAbsence(view.doubt), describeBuild(view)]).toEqual([
+      true,
+      'Not in the files that were read',
+      'The compiler is unknown.',
+    ]);
+    expect([view.definedMethods, view.duplicates, view.totalsAt('a').methods]).toMatchObject([
+      { atLeast: 1 },
+      { atLeast: 0 },
+      { atLeast: 1 },
+    ]);
+  });
+
+  test('with a DEX file that Android does not look for', async () => {
+    const { view } = await indexOf({ 'classes.dex': code[0].data, 'assets/more.dex': dexOf(['b.Late']) });
+    expect([view.doubt, view.definedMethods]).toEqual(['unchecked', { value: 1 }]);
+    expect((await indexOf({ 'classes.dex': code[0].data })).view.doubt).toBeNull();
+  });
+
+  test('while a bundle is still being read', async () => {
+    const device = new MemoryDevice();
+    const slow = writeSplit('maps', { files: [{ path: 'a', data: noise(3_000_000, 1, 9), stored: true }] });
+    const opened = await new PackageShelf(device).openFile(device.offer('a.apks', withSplit(slow)), newJob());
+    expect(await indexed(opened.dexIndex())).toMatchObject({ complete: false, doubt: 'waiting' });
+    await until(opened.report, (report) => report.complete);
+    expect((await indexed(opened.dexIndex())).totalsAt(null).classes).toEqual({ value: 1 });
+  });
+});
+
+describe('the compiler', () => {
+  const marker = (tool: string, mode: string, backend = 'dex') =>
+    `~~${tool}{"backend":"${backend}","compilation-mode":"${mode}"}`;
+  const desugared = [marker('L8', 'release', 'cf'), marker('R8', 'release')];
+
+  test.each([
+    [[[marker('D8', 'debug')], desugared], 'Built with D8 in debug mode.'],
+    [[[marker('D8', 'release')], desugared], 'Built with D8 in release mode.'],
+    [[[marker('R8', 'release')], desugared], 'Shrunk with R8 in release mode.'],
+    [[[marker('D8', 'release')], [marker('D8', 'debug')]], 'Built with D8 in debug mode.'],
+    [[[], desugared], 'The compiler is not recorded.'],
+    [[[], []], 'The compiler is not recorded.'],
+  ])('of %j', async ([first, second], words) => {
+    const { view } = await indexOf({
+      'classes.dex': writeDex({ classes: [], strings: first }),
+      'classes2.dex': writeDex({ classes: [], strings: second }),
+    });
+    expect(describeBuild(view)).toBe(words);
   });
 });
 
 describe('the tree', () => {
   test.each([null, 0, 1].flatMap((file) => [false, true].map((withReferenced) => ({ file, withReferenced }))))(
     'adds up to its parents and to the files: %j',
-    async (options) => {
-      const index = await indexOf(TWO_FILES);
-      const view = { ...ALL, ...options };
-      const measures = ['classes', 'methods', 'codeBytes', ...(view.withReferenced ? ['references'] : [])];
-      (function check(node: PackageNode) {
-        const rows = rowsOf(index, node, view);
-        const parts = rows.map((row) =>
-          row.kind === 'package' ? row.totals : { ...row, classes: Number(row.defined) },
-        );
+    async ({ file: position, withReferenced }) => {
+      const { view } = await indexOf(TWO_FILES);
+      const file = position === null ? null : view.files[position];
+      const measures = ['classes', 'methods', 'codeBytes', ...(withReferenced ? ['references'] : [])];
+      (function check(path: string | null) {
+        const rows = [...view.rowsAt(path, { ...ALL, file, withReferenced })];
+        const parts = rows.map((row) => (row.kind === 'namespace' ? row : { ...row, classes: Number(row.defined) }));
         for (const measure of measures)
-          expect(sumOf(parts, (part) => part[measure])).toBe(totalsOf(node, view.file)[measure]);
-        for (const row of rows) if (row.kind === 'package') check(row.node);
-      })(index.tree.root);
+          expect(sumOf(parts, (part) => part[measure])).toBe(view.totalsAt(path, file)[measure].value);
+        for (const row of rows) if (row.kind === 'namespace') check(row.path);
+      })(null);
 
-      const files = index.files.filter((_, i) => view.file === null || i === view.file);
-      expect(totalsOf(index.tree.root, view.file)).toMatchObject({
-        classes: sumOf(files, (file) => countIn(file, 'classes').value!),
-        references: sumOf(files, (file) => countIn(file, 'methods').value!),
-        methods: sumOf(files, (file) => index.state.getState().results.get(file.id)!.summary!.definedMethods),
+      const files = file ? [file] : view.files;
+      expect(view.totalsAt(null, file)).toMatchObject({
+        classes: { value: sumOf(files, (each) => countIn(each, 'classes').value!) },
+        references: { value: sumOf(files, (each) => countIn(each, 'methods').value!) },
+        methods: { value: sumOf(files, (each) => view.summaryOf(each).value!.definedMethods) },
       });
     },
   );
 
   test('folds chains, sorts, and adds what is only referenced', async () => {
-    const index = await indexOf(TWO_FILES);
-    expect(labelsOf(index, null)).toEqual(['(unnamed package)', 'com', 'org.example.app']);
-    expect(labelsOf(index, null, { sort: 'size' })).toEqual(['org.example.app', 'com', '(unnamed package)']);
-    expect(labelsOf(index, null, { file: 1 })).toEqual(['com.other', 'org.example.app']);
-    expect(labelsOf(index, null, { withReferenced: true })).toEqual([
-      '(unnamed package)',
+    const { view } = await indexOf(TWO_FILES);
+    expect(labelsOf(view, null)).toEqual(['', 'com', 'org.example.app']);
+    expect(labelsOf(view, null, { sort: 'size' })).toEqual(['org.example.app', 'com', '']);
+    expect(labelsOf(view, null, { file: view.files[1] })).toEqual(['com.other', 'org.example.app']);
+    expect(labelsOf(view, null, { withReferenced: true })).toEqual([
+      '',
       'android.util',
       'com',
       'java.lang',
       'org.example.app',
     ]);
-    expect(labelsOf(index, 'org.example.app', { sort: 'methods' })).toEqual(['ui', 'Shared', 'Shared', 'Main']);
-    expect(rowsOf(index, index.tree.packageAt('android.util')!, { ...ALL, withReferenced: true })).toMatchObject([
+    expect(labelsOf(view, 'org.example.app', { sort: 'methods' })).toEqual([
+      'org.example.app.ui',
+      'Shared',
+      'Shared',
+      'Main',
+    ]);
+    expect([...view.rowsAt('android.util', { ...ALL, withReferenced: true })]).toMatchObject([
       { name: 'Log', defined: false, references: 3 },
     ]);
   });
 
-  test('marks a class that two files define with the one that Android uses, whichever is read first', async () => {
-    const { opened } = await openInMemory(apkOf({ ...TWO_FILES, 'classes9.dex': TWO_FILES['classes2.dex'] }));
-    const index = opened.dexIndex()!;
-    index.prefer(index.files[2]);
+  test('lists what each namespace itself defines', async () => {
+    const { view } = await indexOf({
+      'classes.dex': dexOf(['p.Main', 'p.q.a', 'p.z']),
+      'classes2.dex': dexOf(['p.b$c']),
+    });
+    expect([...view.namespaces].sort((a, b) => a.path.length - b.path.length)).toEqual([
+      { path: 'p', classes: 3, renamedClasses: 2, codeBytes: 100 },
+      { path: 'p.q', classes: 1, renamedClasses: 1, codeBytes: 40 },
+    ]);
+  });
+
+  test('keeps each view as it was when later files are read', async () => {
+    const { opened } = await openInMemory(apkOf(TWO_FILES));
+    const index = opened.dexIndex();
+    const describe = (view: IndexView) => [
+      view.totalsAt(null),
+      view.duplicates,
+      view.definitionsOf('org.example.app.Shared'),
+      ...[null, 'com.other', 'org.example.app'].map((path) => [...view.rowsAt(path, { ...ALL, withReferenced: true })]),
+    ];
+    const seen: [IndexView, unknown][] = [[index.view.getState(), describe(index.view.getState())]];
+    index.view.subscribe((view) => seen.push([view, describe(view)]));
     await indexed(index);
-    expect([...index.state.getState().results.keys()][0]).toBe(index.files[2].id);
-    const used = (name: string) =>
-      index.tree
-        .definitionsOf(name)
-        .map((record) => classRow(index.tree, index.files, record).duplicate?.used?.entry.path);
-    expect(used('org.example.app.Shared')).toEqual(['classes.dex', 'classes.dex', 'classes.dex']);
-    expect(used('com.other.Late')).toEqual(['classes2.dex', 'classes2.dex']);
-    expect(used('org.example.app.Main')).toEqual([undefined]);
+    expect(seen.map(([view]) => sumOf(view.namespaces, (own) => own.classes))).toEqual([0, 5, 7]);
+    for (const [view, then] of seen) expect(describe(view)).toEqual(then);
+  });
+
+  test('counts and lists the classes that several files define, whichever is read first', async () => {
+    const { opened } = await openInMemory(apkOf({ ...TWO_FILES, 'classes9.dex': TWO_FILES['classes2.dex'] }));
+    const index = opened.dexIndex();
+    index.prefer(index.files[2]);
+    const order: boolean[] = [];
+    index.view.subscribe((view) => order.push(!view.summaryOf(view.files[2]).unread));
+    const view = await indexed(index);
+    expect([order[0], view.duplicates]).toEqual([true, { value: 2 }]);
+    const pathsOf = (files: { entry: { path: string } }[]) => files.map(({ entry }) => entry.path);
+    expect(
+      [...view.duplicateRows()].map(({ className, duplicate }) => [
+        className,
+        duplicate!.used!.entry.path,
+        pathsOf(duplicate!.files),
+      ]),
+    ).toEqual([
+      ['com.other.Late', 'classes2.dex', ['classes2.dex', 'classes9.dex']],
+      ['org.example.app.Shared', 'classes.dex', ['classes.dex', 'classes2.dex', 'classes9.dex']],
+    ]);
+    expect(view.definitionsOf('org.example.app.Main')).toMatchObject([{ duplicate: null }]);
   });
 
   test('gives thousands of renamed classes one row, and notices them', async () => {
-    const index = await indexOf({ 'classes.dex': dexOf(Array.from({ length: 3000 }, (_, i) => `a${i.toString(36)}`)) });
-    expect([labelsOf(index, null), labelsOf(index, '').length, index.tree.looksObfuscated]).toEqual([
-      ['(unnamed package)'],
-      3000,
-      true,
-    ]);
-    expect(hitsOf(index, 'AZZ').map(qualifiedName)).toEqual(['azz']);
-    expect((await indexOf(TWO_FILES)).tree.looksObfuscated).toBe(false);
+    const { view } = await indexOf({
+      'classes.dex': dexOf(
+        Array.from({ length: 3000 }, (_, i) => `a${i.toString(36)}`.slice(-3)).filter(
+          (name, i, all) => all.indexOf(name) === i,
+        ),
+      ),
+    });
+    expect([labelsOf(view, null), view.looksObfuscated]).toEqual([[''], true]);
+    expect(labelsOf(view, '').length).toBe(view.totalsAt('').classes.value);
+    expect((await indexOf(TWO_FILES)).view.looksObfuscated).toBe(false);
+    expect(['a', 'a0$b', 'R', 'R$id', '-$$Lambda$1', 'Main$a'].filter(looksRenamed)).toEqual(['a', 'a0$b']);
   });
 
-  test('finds the app’s own package, also under a variant’s suffix', async () => {
-    const { tree } = await indexOf(TWO_FILES);
+  test('finds the app’s own namespace, also under a variant’s suffix', async () => {
+    const { index, view } = await indexOf(TWO_FILES);
     const names = ['org.example.app', 'org.example.app.debug', 'org.example.other', ''];
-    expect(names.map((name) => ownPackagePath(tree, name))).toEqual(['org.example.app', 'org.example.app', null, null]);
-  });
-});
-
-describe('search', () => {
-  const NAMES = [
-    'a.PreView',
-    'a.ViewHolder',
-    'a.ViewHolder$1',
-    'a.Outer$View',
-    'b.ui.View',
-    'c.view.Plain',
-    'b.ui.MyError',
-    'ü.Größe',
-    'ü.İş',
-    'ü.类😀',
-  ];
-  let index: DexIndex;
-  beforeAll(async () => {
-    index = await indexOf({ 'classes.dex': dexOf(NAMES) });
-  });
-
-  test('ranks the whole simple name, then its start, any part, and the package', () => {
-    expect(hitsOf(index, 'view').map(qualifiedName)).toEqual([
-      'b.ui.View',
-      'a.Outer$View',
-      'a.ViewHolder',
-      'a.ViewHolder$1',
-      'a.PreView',
-      'c.view.Plain',
+    expect(names.map((name) => ownNamespace(index.tree, name))).toEqual([
+      'org.example.app',
+      'org.example.app',
+      null,
+      null,
     ]);
+    expect([...view.rowsAt(null, ALL)]).toMatchObject([{ own: null }, { own: null }, { own: 'is' }]);
   });
 
-  test('puts the app’s own classes first among equals', () => {
-    expect(hitsOf(index, 'e', 'ü')[0].name).toBe('Größe');
-  });
-
-  test.each([
-    ['  VIEWHOLDER ', 'a.ViewHolder'],
-    ['b.ui.View', 'b.ui.View'],
-    ['ui.Vi', 'b.ui.View'],
-    ['c.view.', 'c.view.Plain'],
-    ['Outer.View', 'a.Outer$View'],
-    ['a.Outer.View', 'a.Outer$View'],
-    ['Outer$View', 'a.Outer$View'],
-    ['Lb/ui/View;', 'b.ui.View'],
-    ['Lb/ui/Vi', 'b.ui.View'],
-    ['[Lb/ui/View;->draw(La/PreView;)V', 'b.ui.View'],
-    ['b/ui/View.class', 'b.ui.View'],
-    ['PreView.kt:12', 'a.PreView'],
-    ['\tat a.ViewHolder$1.run(ViewHolder.java:12)', 'a.ViewHolder$1'],
-    ['01-06 10:00:00.1 E AndroidRuntime: \tat app//b.ui.View.<init>(Unknown Source:2)', 'b.ui.View'],
-    ['Caused by: b.ui.MyError: it broke', 'b.ui.MyError'],
-    ['Caused by: b.ui.MyError: no file "x.txt" in a.B.c()', 'b.ui.MyError'],
-    ['java.lang.ClassNotFoundException: Didn\'t find class "a.PreView" on path', 'a.PreView'],
-    ['java.lang.NoClassDefFoundError: Failed resolution of: La/PreView;', 'a.PreView'],
-    ['GRÖßE', 'ü.Größe'],
-    ['类😀', 'ü.类😀'],
-  ])('finds %j first as %s', (query, name) => {
-    expect(hitsOf(index, query).map(qualifiedName)[0]).toBe(name);
-  });
-
-  test.each(['', 'nothing', 'Object', 'view/a', '(*'])('has no hit for %j', (query) => {
-    expect(hitsOf(index, query)).toEqual([]);
+  test('reads names that are long or not ASCII among the others', async () => {
+    const names = ['p.A', `p.B${'b'.repeat(200)}`, 'p.C', 'p.Dß', 'p.E', 'ü.类😀'];
+    const { view } = await indexOf({ 'classes.dex': dexOf(names) });
+    expect(names.map((name) => view.definitionsOf(name)[0]?.className)).toEqual(names);
   });
 });
 
@@ -272,10 +316,10 @@ test('a class reads as Java would write it', async () => {
     { signature: 'log(I[Ljava/lang/String;)Z', flags: 0x20084 },
     { signature: 'peek()D', flags: 0x109 },
   ];
-  const index = await indexOf({
+  const { index } = await indexOf({
     'classes.dex': writeDex({ classes: [{ descriptor: 'Lp/Shape;', flags: 0x401, members }] }),
   });
-  const found = await index.readClass(index.tree.definitionsOf('p.Shape')[0]);
+  const found = await index.readDefinition('p.Shape', index.files[0]);
   const signatures = [
     ...found.fields.map(fieldSignature),
     ...found.methods.map((method) => methodSignature(method, found)),
@@ -294,32 +338,40 @@ test('a class reads as Java would write it', async () => {
     'public @interface',
     'public enum',
   ]);
+  expect(membersMatching(found, 'STRING').methods.map(({ name }) => name)).toEqual(['log']);
+  expect(membersMatching(found, '<init').methods.map(({ name }) => name)).toEqual(['<init>']);
+  expect(['peek', 'state', 'none'].map((name) => membersNamed(found, name).length)).toEqual([1, 1, 0]);
+  expect(['r8-map-id-0a1b', 'Shape.java'].map((sourceFile) => mappingIdOf({ ...found, sourceFile }))).toEqual([
+    '0a1b',
+    null,
+  ]);
 });
 
 describe('the index’s storage', () => {
-  test('spills to the cache, is built once, and is gone when the package closes', async () => {
+  test('is not touched until the index is started, spills once, and is gone when the package closes', async () => {
     const { device, opened } = await openInMemory(apkOf(TWO_FILES));
-    expect(device.cached.size).toBe(1);
-    await indexed(opened.dexIndex()!);
-    expect([device.cached.size, opened.dexIndex()]).toEqual([3, opened.dexIndex()]);
-    await opened.dexIndex()!.readClass(0);
+    const index = opened.dexIndex();
+    for (let i = 0; i < 5; i++) await device.pause();
+    expect([device.cached.size, index.view.getState().filesDone]).toEqual([1, 0]);
+    await Promise.all([index.start(), opened.dexIndex().start()]);
+    expect(device.cached.size).toBe(3);
+    for (const file of index.files) await index.readDefinition('org.example.app.Shared', file);
+    expect(device.openHandles).toBe(2);
     opened.release();
     expect([device.cached.size, device.openHandles]).toEqual([0, 0]);
   });
 
   test('stops when the package is closed', async () => {
     const { device, opened } = await openInMemory(apkOf(TWO_FILES));
-    const index = opened.dexIndex()!;
-    index.state.subscribe(({ results }) => results.size === 1 && opened.release());
-    await until(index.state, ({ results }) => results.size === 1);
-    for (let i = 0; i < 10; i++) await device.pause();
-    expect([index.state.getState().results.size, device.cached.size]).toEqual([1, 0]);
+    const index = opened.dexIndex();
+    index.view.subscribe(() => opened.release());
+    expect([(await indexed(index)).filesDone, device.cached.size]).toEqual([1, 0]);
   });
 
   test('still gives the tree when there is no room to spill, and a class says why it cannot be read', async () => {
     const device = Object.assign(new MemoryDevice(), { cacheCapacity: apkOf(TWO_FILES).length + 10 });
-    const index = await indexOf(TWO_FILES, device);
-    expect([index.tree.root.totals.classes, device.cached.size]).toEqual([7, 1]);
-    await expect(index.readClass(0)).rejects.toThrow('not enough storage');
+    const { index, view } = await indexOf(TWO_FILES, device);
+    expect([view.totalsAt(null).classes, device.cached.size]).toEqual([{ value: 7 }, 1]);
+    await expect(index.readDefinition('Bare', view.files[0])).rejects.toThrow('not enough storage');
   });
 });

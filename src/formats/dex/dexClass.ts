@@ -1,11 +1,25 @@
-import { DEX_ITEM_BYTES, type DexHeader, type DexTableName } from './dexHeader';
-import { ClassDef, CODE_HEADER_BYTES, DexTables, MAX_ULEB_BYTES, NO_INDEX } from './dexTables';
 import { FormatError } from '../errors';
 import { enforce } from '../limits';
+import {
+  ClassDef,
+  CODE_HEADER_BYTES,
+  CODE_LENGTH_OFFSET,
+  MAX_ULEB_BYTES,
+  NO_INDEX,
+  readString,
+  readUlebs,
+  stringExtent,
+} from './dexEncoding';
+import { DEX_ITEM_BYTES, itemOffset, type DexHeader, type DexTableName } from './dexHeader';
 import type { PagedBytes } from './pagedBytes';
 
 // A Java method has at most 255 parameters.
 const MAX_PARAMETERS = 255;
+const MAX_INTERFACES = 65_535;
+
+/** Byte offsets in the items of the id tables. */
+const MEMBER = { type: 2, prototype: 2, name: 4 };
+const PROTOTYPE = { returnType: 4, parameters: 8 };
 
 export interface DexField {
   name: string;
@@ -33,117 +47,149 @@ export interface DexClass {
   methods: DexMethod[];
 }
 
-/**
- * Reads one class without holding its file. Each table points into the next, so the reading goes in
- * rounds: all the ranges of a round are loaded together, and then parsed.
- */
-export async function readDexClass(pages: PagedBytes, header: DexHeader, classDef: number): Promise<DexClass> {
-  const dex = new DexTables(pages.bytes, header);
-  const wantItem = (table: DexTableName, index: number) =>
-    pages.want(dex.itemOffset(table, index), DEX_ITEM_BYTES[table]);
-  const round = <T>(items: Iterable<T>, want: (item: T) => void) => {
-    for (const item of items) want(item);
-    return pages.load();
-  };
-
-  await round([classDef], (index) => wantItem('classes', index));
-  const definition = (position: number) => dex.word('classes', classDef, position);
-  const dataOffset = definition(ClassDef.data);
-  const interfacesOffset = definition(ClassDef.interfaces);
-
-  pages.want(interfacesOffset, 4);
-  await round([dataOffset], (offset) => pages.want(offset, 4 * MAX_ULEB_BYTES));
-  // The counts are right by now, though the members after them may not be loaded yet.
-  const counts = dex.classData(dataOffset);
-  pages.want(dataOffset, (4 + counts.fields * 2 + counts.methods * 3) * MAX_ULEB_BYTES);
-  await round([interfacesOffset], (offset) => pages.want(offset, 4 + (offset && dex.wordAt(offset) * 2)));
-  const { fields, methods } = listMembers(dex, dataOffset);
-
-  for (const field of fields) wantItem('fields', field.id);
-  await round(methods, ({ id, codeOffset }) => {
-    wantItem('methods', id);
-    pages.want(codeOffset, CODE_HEADER_BYTES);
-  });
-  const prototypeOf = (method: Member) => dex.half('methods', method.id, 1);
-  const prototypes = new Set(methods.map(prototypeOf));
-  await round(prototypes, (prototype) => wantItem('prototypes', prototype));
-  await round(prototypes, (prototype) => pages.want(dex.word('prototypes', prototype, 2), 4 + MAX_PARAMETERS * 2));
-
-  const signatures = new Map<number, number[]>();
-  const types = new Set([
-    definition(ClassDef.type),
-    definition(ClassDef.superclass),
-    ...dex.typeList(interfacesOffset),
-  ]);
-  for (const prototype of prototypes) {
-    const parameters = dex.typeList(dex.word('prototypes', prototype, 2));
-    if (parameters.length > MAX_PARAMETERS) throw new FormatError('a method has more parameters than Java allows');
-    const signature = [dex.word('prototypes', prototype, 1), ...parameters];
-    signatures.set(prototype, signature);
-    signature.forEach((type) => types.add(type));
-  }
-  const fieldType = (field: Member) => dex.half('fields', field.id, 1);
-  fields.forEach((field) => types.add(fieldType(field)));
-  types.delete(NO_INDEX);
-  await round(types, (type) => wantItem('types', type));
-
-  const strings = new Set([definition(ClassDef.sourceFile)]);
-  types.forEach((type) => strings.add(dex.word('types', type)));
-  fields.forEach(({ id }) => strings.add(dex.word('fields', id, 1)));
-  methods.forEach(({ id }) => strings.add(dex.word('methods', id, 1)));
-  strings.delete(NO_INDEX);
-  await round(strings, (index) => wantItem('strings', index));
-  await round(strings, (index) => pages.want(dex.word('strings', index), MAX_ULEB_BYTES));
-  await round(strings, (index) => {
-    const length = dex.stringLength(index);
-    enforce('nameLength', length);
-    pages.want(dex.word('strings', index), MAX_ULEB_BYTES + length * 3 + 1);
-  });
-
-  const texts = new Map([...strings].map((index) => [index, dex.string(index)]));
-  const text = (index: number) => texts.get(index) ?? '';
-  const descriptor = (type: number) => text(dex.word('types', type));
-  const superclass = definition(ClassDef.superclass);
-  return {
-    descriptor: descriptor(definition(ClassDef.type)),
-    flags: definition(ClassDef.flags),
-    superclass: superclass === NO_INDEX ? null : descriptor(superclass),
-    interfaces: dex.typeList(interfacesOffset).map(descriptor),
-    sourceFile: texts.get(definition(ClassDef.sourceFile)) ?? null,
-    fields: fields.map((field) => ({
-      name: text(dex.word('fields', field.id, 1)),
-      flags: field.flags,
-      type: descriptor(fieldType(field)),
-    })),
-    methods: methods.map((method) => {
-      const [returnType, ...parameters] = (signatures.get(prototypeOf(method)) ?? []).map(descriptor);
-      return {
-        name: text(dex.word('methods', method.id, 1)),
-        flags: method.flags,
-        parameters,
-        returnType,
-        codeBytes: method.codeOffset === 0 ? null : dex.codeBytes(method.codeOffset),
-      };
-    }),
-  };
-}
-
 interface Member {
-  id: number;
+  /** Where its id is. */
+  item: number;
   flags: number;
   codeOffset: number;
 }
 
-function listMembers(dex: DexTables, dataOffset: number): { fields: Member[]; methods: Member[] } {
-  const { staticFields, fields, directMethods, methods, values } = dex.classData(dataOffset);
-  const list = (start: number, stride: number, count: number, secondList: number) => {
-    const members: Member[] = [];
-    for (let i = 0, id = 0, at = start; i < count; i++, at += stride) {
-      // Ids are steps from the one before, and start again in the second list.
-      id = (i === secondList ? 0 : id) + values[at];
-      members.push({ id, flags: values[at + 1], codeOffset: stride === 3 ? values[at + 2] : 0 });
+/** Each table points into the next, so reading goes in rounds: all the ranges of one are loaded together. */
+class Rounds {
+  constructor(
+    readonly pages: PagedBytes,
+    readonly header: DexHeader,
+  ) {}
+
+  load(offsets: number[], length: number): Promise<void> {
+    for (const offset of offsets) this.pages.want(offset, length);
+    return this.pages.load();
+  }
+
+  /** Loads items of an id table, and gives their offsets. */
+  async items(table: DexTableName, indexes: number[]): Promise<number[]> {
+    const offsets = indexes.map((index) => itemOffset(this.header, table, index));
+    await this.load(offsets, DEX_ITEM_BYTES[table]);
+    return offsets;
+  }
+
+  /** Lists of type indexes. Offset 0 is the empty list. */
+  async typeLists(offsets: number[], longest: number): Promise<number[][]> {
+    const { pages } = this;
+    await this.load(offsets, 4);
+    const counts = offsets.map((offset) => offset && pages.word(offset));
+    if (counts.some((count) => count > longest)) throw new FormatError('it lists more types than Java allows');
+    offsets.forEach((offset, i) => pages.want(offset + 4, 2 * counts[i]));
+    await pages.load();
+    return offsets.map((offset, i) => Array.from({ length: counts[i] }, (_, n) => pages.half(offset + 4 + 2 * n)));
+  }
+
+  async strings(wanted: number[]): Promise<(index: number) => string> {
+    const { pages } = this;
+    const indexes = [...new Set(wanted)];
+    const offsets = (await this.items('strings', indexes)).map((item) => pages.word(item));
+    await this.load(offsets, MAX_ULEB_BYTES);
+    const extents = offsets.map((offset) => stringExtent(pages.range(offset, MAX_ULEB_BYTES)));
+    offsets.forEach((offset, i) => pages.want(offset, extents[i]));
+    await pages.load();
+    const texts = new Map<number, string>();
+    indexes.forEach((index, i) => {
+      const text = readString(pages.range(offsets[i], extents[i]), 0);
+      enforce('nameLength', text.length);
+      texts.set(index, text);
+    });
+    return (index) => texts.get(index) ?? '';
+  }
+
+  async descriptors(wanted: number[]): Promise<(type: number) => string> {
+    const types = [...new Set(wanted)];
+    const strings = (await this.items('types', types)).map((item) => this.pages.word(item));
+    const text = await this.strings(strings);
+    const texts = new Map(types.map((type, i) => [type, text(strings[i])]));
+    return (type) => texts.get(type) ?? '';
+  }
+
+  async members(dataOffset: number): Promise<{ fields: Member[]; methods: Member[] }> {
+    if (dataOffset === 0) return { fields: [], methods: [] };
+    const values: number[] = [];
+    const readNumbers = async (count: number) => {
+      await this.load([dataOffset], count * MAX_ULEB_BYTES);
+      readUlebs(this.pages.range(dataOffset, count * MAX_ULEB_BYTES), 0, count, values);
+    };
+    await readNumbers(4);
+    const [staticFields, instanceFields, directMethods, virtualMethods] = values;
+    if (
+      staticFields + instanceFields > this.header.fields.count ||
+      directMethods + virtualMethods > this.header.methods.count
+    ) {
+      throw new FormatError('a class has more members than the file has ids');
     }
-    return members;
+    await readNumbers(4 + 2 * (staticFields + instanceFields) + 3 * (directMethods + virtualMethods));
+    let at = 4;
+    const list = (table: 'fields' | 'methods', length: number) => {
+      // Ids are steps from the one before, and start again in each list.
+      let id = 0;
+      return Array.from({ length }, (): Member => ({
+        item: itemOffset(this.header, table, (id += values[at++])),
+        flags: values[at++],
+        codeOffset: table === 'methods' ? values[at++] : 0,
+      }));
+    };
+    const fields = list('fields', staticFields).concat(list('fields', instanceFields));
+    const methods = list('methods', directMethods).concat(list('methods', virtualMethods));
+    for (const { item } of fields) this.pages.want(item, DEX_ITEM_BYTES.fields);
+    for (const { item, codeOffset } of methods) {
+      this.pages.want(item, DEX_ITEM_BYTES.methods);
+      this.pages.want(codeOffset, CODE_HEADER_BYTES);
+    }
+    await this.pages.load();
+    return { fields, methods };
+  }
+}
+
+/** Reads one class without holding its file. */
+export async function readDexClass(pages: PagedBytes, header: DexHeader, classDef: number): Promise<DexClass> {
+  const rounds = new Rounds(pages, header);
+  const [definition] = await rounds.items('classes', [classDef]);
+  const word = (position: number) => pages.word(definition + 4 * position);
+  const [superclass, sourceFile] = [word(ClassDef.superclass), word(ClassDef.sourceFile)];
+  const [interfaces] = await rounds.typeLists([word(ClassDef.interfaces)], MAX_INTERFACES);
+  const { fields, methods } = await rounds.members(word(ClassDef.data));
+
+  const prototypeOf = ({ item }: Member) => pages.half(item + MEMBER.prototype);
+  const typeOf = ({ item }: Member) => pages.half(item + MEMBER.type);
+  const nameOf = ({ item }: Member) => pages.word(item + MEMBER.name);
+  const prototypes = [...new Set(methods.map(prototypeOf))];
+  const items = await rounds.items('prototypes', prototypes);
+  const returned = items.map((item) => pages.word(item + PROTOTYPE.returnType));
+  const lists = await rounds.typeLists(
+    items.map((item) => pages.word(item + PROTOTYPE.parameters)),
+    MAX_PARAMETERS,
+  );
+
+  const isGiven = (index: number) => index !== NO_INDEX;
+  const descriptor = await rounds.descriptors(
+    [word(ClassDef.type)].concat([superclass].filter(isGiven), interfaces, fields.map(typeOf), returned, lists.flat()),
+  );
+  const text = await rounds.strings([sourceFile].filter(isGiven).concat(fields.map(nameOf), methods.map(nameOf)));
+  const places = new Map(prototypes.map((prototype, i) => [prototype, i]));
+  const parameters = lists.map((list) => list.map(descriptor));
+  return {
+    descriptor: descriptor(word(ClassDef.type)),
+    flags: word(ClassDef.flags),
+    superclass: isGiven(superclass) ? descriptor(superclass) : null,
+    interfaces: interfaces.map(descriptor),
+    sourceFile: isGiven(sourceFile) ? text(sourceFile) : null,
+    fields: fields.map((field) => ({ name: text(nameOf(field)), flags: field.flags, type: descriptor(typeOf(field)) })),
+    methods: methods.map((method) => {
+      const place = places.get(prototypeOf(method)) ?? 0;
+      return {
+        name: text(nameOf(method)),
+        flags: method.flags,
+        parameters: parameters[place],
+        returnType: descriptor(returned[place]),
+        codeBytes: method.codeOffset === 0 ? null : 2 * pages.word(method.codeOffset + CODE_LENGTH_OFFSET),
+      };
+    }),
   };
-  return { fields: list(0, 2, fields, staticFields), methods: list(fields * 2, 3, methods, directMethods) };
 }

@@ -25,6 +25,12 @@ export interface DexHeader extends Record<DexTableName, DexTable> {
   mapOffset: number;
 }
 
+export function itemOffset(header: DexHeader, table: DexTableName, index: number): number {
+  const { count, offset } = header[table];
+  if (!(index < count)) throw new FormatError(`it points past its table of ${table}`);
+  return offset + index * DEX_ITEM_BYTES[table];
+}
+
 /** One header, or one for each DEX in a version 041 container. */
 export async function readDexHeaders(source: ByteSource): Promise<DexHeader[]> {
   const headers: DexHeader[] = [];

@@ -7,12 +7,14 @@ export interface CompilerMarker {
   /** "debug" or "release". */
   mode: string | null;
   minApi: number | null;
+  /** Names the mapping file that undoes R8's renaming. */
+  mappingId: string | null;
 }
 
 const MARKER_PREFIX = '~~';
 const MAX_MARKERS = 32;
-// A merge by D8 adds its marker to those of the tools that really compiled the code.
-const TOOL_ORDER = ['R8', 'L8', 'D8'];
+// A merge by D8 adds its marker to that of R8. L8 leaves the making of the DEX to one of those.
+const TOOL_ORDER = ['R8', 'D8', 'L8'];
 
 /** The distinct markers, the most telling first. */
 export function readCompilerMarkers(dex: DexTables): CompilerMarker[] {
@@ -43,13 +45,14 @@ function parseMarker(text: string): CompilerMarker | null {
   } catch {
     return null;
   }
-  // This one shrank a library's class files, before any DEX was made.
-  if (fields.backend === 'cf') return null;
-  const { version, 'compilation-mode': mode, 'min-api': minApi } = fields;
+  // This one shrank a library's class files, before any DEX was made. L8 always works on class files.
+  if (fields.backend === 'cf' && tool !== 'L8') return null;
+  const { version, 'compilation-mode': mode, 'min-api': minApi, 'pg-map-id': mappingId } = fields;
   return {
     tool,
     version: typeof version === 'string' ? version : null,
     mode: typeof mode === 'string' ? mode : null,
     minApi: typeof minApi === 'number' ? minApi : null,
+    mappingId: typeof mappingId === 'string' ? mappingId : null,
   };
 }

@@ -1,136 +1,71 @@
-import { aligned, checkRange, fromCodeUnits, fromModifiedUtf8, halvesOf } from '../bytes';
-import { DEX_ITEM_BYTES, type DexHeader, type DexTableName } from './dexHeader';
-import { FormatError } from '../errors';
-import { LIMITS } from '../limits';
+import { aligned, fromCodeUnits, halvesOf } from '../bytes';
+import { enforce } from '../limits';
+import { misplaced, readString } from './dexEncoding';
+import { itemOffset, type DexHeader } from './dexHeader';
 
-export const NO_INDEX = 0xffffffff;
-export const MAX_ULEB_BYTES = 5;
-export const CODE_HEADER_BYTES = 16;
+// Past this, decoding what lies between two descriptors costs more than starting again.
+const MAX_GAP_BYTES = 160;
 
-/** Word positions in a class definition. */
-export const ClassDef = { type: 0, flags: 1, superclass: 2, interfaces: 3, sourceFile: 4, data: 6 } as const;
-
-/** The four list lengths of a class's members, and the numbers that follow them. */
-export interface ClassData {
-  staticFields: number;
-  fields: number;
-  directMethods: number;
-  methods: number;
-  /** Index step and flags for each field, then index step, flags and code offset for each method. */
-  values: number[];
-}
-
-/** Reads the tables of one DEX from its bytes. Check the header with `dexLayoutFault` first. */
+/** The tables of one DEX whose whole file is in memory. Check the header with `dexLayoutFault` first. */
 export class DexTables {
   readonly bytes: Uint8Array;
   /** The same bytes as aligned numbers: without a JIT, indexing is four times faster than DataView. */
   readonly words: Uint32Array;
   readonly halves: Uint16Array;
-  private readonly size: number;
-  private position = 0;
-  private readonly values: number[] = [];
 
   constructor(
     bytes: Uint8Array,
     readonly header: DexHeader,
   ) {
     this.bytes = aligned(bytes);
-    this.size = bytes.length;
     this.words = new Uint32Array(this.bytes.buffer, this.bytes.byteOffset, bytes.length >>> 2);
     this.halves = halvesOf(this.bytes);
   }
 
-  itemOffset(table: DexTableName, index: number): number {
-    const { count, offset } = this.header[table];
-    if (!(index < count)) throw new FormatError(`it points past its table of ${table}`);
-    return offset + index * DEX_ITEM_BYTES[table];
-  }
-
-  /** The 32-bit number at this word position of a table's item. */
-  word(table: DexTableName, index: number, position = 0): number {
-    return this.words[(this.itemOffset(table, index) >>> 2) + position];
-  }
-
-  half(table: DexTableName, index: number, position: number): number {
-    return this.halves[(this.itemOffset(table, index) >>> 1) + position];
-  }
-
-  /** A 32-bit number outside the id tables. */
   wordAt(offset: number): number {
     const value = this.words[offset / 4];
-    if (value === undefined) throw new FormatError('it points to a place that is misaligned or past its end');
+    if (value === undefined) throw misplaced();
     return value;
   }
 
-  /** A string's length in UTF-16 units, which its data begins with. */
-  stringLength(index: number): number {
-    this.position = this.word('strings', index);
-    return this.readUlebs(1)[0];
-  }
-
-  /** Only names are read, so a string is cut just past their limit, which its reader can then enforce. */
   string(index: number): string {
-    const { bytes } = this;
-    const length = Math.min(this.stringLength(index), LIMITS.nameLength.max + 1);
-    const at = this.position;
-    // One byte for each unit means that it is all ASCII.
-    if (bytes[at + length] === 0) return fromCodeUnits(bytes.subarray(at, at + length));
-    checkRange(at, length + 1, this.size);
-    return fromModifiedUtf8(bytes.subarray(at, at + length * 3)).slice(0, length);
+    return readString(this.bytes, this.words[itemOffset(this.header, 'strings', index) >>> 2]);
   }
 
-  /** The type indexes of an interface or parameter list. Offset 0 is the empty list. */
-  typeList(offset: number): number[] {
-    if (offset === 0) return [];
-    const count = this.wordAt(offset);
-    checkRange(offset + 4, count * 2, this.bytes.length);
-    return Array.from(this.halves.subarray(offset / 2 + 2, offset / 2 + 2 + count));
-  }
-
-  /** The result's `values` last until the next read. Offset 0 is a class without members. */
-  classData(offset: number): ClassData {
-    if (offset === 0) return { staticFields: 0, fields: 0, directMethods: 0, methods: 0, values: this.values };
-    this.position = offset;
-    const counts = this.readUlebs(4);
-    const staticFields = counts[0];
-    const directMethods = counts[2];
-    const fields = staticFields + counts[1];
-    const methods = directMethods + counts[3];
-    if (fields > this.header.fields.count || methods > this.header.methods.count) {
-      throw new FormatError('a class has more members than the file has ids');
-    }
-    return { staticFields, fields, directMethods, methods, values: this.readUlebs(fields * 2 + methods * 3) };
-  }
-
-  /** The length of a method's instructions, from the header before them. The instructions are never read. */
-  codeBytes(codeOffset: number): number {
-    const length = this.words[(codeOffset >>> 2) + 3] * 2;
-    // Past the end, the length is not a number and the comparison fails too.
-    if (codeOffset & 3 || !(codeOffset + length <= this.size))
-      throw new FormatError('a method does not fit in the file');
-    return length;
-  }
-
-  /** Unrolled, since an index spends most of its time here. */
-  private readUlebs(count: number): number[] {
-    const { bytes, values } = this;
-    let at = this.position;
-    for (let i = 0; i < count; i++) {
-      let value = bytes[at++];
-      if (value > 0x7f) {
-        value = (value & 0x7f) | (bytes[at++] << 7);
-        if (value > 0x3fff) {
-          value = (value & 0x3fff) | (bytes[at++] << 14);
-          if (value > 0x1fffff) {
-            value = (value & 0x1fffff) | (bytes[at++] << 21);
-            if (value > 0xfffffff) value = ((value & 0xfffffff) | (bytes[at++] << 28)) >>> 0;
-          }
-        }
+  /** The descriptors of a range of types. Short ASCII ones that lie together are decoded in one call. */
+  descriptors(from: number, to: number): string[] {
+    const { bytes, words, header } = this;
+    const [types, strings, stringCount] = [
+      header.types.offset >>> 2,
+      header.strings.offset >>> 2,
+      header.strings.count,
+    ];
+    const found: string[] = [];
+    for (let type = from; type < to;) {
+      const starts: number[] = [];
+      let end = 0;
+      for (; type < to; type++) {
+        const string = words[types + type];
+        const start = words[strings + string] + 1;
+        const length = bytes[start - 1];
+        if (string >= stringCount || length > 0x7f || bytes[start + length] !== 0) break;
+        if (end > 0 && (start < end || start > end + MAX_GAP_BYTES)) break;
+        starts.push(start);
+        end = start + length;
       }
-      values[i] = value;
+      if (end === 0) {
+        const descriptor = this.string(words[types + type++]);
+        enforce('nameLength', descriptor.length);
+        found.push(descriptor);
+        continue;
+      }
+      const first = starts[0];
+      const text = fromCodeUnits(bytes.subarray(first, end));
+      for (let i = 0, count = starts.length; i < count; i++) {
+        const start = starts[i];
+        found.push(text.slice(start - first, start - first + bytes[start - 1]));
+      }
     }
-    if (at > this.size) throw new FormatError('it is cut short');
-    this.position = at;
-    return values;
+    return found;
   }
 }

@@ -1,135 +1,169 @@
-import { Column, NONE, noTotals, RECORD_WIDTH, type ClassTree, type PackageNode, type Totals } from './classTree';
-import { inOrder } from '../lists';
+import { NOT_DEFINED } from '../../formats/dex/dexCounts';
+import { inOrder, sumOf } from '../lists';
 import type { DexFile } from '../model';
 import { compareText } from '../text';
+import type { ClassTree } from './classTree';
+import { isWithin, type Amounts, type Namespace } from './namespace';
+
+/** The tree as it was when it had `size` records. */
+export interface TreeVersion {
+  tree: ClassTree;
+  size: number;
+  /** In the order that Android loads them. */
+  files: DexFile[];
+  /** Where the app's own code is. */
+  ownPath: string | null;
+}
 
 export type TreeSort = 'name' | 'methods' | 'size';
 
-export interface TreeView {
-  /** A position in the package's DEX files, or null for all of them. */
-  file: number | null;
+export interface TreeOptions {
+  /** Null for all of them. */
+  file: DexFile | null;
   withReferenced: boolean;
   sort: TreeSort;
 }
 
 export interface ClassRow {
   kind: 'class';
-  record: number;
+  /** Such as `org.example.Outer$Inner`. */
+  className: string;
   name: string;
-  packagePath: string;
+  namespace: string;
   file: DexFile;
   defined: boolean;
   methods: number;
   codeBytes: number;
   references: number;
-  /** Set where several files define the class: the one that Android uses, if it loads any of them. */
-  duplicate: { used: DexFile | null } | null;
+  /** Set where several files define the class: those files, and the one that Android uses if it loads any of them. */
+  duplicate: { files: DexFile[]; used: DexFile | null } | null;
 }
 
-export interface PackageRow {
-  kind: 'package';
+export interface NamespaceRow extends Amounts {
+  kind: 'namespace';
   /** The end of a folded chain. */
-  node: PackageNode;
-  label: string;
-  totals: Totals;
+  path: string;
+  /** Whether it is the app's own code, or has that somewhere below. */
+  own: 'is' | 'holds' | null;
 }
 
-export type TreeRow = ClassRow | PackageRow;
+export type TreeRow = ClassRow | NamespaceRow;
 
-export const UNNAMED_PACKAGE = '(unnamed package)';
+const fileOf = ({ tree, files }: TreeVersion, record: number) => files[tree.runOf(record).shard.file];
 
-export const qualifiedName = ({ packagePath, name }: ClassRow): string =>
-  packagePath ? `${packagePath}.${name}` : name;
-
-export const totalsOf = (node: PackageNode, file: number | null): Totals =>
-  file === null ? node.totals : (node.fileTotals.get(file) ?? noTotals());
-
-/** Android takes a class from the first file that it loads, and `files` is in that order. */
-export function inOrderOfUse(tree: ClassTree, files: DexFile[], records: number[]): number[] {
+/** The definitions among the records. Android takes a class from the first file that it loads. */
+export function inOrderOfUse({ tree, files }: TreeVersion, records: number[]): number[] {
   const rank = (record: number) => {
-    const file = tree.cell(record, Column.file);
+    const { file } = tree.runOf(record).shard;
     return files[file].notLoaded ? files.length + file : file;
   };
-  return records.sort((a, b) => rank(a) - rank(b) || a - b);
+  return records.filter((record) => tree.isDefined(record)).sort((a, b) => rank(a) - rank(b) || a - b);
 }
 
-export function classRow(tree: ClassTree, files: DexFile[], record: number, inOneFile = false): ClassRow {
-  const node = tree.nodes[tree.cell(record, Column.node)];
+/** Of the records of one name, the one that has all its references: the first definition, or else the first. */
+const standingFor = (tree: ClassTree, namesakes: number[]) =>
+  namesakes.find((record) => tree.isDefined(record)) ?? namesakes[0];
+
+export function isListed({ tree, size }: TreeVersion, record: number): boolean {
+  const { classDefs, firstOfName, nextOfName } = tree.columns;
+  if (classDefs[record] !== NOT_DEFINED) return true;
+  return !firstOfName[record] && (!nextOfName[record] || standingFor(tree, tree.namesakes(record, size)) === record);
+}
+
+function referencesTo({ tree, size }: TreeVersion, record: number, inOneFile: boolean): number {
+  const { references, firstOfName, nextOfName } = tree.columns;
+  if (inOneFile || !(firstOfName[record] || nextOfName[record])) return references[record];
+  const namesakes = tree.namesakes(record, size);
+  if (standingFor(tree, namesakes) !== record) return references[record];
+  return sumOf(namesakes, (each) => (each === record || !tree.isDefined(each) ? references[each] : 0));
+}
+
+export function classRow(version: TreeVersion, record: number, inOneFile = false): ClassRow {
+  const { tree, size } = version;
+  const { namespace, shard } = tree.runOf(record);
   const name = tree.names[record];
-  const fileOf = (of: number) => files[tree.cell(of, Column.file)];
-  const defined = tree.cell(record, Column.classDef) !== NONE;
-  const definitions = defined ? tree.definitionsIn(node, name) : [];
-  const first = definitions.length > 1 ? fileOf(inOrderOfUse(tree, files, definitions)[0]) : null;
+  const defined = tree.isDefined(record);
+  const namesakes = tree.namesakes(record, size);
+  const definitions = defined && namesakes.length > 1 ? inOrderOfUse(version, namesakes) : [];
+  const files = definitions.length > 1 ? definitions.map((each) => fileOf(version, each)) : null;
   return {
     kind: 'class',
-    record,
+    className: namespace.path ? `${namespace.path}.${name}` : name,
     name,
-    packagePath: node.path,
-    file: fileOf(record),
+    namespace: namespace.path,
+    file: version.files[shard.file],
     defined,
-    methods: tree.cell(record, Column.methods),
-    codeBytes: tree.cell(record, Column.codeBytes),
-    references: tree.cell(record, inOneFile ? Column.references : Column.allReferences),
-    duplicate: first && { used: first.notLoaded ? null : first },
+    methods: tree.columns.methods[record],
+    codeBytes: tree.columns.codeBytes[record],
+    references: referencesTo(version, record, inOneFile),
+    duplicate: files && { files, used: files[0].notLoaded ? null : files[0] },
   };
 }
 
-const visibleTypes = (node: PackageNode, { file, withReferenced }: TreeView) =>
-  totalsOf(node, file)[withReferenced ? 'types' : 'classes'];
-
-/** A package whose whole content is one subpackage shares a row with it. */
-function packageRow(first: PackageNode, view: TreeView): PackageRow {
-  const count = visibleTypes(first, view);
-  let node = first;
-  let label = first.path === '' ? UNNAMED_PACKAGE : first.name;
-  for (let only; (only = node.children.find((child) => visibleTypes(child, view) === count)); node = only) {
-    label += `.${only.name}`;
-  }
-  return { kind: 'package', node, label, totals: { ...totalsOf(node, view.file) } };
+function ownership(ownPath: string | null, first: Namespace, last: Namespace): NamespaceRow['own'] {
+  if (ownPath === null || !isWithin(ownPath, first.path)) return null;
+  if (isWithin(last.path, ownPath)) return 'is';
+  return isWithin(ownPath, last.path) ? 'holds' : null;
 }
 
-function visibleRecords({ table }: ClassTree, node: PackageNode, { file, withReferenced }: TreeView): number[] {
-  const records = node.defined.concat(withReferenced ? node.referenced : []);
-  if (file !== null) return records.filter((record) => table[record * RECORD_WIDTH + Column.file] === file);
-  return withReferenced
-    ? records.filter((record) => table[record * RECORD_WIDTH + Column.allReferences] !== NONE)
-    : records;
-}
-
-/** A package's subpackages, then its classes. */
-export function* treeRows(tree: ClassTree, files: DexFile[], node: PackageNode, view: TreeView): Generator<TreeRow> {
-  const { file, sort } = view;
-  const { table, names } = tree;
-  const records = visibleRecords(tree, node, view);
+function* namespaceRows(version: TreeVersion, parent: Namespace, file: number | null, options: TreeOptions) {
+  const { sort, withReferenced } = options;
+  const counted = withReferenced ? 'types' : 'classes';
   const measure = sort === 'size' ? 'codeBytes' : 'methods';
-
-  const packages = node.children
-    .filter((child) => visibleTypes(child, view) > 0)
-    .map((child) => ({ child, totals: totalsOf(child, file) }));
-  type Package = (typeof packages)[number];
-  const comparePackages = (a: Package, b: Package) =>
-    (sort !== 'name' && (b.totals[measure] - a.totals[measure] || b.totals.references - a.totals.references)) ||
+  const children = parent.children
+    .map((child) => ({ child, amounts: child.amounts(version.size, file) }))
+    .filter(({ amounts }) => amounts[counted] > 0);
+  type Child = (typeof children)[number];
+  const compare = (a: Child, b: Child) =>
+    (sort !== 'name' && (b.amounts[measure] - a.amounts[measure] || b.amounts.references - a.amounts.references)) ||
     compareText(a.child.name, b.child.name);
-  for (const { child } of inOrder(packages, comparePackages)) yield packageRow(child, view);
 
-  const measured = Column[measure];
-  const references = file === null ? Column.allReferences : Column.references;
+  for (const { child, amounts } of inOrder(children, compare)) {
+    // A namespace whose whole content is in one below it shares a row with that.
+    const holdsAll = (below: Namespace) => below.amounts(version.size, file)[counted] === amounts[counted];
+    let last = child;
+    for (let only; (only = last.children.find(holdsAll));) last = only;
+    const own = ownership(version.ownPath, child, last);
+    yield { kind: 'namespace', path: last.path, own, ...last.amounts(version.size, file) } as const;
+  }
+}
+
+function listedRecords(version: TreeVersion, { runs }: Namespace, file: number | null, withReferenced: boolean) {
+  const { classDefs } = version.tree.columns;
+  const records: number[] = [];
+  for (const { shard, from, to } of runs) {
+    if (from >= version.size || (file !== null && shard.file !== file)) continue;
+    for (let record = from; record < to; record++) {
+      if (classDefs[record] !== NOT_DEFINED || (withReferenced && (file !== null || isListed(version, record)))) {
+        records.push(record);
+      }
+    }
+  }
+  return records;
+}
+
+/** What is in a namespace: the namespaces below it, then its classes. */
+export function* treeRows(version: TreeVersion, namespace: Namespace, options: TreeOptions): Generator<TreeRow> {
+  const { sort, withReferenced } = options;
+  const file = options.file && version.files.indexOf(options.file);
+  yield* namespaceRows(version, namespace, file, options);
+
+  const { names, columns } = version.tree;
+  const measured = sort === 'size' ? columns.codeBytes : columns.methods;
+  const references = (record: number) => referencesTo(version, record, file !== null);
   const byName = (a: number, b: number) => (names[a] < names[b] ? -1 : names[a] > names[b] ? 1 : a - b);
   const byMeasure = (a: number, b: number) =>
-    table[b * RECORD_WIDTH + measured] - table[a * RECORD_WIDTH + measured] ||
-    table[b * RECORD_WIDTH + references] - table[a * RECORD_WIDTH + references] ||
-    a - b;
+    measured[b] - measured[a] || (withReferenced && measured[a] === 0 && references(b) - references(a)) || a - b;
+  const records = listedRecords(version, namespace, file, withReferenced);
   for (const record of inOrder(records, sort === 'name' ? byName : byMeasure)) {
-    yield classRow(tree, files, record, file !== null);
+    yield classRow(version, record, file !== null);
   }
 }
 
 /** Where the app's own code is. A build variant often adds a last part to the package name, such as ".debug". */
-export function ownPackagePath(tree: ClassTree, packageName: string): string | null {
-  if (packageName && tree.packageAt(packageName)?.totals.classes) return packageName;
+export function ownNamespace(tree: ClassTree, packageName: string): string | null {
+  if (packageName && tree.namespaceAt(packageName)?.amounts(tree.size).classes) return packageName;
   const parent = packageName.slice(0, Math.max(0, packageName.lastIndexOf('.')));
-  return parent.includes('.') && tree.packageAt(parent)?.defined.length ? parent : null;
+  const hasClasses = tree.namespaceAt(parent)?.runs.some(({ amounts }) => amounts.classes > 0);
+  return parent.includes('.') && hasClasses ? parent : null;
 }
-
-export const isWithin = (path: string, ancestor: string): boolean =>
-  path === ancestor || path.startsWith(`${ancestor}.`);

@@ -1,96 +1,189 @@
-import { parseClassQuery } from './classQuery';
-import { classRow, isWithin, type ClassRow } from './classRows';
-import type { ClassTree, NameBlock } from './classTree';
-import type { DexFile } from '../model';
+import type { Job } from '../../formats/job';
+import { classRow, inOrderOfUse, isListed, type ClassRow, type TreeVersion } from './classRows';
+import { searchable } from './javaNames';
+import { mentionsIn, typedName, type Mention, type Reading } from './mentions';
+import { BREATH, NameScanner, type Scan } from './nameScan';
 
+export interface ClassHit extends ClassRow {
+  /** The members that the text names with it. */
+  members: string[];
+}
+
+export interface SearchResults {
+  /** Worked out as they are read. */
+  hits: Iterable<ClassHit>;
+  count: number;
+  /** "full" is where it stopped at MAX_HITS. */
+  state: 'searching' | 'done' | 'full';
+}
+
+export const MAX_HITS = 5000;
+const FIRST_HITS = 200;
 // Bounds the work before the first hit.
 const MAX_HELD_BACK = 1000;
+const STEPS_BETWEEN_CLOCKS = 4;
+// Unlike a word of prose, this can be a class without its namespace.
+const WRITTEN_NAME = /^[A-Z].{3}/;
 
-/** A text to look for in one block. Slashes in it pin it to the start or the end of a name. */
-type Probe = [block: NameBlock, needle: string];
+/** One search of one version of the tree. Each way of finding gives records, the best first. */
+class Search {
+  readonly members = new Map<number, string[]>();
+  private readonly scanner: NameScanner;
+  private readonly seen = new Set<number>();
+  private readonly bySimpleName = new Map<string, number[]>();
 
-/**
- * Classes that match, best first: the whole simple name, its start, any part of it, then the package.
- * It searches only as far as it is read.
- */
-export function* searchClasses(
-  tree: ClassTree,
-  files: DexFile[],
-  input: string,
-  ownPath: string | null,
-): Generator<ClassRow> {
-  let found = false;
-  // A line can name several classes, such as an exception of Java's and the class that it is about.
-  for (const query of parseClassQuery(input)) {
-    for (const record of rankedMatches(tree, query, ownPath)) {
-      found = true;
-      yield classRow(tree, files, record);
-    }
-    if (found) return;
+  constructor(private readonly version: TreeVersion) {
+    this.scanner = new NameScanner(version);
   }
-}
 
-function* rankedMatches(tree: ClassTree, query: string, ownPath: string | null): Generator<number> {
-  const seen = new Set<number>();
-  for (const probes of tiers(tree.nameBlocks.slice(), query)) {
-    const isOwn = ([{ node }]: Probe) => ownPath !== null && isWithin(node.path, ownPath);
-    const own = probes.filter(isOwn);
+  *run(text: string): Scan {
+    const typed = typedName(text);
+    const mentions: Mention[] = [];
+    for (const mention of mentionsIn(text)) {
+      mentions.push(mention);
+      yield BREATH;
+    }
+    const referenced: number[] = [];
+    for (const mention of mentions.filter(({ weak }) => !weak).concat(mentions.filter(({ weak }) => weak))) {
+      for (const record of yield* this.resolve(mention)) {
+        if (this.version.tree.isDefined(record)) yield* this.unseen(record);
+        else referenced.push(record);
+      }
+      yield BREATH;
+    }
+    for (const record of referenced) yield* this.unseen(record);
+    if (typed !== null) yield* this.resembling(typed);
+  }
+
+  private unseen(record: number): number[] {
+    if (this.seen.has(record)) return [];
+    this.seen.add(record);
+    return [record];
+  }
+
+  /** The classes that a mention names, letter for letter. */
+  private *resolve({ readings, weak }: Mention): Generator<number, number[]> {
+    for (const reading of readings) {
+      const records = this.qualifiedBy(reading);
+      if (records.length > 0) return this.withMember(records, reading);
+    }
+    for (const reading of weak ? [] : readings) {
+      const name = reading.parts.join('$');
+      const records = WRITTEN_NAME.test(name) ? yield* this.simplyNamed(name) : [];
+      if (records.length > 0) return this.withMember(records, reading);
+    }
+    return [];
+  }
+
+  /** The name as it is written comes first. After that, more and more of its dots stand for an inner class's `$`. */
+  private qualifiedBy({ parts }: Reading): number[] {
+    const { tree, size } = this.version;
+    for (let count = parts.length - 1; count >= 0; count--) {
+      const namespace = tree.namespaceAt(parts.slice(0, count).join('.'));
+      const records = tree.recordsNamed(namespace, parts.slice(count).join('$'), size);
+      const definitions = inOrderOfUse(this.version, records);
+      if (records.length > 0) return definitions.length > 0 ? definitions : [records[0]];
+    }
+    return [];
+  }
+
+  private *simplyNamed(name: string): Generator<number, number[]> {
+    const known = this.bySimpleName.get(name);
+    if (known) return known;
+    const records: number[] = [];
+    for (const record of this.scanner.named(`/${searchable(name)}/`)) {
+      if (record === BREATH) yield BREATH;
+      else if (this.version.tree.names[record] === name && isListed(this.version, record)) records.push(record);
+    }
+    this.bySimpleName.set(name, records);
+    return records;
+  }
+
+  private withMember(records: number[], { member }: Reading): number[] {
+    for (const record of records) {
+      const known = this.members.get(record) ?? [];
+      if (member !== null && !known.includes(member)) this.members.set(record, [...known, member]);
+    }
+    return records;
+  }
+
+  /** The whole simple name, its start, any part of it, then the namespace. Letter case only breaks ties. */
+  private *resembling(typed: string): Scan {
+    const { scanner } = this;
+    const { tree } = this.version;
+    const query = searchable(typed);
+    const simpleName = typed.slice(typed.lastIndexOf('.') + 1);
+    const isOuter = (record: number) => !tree.names[record].includes('$');
+    const referenced: number[] = [];
+
+    const whole = [scanner.qualified(query, '/'), scanner.named(`/${query}/`)];
+    yield* this.tier(whole, (record) => tree.names[record].endsWith(simpleName), referenced);
+    // An inner class goes by its own name too.
+    yield* this.tier([scanner.named(`.${query}/`)], () => true, referenced);
+    yield* referenced.splice(0);
     // A DEX lists Main$1 before Main, but Main is more often the one that is meant.
-    const inner: number[] = [];
-    for (const [block, needle] of own.length > 0 ? own.concat(probes) : probes) {
-      for (const record of matchesIn(block, needle)) {
-        if (seen.has(record)) continue;
+    yield* this.tier([scanner.qualified(query, ''), scanner.named(`/${query}`)], isOuter, referenced);
+    yield* this.tier([scanner.named(`.${query}`)], () => true, referenced);
+    yield* this.tier([scanner.named(query)], isOuter, referenced);
+    yield* this.tier([scanner.inNamespaces(query, '/')], isOuter, referenced);
+    yield* referenced;
+  }
+
+  /** Gives the new definitions, the preferred ones first, and sets aside what is only referenced. */
+  private *tier(scans: Scan[], isPreferred: (record: number) => boolean, referenced: number[]): Scan {
+    const { seen, version } = this;
+    const { tree } = version;
+    const later: number[] = [];
+    for (const scan of scans) {
+      for (const record of scan) {
+        if (record === BREATH || seen.has(record)) {
+          yield BREATH;
+          continue;
+        }
         seen.add(record);
-        if (tree.names[record].includes('$') && inner.length < MAX_HELD_BACK) inner.push(record);
-        else yield record;
+        if (!tree.isDefined(record)) {
+          if (isListed(version, record) && !tree.names[record].endsWith(']')) referenced.push(record);
+          yield BREATH;
+        } else if (isPreferred(record) || later.length >= MAX_HELD_BACK) yield record;
+        else later.push(record);
       }
     }
-    yield* inner;
+    yield* later;
   }
 }
 
-function* tiers(blocks: NameBlock[], query: string): Generator<Probe[]> {
-  const named = blocks.filter((block) => block.text.includes(query));
-  const qualified = qualifiedMatches(blocks, query);
-  const inNames = (needle: string) =>
-    named.filter((block) => block.text.includes(needle)).map((block): Probe => [block, needle]);
-  const inPackages = (end: string) => qualified.map(([block, rest]): Probe => [block, `/${rest}${end}`]);
-
-  yield inPackages('/').concat(inNames(`/${query}/`));
-  // An inner class goes by its own name too.
-  yield inNames(`.${query}/`);
-  yield inPackages('').concat(inNames(`/${query}`));
-  yield inNames(`.${query}`);
-  yield named.map((block) => [block, query]);
-  yield blocks.filter(({ node }) => `${node.searchPath}.`.includes(query)).map((block) => [block, '/']);
-}
-
-/** Blocks whose package ends with the query's first parts, each with the rest of the query. Whole packages first. */
-function qualifiedMatches(blocks: NameBlock[], query: string): Probe[] {
-  const whole: Probe[] = [];
-  const partial: Probe[] = [];
-  const parts = query.split('.');
-  const namedParts = new Set(parts.slice(0, -1));
-  if (namedParts.size === 0) return whole;
-  for (const block of blocks) {
-    const { searchName, searchPath } = block.node;
-    if (!namedParts.has(searchName)) continue;
-    for (let count = 1; count < parts.length; count++) {
-      if (parts[count - 1] !== searchName) continue;
-      const packagePart = parts.slice(0, count).join('.');
-      const probe: Probe = [block, parts.slice(count).join('.')];
-      if (searchPath === packagePart) whole.push(probe);
-      else if (searchPath.endsWith(packagePart)) partial.push(probe);
+/**
+ * Finds the classes that a pasted text names, or that a typed name resembles. It shows the first hits at once, more at
+ * each pause, and resolves to all of them.
+ */
+export async function searchClasses(
+  version: TreeVersion,
+  text: string,
+  job: Job,
+  show: (early: SearchResults) => void = () => {},
+): Promise<SearchResults> {
+  const search = new Search(version);
+  const records: number[] = [];
+  function results(state: SearchResults['state']): SearchResults {
+    const count = records.length;
+    function* hits() {
+      for (let i = 0; i < count; i++) {
+        yield { ...classRow(version, records[i]), members: search.members.get(records[i]) ?? [] };
+      }
     }
+    return { hits: { [Symbol.iterator]: hits }, count, state };
   }
-  return whole.concat(partial);
-}
 
-function* matchesIn({ text, firstRecord }: NameBlock, needle: string): Generator<number> {
-  let record = firstRecord;
-  let nameEnd = text.indexOf('/', 1);
-  for (let at = text.indexOf(needle); at !== -1 && at < text.length - 1; at = text.indexOf(needle, nameEnd)) {
-    for (; nameEnd <= at; record++) nameEnd = text.indexOf('/', nameEnd + 1);
-    yield record;
+  let steps = 0;
+  let shown = 0;
+  for (const record of search.run(text)) {
+    if (record !== BREATH && records.length === MAX_HITS) return results('full');
+    const fillsScreen = record !== BREATH && records.push(record) === FIRST_HITS;
+    if (!fillsScreen && (++steps % STEPS_BETWEEN_CLOCKS > 0 || !job.due)) continue;
+    // Once a screenful is there, more would only redraw the list.
+    if (shown < Math.min(records.length, FIRST_HITS)) show(results('searching'));
+    shown = records.length;
+    await job.checkpoint();
   }
+  return results('done');
 }

@@ -1,245 +1,224 @@
-import type { DexTypes } from '../../formats/dex/dexTypes';
+import { NOT_DEFINED, type DexCounts, type TypeColumns } from '../../formats/dex/dexCounts';
+import type { DexHeader } from '../../formats/dex/dexHeader';
+import type { DexTables } from '../../formats/dex/dexTables';
 import type { Job } from '../../formats/job';
 import { enforce, LIMITS } from '../../formats/limits';
-import { binaryName, looksRenamed, splitName } from './javaNames';
+import { lastAtMost } from './bisect';
+import { binaryName, looksRenamed, searchable, splitName } from './javaNames';
+import { addAmounts, Namespace, noAmounts, type Run } from './namespace';
 
-export interface Totals {
-  classes: number;
-  methods: number;
-  codeBytes: number;
-  /** Method references, whether or not the method is defined here. */
-  references: number;
-  /** Classes that are defined or named. */
-  types: number;
+/** A record is one type in one DEX, and its place in these. The records of a name are chained in the order of reading. */
+interface Columns extends TypeColumns {
+  /** Both hold a record plus one, so that zero is none. */
+  firstOfName: Int32Array;
+  nextOfName: Int32Array;
 }
 
-export const noTotals = (): Totals => ({ classes: 0, methods: 0, codeBytes: 0, references: 0, types: 0 });
-
-function addTotals(sum: Totals, more: Totals): void {
-  sum.classes += more.classes;
-  sum.methods += more.methods;
-  sum.codeBytes += more.codeBytes;
-  sum.references += more.references;
-  sum.types += more.types;
-}
-
-export const searchable = (name: string): string => name.toLowerCase().split('$').join('.');
-
-export class PackageNode {
-  readonly children: PackageNode[] = [];
-  readonly defined: number[] = [];
-  readonly referenced: number[] = [];
-  /** The record that stands for each name: its first definition, or else its first reference. */
-  readonly byName = new Map<string, number>();
-  /** With everything below, over all files and for each. */
-  readonly totals = noTotals();
-  readonly fileTotals = new Map<number, Totals>();
-  readonly searchPath: string;
-  readonly searchName: string;
-
-  constructor(
-    readonly id: number,
-    readonly name: string,
-    readonly path: string,
-    readonly parent: PackageNode | null,
-  ) {
-    this.searchPath = searchable(path);
-    this.searchName = splitName(this.searchPath).simpleName;
-  }
-}
-
-/** A record is one type in one DEX. These are its numbers' places in the table. */
-export const Column = {
-  node: 0,
-  file: 1,
-  /** Which DEX of a container. */
-  part: 2,
-  classDef: 3,
-  methods: 4,
-  codeBytes: 5,
-  references: 6,
-  /** References over all files. NONE for a reference that another record stands for. */
-  allReferences: 7,
-  /** The next definition of the same name. */
-  twin: 8,
-} as const;
-export const RECORD_WIDTH = 9;
-export const NONE = -1;
-
-/** Definitions of one package with consecutive records, and their names as one text to search. */
-export interface NameBlock {
-  node: PackageNode;
-  firstRecord: number;
-  /** In lower case, with `$` as a dot, and around each a slash, which no simple name can hold. */
+/** The records of one DEX, with their simple names as one text to search. */
+export interface Shard {
+  first: number;
+  end: number;
+  /** A position in the package's DEX files. */
+  file: number;
+  header: DexHeader;
+  /** Searchable, with around each name a slash, which no simple name can hold. */
   text: string;
+  /** For each record, and for the end, where the slash before it is. */
+  slashes: Int32Array;
 }
 
-const BATCH = 256;
-const MIN_RENAMED_CLASSES = 5;
-const MIN_RENAMED_SHARE = 0.2;
+/** The longest run, and the most work between two looks at the clock. */
+const BATCH = 512;
+const COLUMN_NAMES = ['classDefs', 'methods', 'codeBytes', 'references', 'firstOfName', 'nextOfName'] as const;
 
-/** Every class that the DEX files define or name, by package. */
+function resized(old: Columns | null, length: number): Columns {
+  const columns = {} as Columns;
+  for (const name of COLUMN_NAMES) (columns[name] = new Int32Array(length)).set(old?.[name] ?? []);
+  return columns;
+}
+
+/** Every class that the DEX files define or name. It only grows, so its first records are a version of it. */
 export class ClassTree {
-  readonly root = new PackageNode(0, '', '', null);
-  readonly nodes = [this.root];
+  readonly root = new Namespace('', '', null);
+  readonly namespaces: Namespace[] = [];
+  readonly runs: Run[] = [];
+  readonly shards: Shard[] = [];
   readonly names: string[] = [];
-  readonly nameBlocks: NameBlock[] = [];
-  table = new Int32Array(0);
-  private readonly nodesByPath = new Map<string, PackageNode>();
-  private renamedClasses = 0;
+  /** The second definition of each name that has one. */
+  readonly duplicates: number[] = [];
+  columns = resized(null, 0);
+  /** The records of the files that are done. */
+  size = 0;
+  private readonly byPath = new Map<string, Namespace>();
+  private characters = 0;
 
-  get looksObfuscated(): boolean {
-    return this.renamedClasses >= Math.max(MIN_RENAMED_CLASSES, this.root.totals.classes * MIN_RENAMED_SHARE);
+  /** The empty path is the unnamed namespace, which is a child of the root like any other. */
+  namespaceAt(path: string): Namespace | undefined {
+    return this.byPath.get(path);
   }
 
-  cell(record: number, column: number): number {
-    return this.table[record * RECORD_WIDTH + column];
+  runOf(record: number): Run {
+    const { runs } = this;
+    return runs[lastAtMost(runs.length, (i) => runs[i].from, record)];
   }
 
-  /** The empty path is the unnamed package, which is a child of the root like any other. */
-  packageAt(path: string): PackageNode | undefined {
-    return this.nodesByPath.get(path);
+  isDefined(record: number): boolean {
+    return this.columns.classDefs[record] !== NOT_DEFINED;
   }
 
-  /** Every record that defines this name, such as `org.example.Outer$Inner`. */
-  definitionsOf(name: string): number[] {
-    const { packagePath, simpleName } = splitName(name);
-    return this.definitionsIn(this.packageAt(packagePath), simpleName);
-  }
-
-  definitionsIn(node: PackageNode | undefined, simpleName: string): number[] {
+  /** The records below `size` that have this one's name, itself included. */
+  namesakes(record: number, size: number): number[] {
+    const { firstOfName, nextOfName } = this.columns;
     const records: number[] = [];
-    let record = node?.byName.get(simpleName) ?? NONE;
-    for (; record !== NONE && this.cell(record, Column.classDef) !== NONE; record = this.cell(record, Column.twin)) {
-      // Only a hostile file defines a class more often than there can be files.
-      if (records.push(record) === LIMITS.dexFiles.max) break;
+    // Only a hostile file has a name more often than there can be files.
+    for (let link = firstOfName[record] || record + 1; link > 0 && link <= size; link = nextOfName[link - 1]) {
+      if (records.push(link - 1) === LIMITS.dexFiles.max) break;
     }
     return records;
   }
 
-  /** The totals add up at every checkpoint, so the tree can be shown while this runs. */
-  async add(types: DexTypes, file: number, part: number, job: Job): Promise<void> {
-    const { descriptors, classDefs, references } = types;
-    enforce('indexedTypes', this.names.length + descriptors.length);
-    this.reserve(descriptors.length);
-    const definitions = new Map<string, Batch>();
-    const mentions = new Map<string, Batch>();
+  recordsNamed(namespace: Namespace | undefined, simpleName: string, size: number): number[] {
+    while (namespace && this.chainNextRun(namespace));
+    const last = namespace?.lastByName?.get(simpleName);
+    return last === undefined ? [] : this.namesakes(last, size);
+  }
 
-    for (let type = 0; type < descriptors.length; type++) {
-      if (type % BATCH === 0 && job.due) await job.checkpoint();
-      let descriptor = descriptors[type];
-      const defined = classDefs[type] !== NONE;
-      if (descriptor[0] !== 'L') {
-        // An array is listed only where a method such as clone() is called on it.
-        if (references[type] === 0 && !defined) continue;
-        descriptor = `L${binaryName(descriptor).replace(/\./g, '/')};`;
-      }
-      const nameStart = descriptor.lastIndexOf('/') + 1 || 1;
-      const folder = descriptor.slice(0, nameStart);
-      const batches = defined ? definitions : mentions;
-      let batch = batches.get(folder);
-      if (!batch) {
-        batch = { path: folder.slice(1, -1).replace(/\//g, '.'), defined, types: [], names: [] };
-        batches.set(folder, batch);
-      }
-      batch.types.push(type);
-      if (batch.names.push(descriptor.slice(nameStart, -1)) === BATCH) {
-        batches.delete(folder);
-        this.addBatch(batch, types, file, part);
-      }
+  /** Every record that defines a name such as `org.example.Outer$Inner`. */
+  definitionsOf(name: string, size = this.size): number[] {
+    const { namespace, simpleName } = splitName(name);
+    return this.recordsNamed(this.namespaceAt(namespace), simpleName, size).filter((record) => this.isDefined(record));
+  }
+
+  /** Throws where a limit has been reached for good, so that no more files need be unpacked. */
+  checkRoom(): void {
+    enforce('indexedCharacters', this.characters);
+    enforce('indexedNamespaces', this.namespaces.length);
+  }
+
+  /** Adds all the types of a file, or none. */
+  async add(file: number, container: { dex: DexTables; counts: DexCounts }[], job: Job): Promise<void> {
+    const runs: Run[] = [];
+    const shards: Shard[] = [];
+    this.names.length = this.size;
+    for (const { dex, counts } of container) shards.push(await this.readShard(file, dex, counts, runs, job));
+
+    for (const shard of shards) this.shards.push(shard);
+    for (let i = 0; i < runs.length; i++) {
+      this.addRun(runs[i]);
+      if ((i % 16 === 0 || runs[i].to - runs[i].from > 64) && job.due) await job.checkpoint();
+      const { namespace, shard } = runs[i];
+      // Names can only meet where a second DEX has the namespace, so the others are chained when they are looked up.
+      while (namespace.runs[0].shard !== shard && this.chainNextRun(namespace)) if (job.due) await job.checkpoint();
     }
-    for (const batch of [...definitions.values(), ...mentions.values()]) {
-      this.addBatch(batch, types, file, part);
+    this.size = this.names.length;
+  }
+
+  private async readShard(file: number, dex: DexTables, counts: DexCounts, runs: Run[], job: Job): Promise<Shard> {
+    const { header } = dex;
+    const first = this.names.length;
+    const { count } = header.types;
+    const room = this.columns.classDefs.length;
+    if (first + count > room) this.columns = resized(this.columns, Math.max(first + count, Math.ceil(1.5 * room)));
+    for (const name of ['classDefs', 'methods', 'codeBytes', 'references'] as const) {
+      this.columns[name].set(counts[name], first);
+    }
+    const shard = { first, end: first + count, file, header, text: '', slashes: new Int32Array(count + 1) };
+    const pieces = [''];
+    for (let from = 0; from < count; from += BATCH) {
+      this.readNames(dex.descriptors(from, Math.min(count, from + BATCH)), shard, runs);
+      const piece = searchable(this.names.slice(first + from).join('/'));
+      pieces.push(piece);
+      this.characters += piece.length;
+      this.checkRoom();
       if (job.due) await job.checkpoint();
     }
+    shard.text = [...pieces, ''].join('/');
+    return shard;
   }
 
-  private reserve(records: number): void {
-    const needed = (this.names.length + records) * RECORD_WIDTH;
-    if (needed <= this.table.length) return;
-    const larger = new Int32Array(Math.max(needed, Math.ceil(this.table.length * 1.5)));
-    larger.set(this.table);
-    this.table = larger;
-  }
-
-  private ensurePackage(path: string, depth = 1): PackageNode {
-    let node = this.nodesByPath.get(path);
-    if (!node) {
-      enforce('packageDepth', depth);
-      const { packagePath, simpleName } = splitName(path);
-      const parent = packagePath ? this.ensurePackage(packagePath, depth + 1) : this.root;
-      enforce('indexedPackages', this.nodes.length);
-      node = new PackageNode(this.nodes.length, simpleName, path, parent);
-      this.nodes.push(node);
-      this.nodesByPath.set(path, node);
-      parent.children.push(node);
-    }
-    return node;
-  }
-
-  private addBatch(batch: Batch, types: DexTypes, file: number, part: number): void {
-    const node = this.ensurePackage(batch.path);
-    const { table, names } = this;
-    const { classDefs, methods, codeBytes, references } = types;
-    const { byName } = node;
-    const totals = noTotals();
-    const firstRecord = names.length;
-    for (let i = 0; i < batch.types.length; i++) {
-      const type = batch.types[i];
-      const name = batch.names[i];
-      const record = firstRecord + i;
-      const at = record * RECORD_WIDTH;
-      names[record] = name;
-      table[at + Column.node] = node.id;
-      table[at + Column.file] = file;
-      table[at + Column.part] = part;
-      table[at + Column.classDef] = classDefs[type];
-      table[at + Column.twin] = NONE;
-      totals.methods += table[at + Column.methods] = methods[type];
-      totals.codeBytes += table[at + Column.codeBytes] = codeBytes[type] & 0x7fffffff;
-      totals.references += table[at + Column.references] = table[at + Column.allReferences] = references[type];
-      (batch.defined ? node.defined : node.referenced).push(record);
-      const known = byName.get(name);
-      if (known === undefined) byName.set(name, record);
-      else this.join(node, known, record);
-    }
-    totals.types = batch.types.length;
-    if (batch.defined) {
-      totals.classes = totals.types;
-      this.renamedClasses += batch.names.filter(looksRenamed).length;
-      this.nameBlocks.push({ node, firstRecord, text: searchable(`/${batch.names.join('/')}/`) });
-    }
-    for (let above: PackageNode | null = node; above; above = above.parent) {
-      addTotals(above.totals, totals);
-      const ofFile = above.fileTotals.get(file);
-      if (ofFile) addTotals(ofFile, totals);
-      else above.fileTotals.set(file, { ...totals });
+  /** Types are sorted, so most are in the namespace of the one before. */
+  private readNames(descriptors: string[], shard: Shard, runs: Run[]): void {
+    const { names } = this;
+    const { first, slashes } = shard;
+    const { classDefs, methods, codeBytes, references } = this.columns;
+    let run: Run | null = null;
+    let folder = '';
+    for (let i = 0, count = descriptors.length, record = names.length; i < count; i++, record++) {
+      let descriptor = descriptors[i];
+      let name = descriptor.slice(folder.length, -1);
+      const isDefined = classDefs[record] !== NOT_DEFINED;
+      if (!run || !descriptor.startsWith(folder) || name.includes('/')) {
+        run = null;
+        name = '';
+        // An array is listed only where a method such as clone() is called on it.
+        if (descriptor[0] === 'L' || isDefined || references[record] > 0) {
+          if (descriptor[0] !== 'L') descriptor = `L${binaryName(descriptor).replace(/\./g, '/')};`;
+          folder = descriptor.slice(0, descriptor.lastIndexOf('/') + 1 || 1);
+          name = descriptor.slice(folder.length, -1);
+          const namespace = this.ensureNamespace(folder.slice(1, -1).replaceAll('/', '.'));
+          runs.push((run = { namespace, shard, from: record, to: record, amounts: noAmounts() }));
+        }
+      }
+      names.push(name);
+      slashes[record - first + 1] = slashes[record - first] + name.length + 1;
+      if (!run) continue;
+      const { amounts } = run;
+      run.to++;
+      amounts.types++;
+      amounts.references += references[record];
+      if (!isDefined) continue;
+      amounts.classes++;
+      amounts.methods += methods[record];
+      amounts.codeBytes += codeBytes[record];
+      if (looksRenamed(name)) amounts.renamedClasses++;
     }
   }
 
-  /** Relates a new record to the one that already stands for its name. */
-  private join(node: PackageNode, known: number, record: number): void {
-    const { table } = this;
-    const knownAt = known * RECORD_WIDTH;
-    const recordAt = record * RECORD_WIDTH;
-    const defines = table[recordAt + Column.classDef] !== NONE;
-    if (defines && table[knownAt + Column.classDef] !== NONE) {
-      table[recordAt + Column.twin] = table[knownAt + Column.twin];
-      table[knownAt + Column.twin] = record;
-      return;
+  private ensureNamespace(path: string, depth = 1): Namespace {
+    let found = this.byPath.get(path);
+    if (!found) {
+      const { namespace, simpleName } = splitName(path);
+      enforce('namespaceDepth', depth);
+      const parent = namespace ? this.ensureNamespace(namespace, depth + 1) : this.root;
+      found = new Namespace(simpleName, path, parent);
+      enforce('namespaceDepth', found.depth);
+      this.characters += path.length;
+      this.namespaces.push(found);
+      this.byPath.set(path, found);
+      parent.children.push(found);
     }
-    if (defines) node.byName.set(this.names[record], record);
-    const standing = (defines ? recordAt : knownAt) + Column.allReferences;
-    const hidden = (defines ? knownAt : recordAt) + Column.allReferences;
-    table[standing] += table[hidden];
-    table[hidden] = NONE;
+    return found;
   }
-}
 
-/** Types of one package, all defined or all only referenced, waiting to be added together. */
-interface Batch {
-  path: string;
-  defined: boolean;
-  types: number[];
-  names: string[];
+  private addRun(run: Run): void {
+    const { file } = run.shard;
+    this.runs.push(run);
+    run.namespace.runs.push(run);
+    for (let above: Namespace | null = run.namespace; above; above = above.parent) {
+      const { shares } = above;
+      if (shares[shares.length - 1]?.file !== file) shares.push({ file, from: run.from, amounts: noAmounts() });
+      addAmounts(shares[shares.length - 1].amounts, run.amounts);
+    }
+  }
+
+  /** Chains the records of a namespace's next run to those with the same names. False where none is left. */
+  private chainNextRun(namespace: Namespace): boolean {
+    const run = namespace.runs[namespace.chainedRuns];
+    if (!run) return false;
+    namespace.chainedRuns++;
+    const lastByName = (namespace.lastByName ??= new Map<string, number>());
+    const { names } = this;
+    const { firstOfName, nextOfName } = this.columns;
+    for (let record = run.from; record < run.to; record++) {
+      const last = lastByName.get(names[record]);
+      lastByName.set(names[record], record);
+      if (last === undefined) continue;
+      firstOfName[record] = firstOfName[last] || last + 1;
+      nextOfName[last] = record + 1;
+      if (!this.isDefined(record)) continue;
+      const definitions = this.namesakes(record, record + 1).filter((each) => this.isDefined(each));
+      if (definitions[1] === record) this.duplicates.push(record);
+    }
+    return true;
+  }
 }

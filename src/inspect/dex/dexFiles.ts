@@ -1,11 +1,12 @@
 import { dexLayoutFault, readDexHeaders, type DexHeader, type DexTableName } from '../../formats/dex/dexHeader';
+import type { CompilerMarker } from '../../formats/dex/dexMarkers';
 import { FormatError } from '../../formats/errors';
 import type { ZipReader } from '../../formats/zip/zipArchive';
 import type { ZipEntry } from '../../formats/zip/zipDirectory';
 import { sumOf } from '../lists';
 import { effectiveSdk } from '../manifest/androidVersions';
 import type { AppDetails, DexFile, NotLoaded, Place } from '../model';
-import { mapPart, type Part } from '../part';
+import { mapPart, type Listing, type Part } from '../part';
 import { compareText } from '../text';
 import type { Warnings } from '../warnings';
 
@@ -72,6 +73,27 @@ export const countIn = (file: DexFile, table: DexTableName): Part<number> =>
 /** The count that the limit applies to: in a container, that of its fullest DEX. */
 export const fullestCount = (headers: DexHeader[], table: DexTableName): number =>
   headers.reduce((most, header) => Math.max(most, header[table].count), 0);
+
+/** The tables that the limit applies to. */
+export const LIMITED_TABLES = ['methods', 'fields', 'types'] as const;
+export type LimitedTable = (typeof LIMITED_TABLES)[number];
+
+/** The table that is nearest to the limit. */
+export const fullestTable = (headers: DexHeader[]): { table: LimitedTable; count: number } =>
+  LIMITED_TABLES.map((table) => ({ table, count: fullestCount(headers, table) })).reduce((most, next) =>
+    next.count > most.count ? next : most,
+  );
+
+/** The file that core library desugaring adds. R8 shrinks it, also in an app that is not shrunk. */
+export const isDesugaredLibrary = (markers: CompilerMarker[]): boolean => markers.some(({ tool }) => tool === 'L8');
+
+/** The marker that says most about the app's own build. Null where every file was read and none has one. */
+export function compilerOf({ found, gaps }: Listing<CompilerMarker[]>): Part<CompilerMarker | null> {
+  const markers = found.filter((ofFile) => !isDesugaredLibrary(ofFile)).flat();
+  const marker =
+    markers.find(({ tool }) => tool === 'R8') ?? markers.find(({ mode }) => mode === 'debug') ?? markers[0];
+  return marker || gaps.length === 0 ? { value: marker ?? null } : { unread: gaps[0] };
+}
 
 /** Set where a phone that can install the package cannot load this file. A null `needs` is no known Android. */
 export function versionProblem(

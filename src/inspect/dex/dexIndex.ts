@@ -1,40 +1,37 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readWhole, sourceOf, windowOn, type ByteSource } from '../../formats/bytes';
 import { adler32Of } from '../../formats/checksums';
 import { readDexClass, type DexClass } from '../../formats/dex/dexClass';
+import { countTypes } from '../../formats/dex/dexCounts';
 import type { DexHeader } from '../../formats/dex/dexHeader';
-import { readCompilerMarkers, type CompilerMarker } from '../../formats/dex/dexMarkers';
-import { measureSections, type DexSection } from '../../formats/dex/dexSections';
+import { readCompilerMarkers } from '../../formats/dex/dexMarkers';
+import { measureSections } from '../../formats/dex/dexSections';
 import { DexTables } from '../../formats/dex/dexTables';
-import { readDexTypes, type DexTypes } from '../../formats/dex/dexTypes';
+import { PagedBytes } from '../../formats/dex/pagedBytes';
 import { Cancelled, causeOf, FormatError } from '../../formats/errors';
 import type { Job } from '../../formats/job';
 import { enforce } from '../../formats/limits';
-import { PagedBytes } from '../../formats/dex/pagedBytes';
 import type { ZipReader } from '../../formats/zip/zipArchive';
 import type { ZipEntry } from '../../formats/zip/zipDirectory';
-import { ClassTree, Column } from './classTree';
-import { totalCount } from './dexFiles';
 import { sumOf } from '../lists';
-import type { DexFile } from '../model';
+import type { DexFile, PackageReport } from '../model';
+import type { Part } from '../part';
+import { ClassTree } from './classTree';
+import { totalCount } from './dexFiles';
+import { DexQueue } from './dexQueue';
+import { gapIn, IndexView, type DexSummary } from './indexView';
 
-/** Keeps an inflated file outside memory, and gives it back as a source. */
-export type Spill = (source: ByteSource, job: Job) => Promise<ByteSource>;
-
-export interface DexSummary {
-  definedMethods: number;
-  definedFields: number;
-  markers: CompilerMarker[];
-  /** Null where the section map is damaged. */
-  sections: Record<DexSection, number> | null;
+/** Where inflated files are kept, outside memory. */
+export interface DexStorage {
+  spill(source: ByteSource, job: Job): Promise<ByteSource>;
+  /** Has the device inflate an entry straight into storage. Null where it did not. */
+  unpack(reader: ZipReader, entry: ZipEntry): Promise<ByteSource | null>;
 }
 
-export type DexResult = { summary: DexSummary; fault?: undefined } | { summary?: undefined; fault: string };
-
-export interface IndexState {
-  /** By the file's id. A new map each time a file is done. */
-  results: ReadonlyMap<string, DexResult>;
-  progress: number;
+/** A file whose turn has come, with the copy that the device made of it. */
+interface Fetched {
+  holder: ZipReader;
+  copy: ByteSource | null;
 }
 
 // The checksum covers everything after the signature and itself.
@@ -42,56 +39,50 @@ const CHECKSUM_START = 12;
 
 /** The classes of a package's DEX files, read one file at a time. */
 export class DexIndex {
+  readonly files: DexFile[];
   readonly tree = new ClassTree();
-  readonly state = createStore<IndexState>(() => ({ results: new Map(), progress: 0 }));
-  private readonly waiting: DexFile[];
+  readonly view: StoreApi<IndexView>;
+  readonly progress = createStore(() => 0);
+  private readonly summaries = new Map<DexFile, Part<DexSummary>>();
   private readonly sources = new Map<DexFile, ByteSource | Error>();
-  private nameCharacters = 0;
+  private readonly queue: DexQueue;
+  private building: Promise<void> | undefined;
   private lastRead: { file: DexFile; pages: PagedBytes } | undefined;
   private lastInner: { apk: ZipEntry; archive: ZipReader } | undefined;
 
   constructor(
-    readonly files: DexFile[],
-    private readonly spill: Spill,
+    readonly report: PackageReport,
+    private readonly storage: DexStorage,
+    private readonly openArchive: () => Promise<ZipReader>,
   ) {
-    this.waiting = [...files];
+    // Until a bundle is read, it is not known which APKs count.
+    this.files = report.complete ? report.dexFiles.found : [];
+    this.queue = new DexQueue(this.admitted());
+    this.view = createStore(() => this.newView());
   }
 
-  /** Resolves when every file is done, or the archive's job is cancelled. */
-  async build(archive: ZipReader): Promise<void> {
-    const { job } = archive;
-    job.plan(sumOf(this.files, (file) => file.entry.sizeBytes));
-    try {
-      for (let file; (file = this.waiting.shift());) {
-        job.step(file.entry.sizeBytes);
-        const result = await this.indexFile(archive, file).then(
-          (summary): DexResult => ({ summary }),
-          (error): DexResult => ({ fault: causeOf(error) }),
-        );
-        this.state.setState({ results: new Map(this.state.getState().results).set(file.id, result) });
-      }
-    } catch (error) {
-      if (!(error instanceof Cancelled)) throw error;
-    } finally {
-      this.lastInner = undefined;
-    }
+  /** Reads the files, once. Resolves when all are done, or the archive's job is cancelled. */
+  start(): Promise<void> {
+    return (this.building ??= this.openArchive().then((archive) => this.build(archive)));
   }
 
-  /** Makes this the next file to be read, if it is still waiting. */
   prefer(file: DexFile): void {
-    const position = this.waiting.indexOf(file);
-    if (position > 0) this.waiting.unshift(...this.waiting.splice(position, 1));
+    this.queue.prefer(file);
+  }
+
+  /** The definition that a file has of a class. */
+  async readDefinition(className: string, file: DexFile): Promise<DexClass> {
+    const { tree, files } = this;
+    const record = tree.definitionsOf(className).find((each) => files[tree.runOf(each).shard.file] === file);
+    if (record === undefined) throw new FormatError('its file does not define it');
+    return this.readClass(record);
   }
 
   async readClass(record: number): Promise<DexClass> {
-    const { tree } = this;
-    const file = this.files[tree.cell(record, Column.file)];
+    const { shard } = this.tree.runOf(record);
+    const file = this.files[shard.file];
     if (this.lastRead?.file !== file) this.lastRead = { file, pages: new PagedBytes(this.sourceFor(file)) };
-    return readDexClass(
-      this.lastRead.pages,
-      headersOf(file)[tree.cell(record, Column.part)],
-      tree.cell(record, Column.classDef),
-    );
+    return readDexClass(this.lastRead.pages, shard.header, this.tree.columns.classDefs[record]);
   }
 
   /** For a file that has been indexed. */
@@ -103,48 +94,94 @@ export class DexIndex {
     return true;
   }
 
+  /** The headers say which files fit the limits, so the others are refused without being unpacked. */
+  private admitted(): DexFile[] {
+    let classes = 0;
+    let types = 0;
+    return this.files.filter((file) => {
+      const admission = attemptNow(file, () => {
+        const headers = headersOf(file);
+        enforce('dexBytes', file.entry.sizeBytes);
+        enforce('indexedClasses', classes + totalCount(headers, 'classes'));
+        enforce('indexedTypes', types + totalCount(headers, 'types'));
+        classes += totalCount(headers, 'classes');
+        types += totalCount(headers, 'types');
+      });
+      if (admission.unread) this.summaries.set(file, admission);
+      return !admission.unread;
+    });
+  }
+
+  private async build(archive: ZipReader): Promise<void> {
+    const { job } = archive;
+    job.onProgress = (fraction) => this.progress.setState(fraction);
+    job.plan(this.queue.totalBytes);
+    try {
+      for (let turn = this.fetchNext(archive); turn;) {
+        const { file, fetched } = turn;
+        const bytes = await attempt(file, async () => this.load(file, await fetched));
+        // The device unpacks the next file while this one is indexed.
+        turn = this.fetchNext(archive);
+        this.summaries.set(file, bytes.unread ? bytes : await attempt(file, () => this.add(file, bytes.value, job)));
+        this.view.setState(this.newView(), true);
+      }
+    } catch (error) {
+      if (!(error instanceof Cancelled)) throw error;
+    } finally {
+      this.lastInner = undefined;
+    }
+  }
+
+  private newView(): IndexView {
+    return new IndexView(this, this.report, new Map(this.summaries));
+  }
+
   private sourceFor(file: DexFile): ByteSource {
     const source = this.sources.get(file) ?? new Error('the file has not been read');
     if (source instanceof Error) throw source;
     return source;
   }
 
-  private async holderOf(outer: ZipReader, { apk }: DexFile): Promise<ZipReader> {
-    if (!apk) return outer;
-    // Keeping it open lets a deflated APK go on from its last DEX.
-    if (this.lastInner?.apk !== apk) {
-      this.lastInner = { apk, archive: await outer.inner(apk) };
-    }
-    return this.lastInner.archive;
+  private fetchNext(outer: ZipReader): { file: DexFile; fetched: Promise<Fetched> } | undefined {
+    const turn = this.queue.next();
+    if (!turn) return undefined;
+    outer.job.step(turn.bytes);
+    const fetched = this.fetch(outer, turn.file);
+    // Its failure is met when the file's turn comes, unless the job has stopped by then.
+    fetched.catch(() => {});
+    return { file: turn.file, fetched };
   }
 
-  private async indexFile(outer: ZipReader, file: DexFile): Promise<DexSummary> {
-    const headers = headersOf(file);
-    const { job } = outer;
-    const { data } = await (await this.holderOf(outer, file)).open(file.entry);
+  private async fetch(outer: ZipReader, { apk, entry }: DexFile): Promise<Fetched> {
+    this.tree.checkRoom();
+    // Keeping it open lets a deflated APK go on from its last DEX.
+    if (apk && this.lastInner?.apk !== apk) this.lastInner = { apk, archive: await outer.inner(apk) };
+    const holder = (apk && this.lastInner?.archive) ?? outer;
+    return { holder, copy: await this.storage.unpack(holder, entry) };
+  }
+
+  private async load(file: DexFile, { holder, copy }: Fetched): Promise<Uint8Array> {
+    this.tree.checkRoom();
+    const { job } = holder;
+    const data = copy ?? (await holder.open(file.entry)).data;
     const bytes = await readWhole(data, 'dexBytes', job);
     // Without room to spill, the tree and the search still work; only a class's page says why it cannot.
     const unspilled = (error: unknown) => new FormatError(causeOf(error));
-    this.sources.set(file, data.sequential ? await this.spill(sourceOf(bytes), job).catch(unspilled) : data);
+    this.sources.set(file, data.sequential ? await this.storage.spill(sourceOf(bytes), job).catch(unspilled) : data);
+    return bytes;
+  }
 
-    const container = headers.map((header) => new DexTables(bytes, header));
-    const parts: DexTypes[] = [];
-    enforce('indexedTypes', totalCount(headers, 'types'));
-    let { nameCharacters } = this;
-    for (const dex of container) {
-      const types = await readDexTypes(dex, job);
-      enforce('indexedCharacters', (nameCharacters += types.nameCharacters));
-      parts.push(types);
-    }
-    this.nameCharacters = nameCharacters;
-    const summary = {
-      definedMethods: sumOf(parts, (part) => part.definedMethods),
-      definedFields: sumOf(parts, (part) => part.definedFields),
-      markers: orNull(() => readCompilerMarkers(container[0])) ?? [],
-      sections: orNull(() => measureSections(container)),
+  private async add(file: DexFile, bytes: Uint8Array, job: Job): Promise<DexSummary> {
+    const tables = headersOf(file).map((header) => new DexTables(bytes, header));
+    const container = [];
+    for (const dex of tables) container.push({ dex, counts: await countTypes(dex, job) });
+    await this.tree.add(this.files.indexOf(file), container, job);
+    return {
+      definedMethods: sumOf(container, ({ counts }) => counts.definedMethods),
+      definedFields: sumOf(container, ({ counts }) => counts.definedFields),
+      markers: attemptNow(file, () => readCompilerMarkers(tables[0])),
+      sections: attemptNow(file, () => measureSections(tables)),
     };
-    for (const [part, types] of parts.entries()) await this.tree.add(types, this.files.indexOf(file), part, job);
-    return summary;
   }
 }
 
@@ -153,12 +190,16 @@ function headersOf({ headers }: DexFile): DexHeader[] {
   return headers.value;
 }
 
-/** For the extras of a file, whose damage should not hide its classes. */
-function orNull<T>(read: () => T): T | null {
+function attemptNow<T>(file: DexFile, read: () => T): Part<T> {
   try {
-    return read();
+    return { value: read() };
   } catch (error) {
-    if (error instanceof FormatError) return null;
-    throw error;
+    return { unread: gapIn(file, causeOf(error)) };
   }
 }
+
+const attempt = <T>(file: DexFile, read: () => Promise<T>): Promise<Part<T>> =>
+  read().then(
+    (value) => ({ value }),
+    (error) => ({ unread: gapIn(file, causeOf(error)) }),
+  );

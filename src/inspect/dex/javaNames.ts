@@ -41,7 +41,21 @@ export const isNative = ({ flags }: { flags: number }): boolean => (flags & NATI
 export const isSynthetic = ({ flags }: { flags: number }): boolean => (flags & SYNTHETIC) !== 0;
 
 /** Names this short are what shrinkers make, and are rare in written code. */
-export const looksRenamed = (simpleName: string): boolean => simpleName.length <= 3 && simpleName !== 'R';
+export function looksRenamed(simpleName: string): boolean {
+  const dollar = simpleName.indexOf('$');
+  const outerLength = dollar > 0 ? dollar : simpleName.length;
+  // R holds the resource ids, and -$$Lambda is the compiler's.
+  return outerLength <= 3 && !/^[R-](?:\$|$)/.test(simpleName);
+}
+
+/** In lower case, with `$` as a dot, and as long as it was: only İ would grow. */
+export const searchable = (name: string): string => name.replaceAll('İ', 'i').toLowerCase().replaceAll('$', '.');
+
+const MAPPING_PREFIX = 'r8-map-id-';
+
+/** R8 writes the id of its mapping file where the name of a class's source file was. */
+export const mappingIdOf = ({ sourceFile }: DexClass): string | null =>
+  sourceFile?.startsWith(MAPPING_PREFIX) ? sourceFile.slice(MAPPING_PREFIX.length) : null;
 
 /** `[Ljava/util/Map$Entry;` is `java.util.Map$Entry[]`, as a stack trace has it. */
 export function binaryName(descriptor: string): string {
@@ -54,16 +68,16 @@ export function binaryName(descriptor: string): string {
   return name + '[]'.repeat(depth);
 }
 
-export function splitName(name: string): { packagePath: string; simpleName: string } {
+export function splitName(name: string): { namespace: string; simpleName: string } {
   const dot = name.lastIndexOf('.');
-  return { packagePath: name.slice(0, Math.max(0, dot)), simpleName: name.slice(dot + 1) };
+  return { namespace: name.slice(0, Math.max(0, dot)), simpleName: name.slice(dot + 1) };
 }
 
-/** A type as source code has it. A renamed class keeps its package, which is all that tells it apart. */
+/** A type as source code has it. A renamed class keeps its namespace, which is all that tells it apart. */
 function sourceName(descriptor: string): string {
   const name = binaryName(descriptor);
   const { simpleName } = splitName(name);
-  const isRenamed = /^[a-z]/.test(simpleName) && looksRenamed(simpleName.replace(/[$[].*/, ''));
+  const isRenamed = /^[a-z]/.test(simpleName) && looksRenamed(simpleName.replace(/\[.*/, ''));
   return (isRenamed ? name : simpleName).replace(/([^$.])\$(?=[A-Z])/g, '$1.');
 }
 
@@ -95,4 +109,21 @@ export function methodSignature({ name, flags, parameters, returnType }: DexMeth
   const modifiers = spell(OF_METHOD, flags);
   if (name !== '<init>') return { before: leading([...modifiers, sourceName(returnType)]), name, after };
   return { before: leading(modifiers), name: splitName(sourceName(owner.descriptor)).simpleName, after };
+}
+
+/** Every overload of the method with this name, or else the field. */
+export function membersNamed({ fields, methods }: DexClass, name: string): (DexField | DexMethod)[] {
+  const named = methods.filter((method) => method.name === name);
+  return named.length > 0 ? named : fields.filter((field) => field.name === name);
+}
+
+/** The members whose name or signature has a text, in any letter case. */
+export function membersMatching(owner: DexClass, text: string): Pick<DexClass, 'fields' | 'methods'> {
+  const wanted = text.toLowerCase();
+  const has = ({ before, name, after }: Signature, ownName: string) =>
+    `${before}${name}${after} ${ownName}`.toLowerCase().includes(wanted);
+  return {
+    fields: owner.fields.filter((field) => has(fieldSignature(field), field.name)),
+    methods: owner.methods.filter((method) => has(methodSignature(method, owner), method.name)),
+  };
 }

@@ -85,16 +85,17 @@ export class OpenPackage {
     return new ZipArchive(this.parts.source, this.directory, job);
   }
 
-  /** Starts the index the first time that it is asked for. Null while the DEX files are not all known. */
-  dexIndex(): DexIndex | null {
-    const { complete, dexFiles } = this.report.getState();
-    if (!this.index && complete) {
-      const index = (this.index = new DexIndex(dexFiles.found, (source, job) => this.parts.cache.spill(source, job)));
-      const job = this.newJob((progress) => index.state.setState({ progress }));
-      // The screen that asked is drawn first.
-      void this.parts.pause().then(() => index.build(this.archive(job)));
+  /** Asking for it starts no work. While a bundle is still being read, it has only gaps. */
+  dexIndex(): DexIndex {
+    const report = this.report.getState();
+    if (!this.index || (!this.index.report.complete && this.index.report !== report)) {
+      this.index = new DexIndex(report, this.parts.cache, async () => {
+        // The screen that asked is drawn first.
+        await this.parts.pause();
+        return this.archive(this.newJob());
+      });
     }
-    return this.index ?? null;
+    return this.index;
   }
 
   fileTree(): Promise<FileTree> {

@@ -5,7 +5,7 @@ import type { ZipEntry } from '../../formats/zip/zipDirectory';
 import { checkFileSize } from '../inspectPackage';
 import { sumOf } from '../lists';
 import { OpenPackage } from './openPackage';
-import { PackageCache } from './packageCache';
+import { PackageCache, type Unzip } from './packageCache';
 import { Refusal } from '../refusal';
 import { isStorageProblem, type Cache, type CachedFile } from './storage';
 import { baseName } from '../text';
@@ -23,6 +23,8 @@ export interface ShelfDevice {
   sizeOf(uri: string): Promise<number | null>;
   newId(): string;
   pause: Pause;
+  /** Where the device inflates faster than JavaScript does. */
+  unzip?: Unzip;
 }
 
 /** Brings packages into the cache, and knows which are open. Each way of opening rejects with a Refusal or Cancelled. */
@@ -56,11 +58,18 @@ export class PackageShelf {
 
   /** Unpacks an APK of a bundle, which then stands alone. */
   openInner(bundle: OpenPackage, entry: ZipEntry, job: Job): Promise<OpenPackage> {
-    return this.admit(baseName(entry.path), job, (cache) => {
+    return this.admit(baseName(entry.path), job, async (cache) => {
       this.checkRoom(entry.sizeBytes);
-      job.plan(entry.sizeBytes);
-      job.step(entry.sizeBytes);
-      return cache.write((writer) => bundle.archive(job).copy(entry, (chunk) => writer.write(chunk)));
+      const archive = bundle.archive(job);
+      const restart = () => {
+        job.plan(entry.sizeBytes);
+        job.step(entry.sizeBytes);
+      };
+      restart();
+      const unpacked = await cache.unpack(archive, entry);
+      if (unpacked) return unpacked;
+      restart();
+      return cache.write((writer) => archive.copy(entry, (chunk) => writer.write(chunk)));
     });
   }
 
@@ -91,7 +100,8 @@ export class PackageShelf {
   }
 
   private async admit(name: string, job: Job, copy: (cache: PackageCache) => Promise<ByteSource>) {
-    const cache = new PackageCache(this.device.cache, this.device.newId());
+    const { unzip, pause } = this.device;
+    const cache = new PackageCache(this.device.cache, this.device.newId(), unzip && { unzip, pause });
     this.cachesInUse.add(cache);
     const onClosed = () => {
       this.cachesInUse.delete(cache);
@@ -100,7 +110,7 @@ export class PackageShelf {
     try {
       const source = await copy(cache);
       await job.checkpoint();
-      const opened = await OpenPackage.open({ name, source, cache, pause: this.device.pause, onClosed }, job);
+      const opened = await OpenPackage.open({ name, source, cache, pause, onClosed }, job);
       this.packages.set(opened.id, opened);
       return opened;
     } catch (error) {

@@ -1,0 +1,48 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { placeOf } from './DexFileFlags';
+import { IndexProgress, UnindexedFiles, useIndexing } from './DexIndexing';
+import { namespaceName } from './DexWords';
+import type { ClassRow } from './inspect/dex/classRows';
+import { countOf, nameSome } from './inspect/text';
+import { PackageScreen } from './PackageScreen';
+import { describeTotal } from './PartWords';
+import type { ScreenProps } from './Routes';
+import { Row } from './ui/Row';
+import { RowList } from './ui/RowList';
+import { SectionTitle } from './ui/SectionTitle';
+
+const HINT = 'Android takes a class from the first file that it loads, and ignores the other copies.';
+
+export function DexDuplicates({ route, navigation }: ScreenProps<'DexDuplicates'>) {
+  const indexing = useIndexing();
+  const rows = useMemo(() => indexing.duplicateRows(), [indexing]);
+
+  function renderRow({ className, name, namespace, duplicate }: ClassRow) {
+    const { files = [], used } = duplicate ?? {};
+    const copies = files.map((file, i) => `${placeOf(file)}${used && i === 0 ? ' (used)' : ''}`);
+    return (
+      <Row
+        opens
+        title={name}
+        tone="accent"
+        value={countOf(files.length, 'copy', 'copies')}
+        details={[namespaceName(namespace), nameSome(copies)]}
+        onPress={() => navigation.navigate('DexClass', { packageId: route.params.packageId, className })}
+      />
+    );
+  }
+
+  const header = (
+    <View>
+      <SectionTitle title="Defined more than once" value={describeTotal(indexing.duplicates)} hint={HINT} />
+      <UnindexedFiles indexing={indexing} />
+    </View>
+  );
+  return (
+    <PackageScreen title="Duplicates">
+      <RowList rows={rows} header={header} renderRow={renderRow} />
+      <IndexProgress />
+    </PackageScreen>
+  );
+}

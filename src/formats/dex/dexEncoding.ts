@@ -1,0 +1,52 @@
+import { fromCodeUnits, fromModifiedUtf8 } from '../bytes';
+import { FormatError } from '../errors';
+import { LIMITS } from '../limits';
+
+export const NO_INDEX = 0xffffffff;
+export const MAX_ULEB_BYTES = 5;
+export const CODE_HEADER_BYTES = 16;
+/** Where a code header has the length of its instructions, in 16-bit units. */
+export const CODE_LENGTH_OFFSET = 12;
+
+/** Word positions in a class definition. */
+export const ClassDef = { type: 0, flags: 1, superclass: 2, interfaces: 3, sourceFile: 4, data: 6 } as const;
+
+export const misplaced = () => new FormatError('it points to a place that is misaligned or past its end');
+
+/** Reads LEB128 numbers into `values`, and returns where they end. */
+export function readUlebs(bytes: Uint8Array, at: number, count: number, values: number[]): number {
+  for (let i = 0; i < count; i++) {
+    let value = bytes[at++];
+    // Unrolled, since without a JIT a loop takes twice as long.
+    if (value > 0x7f) {
+      value = (value & 0x7f) | (bytes[at++] << 7);
+      if (value > 0x3fff) {
+        value = (value & 0x3fff) | (bytes[at++] << 14);
+        if (value > 0x1fffff) {
+          value = (value & 0x1fffff) | (bytes[at++] << 21);
+          if (value > 0xfffffff) value = ((value & 0xfffffff) | (bytes[at++] << 28)) >>> 0;
+        }
+      }
+    }
+    values[i] = value;
+  }
+  if (at > bytes.length) throw new FormatError('it is cut short');
+  return at;
+}
+
+const lengthRead = [0];
+
+/** Only names are read, so a string is cut just past their limit, which its reader can then enforce. */
+export function readString(bytes: Uint8Array, offset: number): string {
+  const at = readUlebs(bytes, offset, 1, lengthRead);
+  const length = Math.min(lengthRead[0], LIMITS.nameLength.max + 1);
+  if (at + length >= bytes.length) throw new FormatError('it is cut short');
+  // One byte for each unit means that it is all ASCII.
+  if (bytes[at + length] === 0) return fromCodeUnits(bytes.subarray(at, at + length));
+  return fromModifiedUtf8(bytes.subarray(at, at + length * 3)).slice(0, length);
+}
+
+/** The most bytes that `readString` needs, from the first few of them. */
+export function stringExtent(head: Uint8Array): number {
+  return readUlebs(head, 0, 1, lengthRead) + 3 * Math.min(lengthRead[0], LIMITS.nameLength.max + 1) + 1;
+}

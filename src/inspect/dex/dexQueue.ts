@@ -1,0 +1,48 @@
+import { bytesInArchive, STORED } from '../../formats/zip/zipDirectory';
+import { groupBy, sumOf } from '../lists';
+import type { DexFile } from '../model';
+
+export interface Turn {
+  file: DexFile;
+  /** What reading it adds to the progress, which only the outermost inflater counts. */
+  bytes: number;
+}
+
+const isInDeflatedApk = ({ apk }: DexFile) => apk !== null && apk.method !== STORED;
+
+/** A deflated APK runs forward, so its files go together and in its own order. Each takes the way from the last. */
+function onePassOver(files: DexFile[]): Turn[] {
+  let reached = 0;
+  return files
+    .sort((a, b) => a.entry.headerOffset - b.entry.headerOffset)
+    .map((file) => {
+      const from = reached;
+      reached = Math.max(from, file.entry.headerOffset + bytesInArchive(file.entry));
+      return { file, bytes: reached - from };
+    });
+}
+
+/** The order in which DEX files are read. */
+export class DexQueue {
+  readonly totalBytes: number;
+  private readonly groups: Turn[][];
+  private current: Turn[] = [];
+
+  constructor(files: DexFile[]) {
+    this.groups = [...groupBy(files, (file) => (isInDeflatedApk(file) ? file.apk : file)).values()].map((group) =>
+      isInDeflatedApk(group[0]) ? onePassOver(group) : [{ file: group[0], bytes: group[0].entry.sizeBytes }],
+    );
+    this.totalBytes = sumOf(this.groups.flat(), (turn) => turn.bytes);
+  }
+
+  next(): Turn | undefined {
+    if (this.current.length === 0) this.current = this.groups.shift() ?? [];
+    return this.current.shift();
+  }
+
+  /** Brings a file as far forward as it can come without another pass. */
+  prefer(wanted: DexFile): void {
+    const position = this.groups.findIndex((group) => group.some(({ file }) => file === wanted));
+    if (position > 0) this.groups.unshift(...this.groups.splice(position, 1));
+  }
+}

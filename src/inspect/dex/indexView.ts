@@ -1,0 +1,177 @@
+import type { CompilerMarker } from '../../formats/dex/dexMarkers';
+import type { DexSection } from '../../formats/dex/dexSections';
+import type { Job } from '../../formats/job';
+import type { DexFile, PackageReport } from '../model';
+import { gapsOf, listingOf, mapPart, totalOf, type Gap, type Part, type Total } from '../part';
+import { compareText } from '../text';
+import { inOrder } from '../lists';
+import {
+  classRow,
+  inOrderOfUse,
+  ownNamespace,
+  treeRows,
+  type ClassRow,
+  type TreeOptions,
+  type TreeRow,
+  type TreeVersion,
+} from './classRows';
+import { searchClasses, type SearchResults } from './classSearch';
+import { compilerOf } from './dexFiles';
+import type { ClassTree } from './classTree';
+import type { Amounts } from './namespace';
+
+export interface DexSummary {
+  definedMethods: number;
+  definedFields: number;
+  /** These two can be damaged in a file whose classes are sound. */
+  markers: Part<CompilerMarker[]>;
+  sections: Part<Record<DexSection, number>>;
+}
+
+/** What is defined in one namespace itself, without those below it. */
+export interface OwnAmounts extends Pick<Amounts, 'classes' | 'renamedClasses' | 'codeBytes'> {
+  path: string;
+}
+
+export type TreeTotals = Record<'classes' | 'methods' | 'codeBytes' | 'references', Total>;
+
+/** Why a class that was not found may still be in the package. Null where it cannot be. */
+export type Doubt = 'waiting' | 'unread' | 'unchecked' | null;
+
+const MIN_RENAMED_CLASSES = 5;
+const MIN_RENAMED_SHARE = 0.2;
+
+export const gapIn = ({ entry, apk }: DexFile, cause: string): Gap => ({
+  part: entry.path,
+  apk: apk?.path ?? null,
+  cause,
+});
+
+/** The class index at one moment. It never changes: each file that is done makes a new one. */
+export class IndexView {
+  readonly files: DexFile[];
+  readonly filesDone: number;
+  /** Nothing is left to wait for, though there can be gaps. */
+  readonly complete: boolean;
+  /** The APKs and DEX files whose classes are not in it, those that are waiting included. */
+  readonly gaps: Gap[];
+  readonly doubt: Doubt;
+  readonly looksObfuscated: boolean;
+  private readonly version: TreeVersion;
+  private readonly duplicateCount: number;
+  private own: OwnAmounts[] | undefined;
+
+  constructor(
+    { tree, files }: { tree: ClassTree; files: DexFile[] },
+    private readonly report: PackageReport,
+    private readonly summaries: ReadonlyMap<DexFile, Part<DexSummary>>,
+  ) {
+    const { classes, renamedClasses } = tree.root.amounts(tree.size);
+    this.files = files;
+    this.filesDone = summaries.size;
+    this.version = {
+      tree,
+      size: tree.size,
+      files,
+      ownPath: ownNamespace(tree, report.details.packageName.value ?? ''),
+    };
+    this.duplicateCount = tree.duplicates.length;
+    this.gaps = [...report.dexFiles.gaps, ...gapsOf(files.map((file) => this.summaryOf(file)))];
+    this.complete = !this.gaps.some(({ waiting }) => waiting);
+    this.looksObfuscated = renamedClasses >= Math.max(MIN_RENAMED_CLASSES, classes * MIN_RENAMED_SHARE);
+    if (this.gaps.length > 0) this.doubt = this.complete ? 'unread' : 'waiting';
+    else this.doubt = report.unchecked.dexFiles.length > 0 ? 'unchecked' : null;
+  }
+
+  summaryOf(file: DexFile): Part<DexSummary> {
+    return this.summaries.get(file) ?? { unread: { ...gapIn(file, 'it has not been indexed yet'), waiting: true } };
+  }
+
+  get definedMethods(): Total {
+    return totalOf(this.report.dexFiles, (file) => mapPart(this.summaryOf(file), (summary) => summary.definedMethods));
+  }
+
+  /** Null where no file records one. */
+  get compiler(): Part<CompilerMarker | null> {
+    const markers = this.files.flatMap((file) => this.summaryOf(file).value?.markers ?? []);
+    const { found, gaps } = listingOf(markers.map((part) => mapPart(part, (ofFile) => [ofFile])));
+    return compilerOf({ found, gaps: [...this.gaps, ...gaps] });
+  }
+
+  /** Every namespace that has classes of its own. */
+  get namespaces(): readonly OwnAmounts[] {
+    if (this.own) return this.own;
+    const { tree, size } = this.version;
+    const all: OwnAmounts[] = [];
+    tree.namespaces.forEach(({ path, runs }) => {
+      const own = { path, classes: 0, renamedClasses: 0, codeBytes: 0 };
+      for (let i = 0; i < runs.length && runs[i].from < size; i++) {
+        const { amounts } = runs[i];
+        own.classes += amounts.classes;
+        own.renamedClasses += amounts.renamedClasses;
+        own.codeBytes += amounts.codeBytes;
+      }
+      if (own.classes > 0) all.push(own);
+    });
+    return (this.own = all);
+  }
+
+  /** Of a namespace with all below it. A null path is the top, and the empty one the unnamed namespace. */
+  totalsAt(path: string | null, file: DexFile | null = null): TreeTotals {
+    const amounts = this.at(path)?.amounts(this.version.size, file && this.files.indexOf(file));
+    const gap = file ? this.summaryOf(file).unread : this.firstGap;
+    const total = (key: keyof Amounts) => floored(amounts?.[key] ?? 0, gap);
+    return {
+      classes: total('classes'),
+      methods: total('methods'),
+      codeBytes: total('codeBytes'),
+      references: total('references'),
+    };
+  }
+
+  /** Worked out as they are read. */
+  rowsAt(path: string | null, options: TreeOptions): Iterable<TreeRow> {
+    const namespace = this.at(path);
+    return namespace ? treeRows(this.version, namespace, options) : [];
+  }
+
+  /** The one that Android uses comes first. */
+  definitionsOf(className: string): ClassRow[] {
+    const { tree, size } = this.version;
+    return inOrderOfUse(this.version, tree.definitionsOf(className, size)).map((record) =>
+      classRow(this.version, record),
+    );
+  }
+
+  /** How many classes are defined more than once. */
+  get duplicates(): Total {
+    return floored(this.duplicateCount, this.firstGap);
+  }
+
+  /** Each of those by its name, as the definition that Android uses. */
+  *duplicateRows(): Generator<ClassRow> {
+    const { tree, size } = this.version;
+    const named = tree.duplicates
+      .slice(0, this.duplicateCount)
+      .map((record) => ({ record, path: tree.runOf(record).namespace.path, name: tree.names[record] }));
+    for (const { record } of inOrder(named, (a, b) => compareText(a.path, b.path) || compareText(a.name, b.name))) {
+      yield classRow(this.version, inOrderOfUse(this.version, tree.namesakes(record, size))[0]);
+    }
+  }
+
+  search(text: string, job: Job, show?: (early: SearchResults) => void): Promise<SearchResults> {
+    return searchClasses(this.version, text, job, show);
+  }
+
+  private get firstGap(): Gap | undefined {
+    return this.gaps.find(({ waiting }) => waiting) ?? this.gaps[0];
+  }
+
+  private at(path: string | null) {
+    const { tree } = this.version;
+    return path === null ? tree.root : tree.namespaceAt(path);
+  }
+}
+
+const floored = (count: number, gap: Gap | undefined): Total =>
+  gap ? { atLeast: count, unread: gap } : { value: count };
