@@ -27,8 +27,9 @@ test('goes from Overview to a package, a class and its superclass, and finds a c
   await expect(app.button(/^android 3 method refs Referenced only/)).toBeVisible();
 
   await app.back();
+  await app.tap('Search classes');
   await app.field('Search classes').fill('\tat org.example.trailnotes.map.Terrain.slope(Terrain.java:40)');
-  await app.tap(/^Terrain org\.example\.trailnotes\.map classes\.dex/);
+  await app.tap(/^Terrain org\.example\.trailnotes\.map · classes\.dex At slope/);
   await expect(app.text('public static native float heightAt(double, double)')).toBeVisible();
   await expect(app.text('native')).toBeVisible();
 });
@@ -50,7 +51,7 @@ test('explains each file that is amiss, sorts the rows and copies the listing', 
   await app.tap(/^DEX files,/);
   await page.setViewportSize({ width: 390, height: 1200 });
   for (const row of [
-    /^classes2.*Unknown Bad header: it does not start/,
+    /^classes2.*Unknown.*Bad header: it does not start/,
     /^classes3.*needs Android 9/,
     /^classes5.*Not loaded.*classes4.dex is missing/,
   ]) {
@@ -67,8 +68,9 @@ test('explains each file that is amiss, sorts the rows and copies the listing', 
     '\nclasses2.dex\t200\tUnknown\tUnknown\tUnknown\tUnknown\tUnknown\n',
   );
 
+  await app.tap('Search classes');
   await app.field('Search classes').fill('twice');
-  await expect(app.button(/classes.dex Android uses this one. duplicate/)).toBeVisible();
+  await expect(app.button(/duplicate.*classes.dex Android uses this one/)).toBeVisible();
   await expect(app.button(/classes3.dex Android uses the one in classes.dex/)).toBeVisible();
 });
 
@@ -84,9 +86,9 @@ test('scrolls to the end of thousands of renamed classes, and says that names ma
     name: 'app.apk',
     bytes: writeApk({ components, files: [{ path: 'classes.dex', data: dexOf([...new Set(names)]) }] }),
   });
-  await app.tap(/^Components,/, /Gone/);
+  await app.tap(/^Manifest,/, /Gone/, /Open its class/);
   await expect(app.text(/^No DEX file here defines org.example.app.Gone.*renamed/)).toBeVisible();
-  await app.back(2);
+  await app.back(3);
   await app.tap(/^DEX files,/, /^Packages/);
   await expect(app.text(/may have been renamed/)).toBeVisible();
   await app.tap(/^\(unnamed package\)/);
@@ -101,4 +103,89 @@ test('scrolls to the end of thousands of renamed classes, and says that names ma
   await app.back();
   await expect(app.text('zzz')).toBeInViewport();
   expect(await page.locator('button').count()).toBeLessThan(150);
+});
+
+const apkOf = (files: Record<string, Uint8Array>) => ({
+  name: 'app.apk',
+  bytes: writeApk({ files: Object.entries(files).map(([path, data]) => ({ path, data })) }),
+});
+
+test('lists a pasted trace’s classes, goes to the method, and filters the members', async ({ app }) => {
+  const members = Array.from({ length: 400 }, (_, i) => ({ signature: `step${1000 + i}()V`, codeBytes: 4 }));
+  const classes = [
+    { descriptor: 'Le0/P;' },
+    { descriptor: 'Le0/p;', sourceFile: `r8-map-id-${'0a1b'.repeat(16)}`, members },
+  ];
+  await app.open(apkOf({ 'classes.dex': writeDex({ classes, calls: ['Landroid/os/Looper;->loop()V'] }) }));
+  await app.tap(/^DEX files,/);
+  await expect(app.text('The compiler is not recorded.')).toBeVisible();
+  await app.tap('Search classes');
+  await app
+    .field('Search classes')
+    .fill('Exception x.Y:\n  at e0.p.step1300 (SourceFile:60)\n  at android.os.Looper.loop (Looper.java:1)');
+  await expect(app.text('Referenced only')).toBeVisible();
+  await expect(app.button(/^P /)).toHaveCount(0);
+  await app.tap(/^p e0 /);
+  await expect(app.text('searched')).toBeInViewport();
+  await expect(app.text('public void step1300()')).toBeInViewport();
+
+  await app.tap('Filter members');
+  await app.field('Filter members').fill('STEP1007');
+  await expect(app.text(/^public void step/)).toHaveText(['public void step1007()']);
+  await app.back(2);
+  await app.field('Search classes').fill('e0.p');
+  await app.tap(/^p e0 · classes.dex$/);
+  await expect(app.button(/^Mapping id (0a1b){16}$/)).toBeVisible();
+});
+
+test('counts duplicates, names each copy’s file, and says what a search from one file covers', async ({ app }) => {
+  await app.open(apkOf({ 'classes.dex': dexOf(['a/Twice', 'a/Once']), 'classes2.dex': dexOf(['a/Twice']) }));
+  await app.tap(
+    /^DEX files,/,
+    /^Defined more than once 1 class/,
+    /^Twice 2 copies a classes.dex \(used\), classes2.dex/,
+  );
+  await expect(app.text(/Android uses this one/)).toBeVisible();
+  await app.tap(/^classes2.dex/);
+  await expect(app.text(/Android uses the one in classes.dex/)).toBeVisible();
+  await app.back(3);
+  await app.tap(/^Packages/, /^a /);
+  await expect(app.button(/^Twice.*In classes2.dex/)).toBeVisible();
+  await app.back(2);
+  await app.tap(/^classes2.dex/, 'Packages in this file', 'Search classes');
+  await expect(app.text('This covers all 2 DEX files, not only classes2.dex.')).toBeVisible();
+});
+
+test('never says that a class is absent where a file was not read or checked', async ({ app }) => {
+  const classes = [{ descriptor: 'La/Child;', superclass: 'La/Parent;' }];
+  await app.open(
+    apkOf({ 'classes.dex': writeDex({ classes }), 'classes2.dex': noise(200), 'assets/late.dex': dexOf(['a/Parent']) }),
+  );
+  await app.tap(/^DEX files,/);
+  await expect(app.text(/^Not checked.*assets\/late.dex/)).toBeVisible();
+  await app.tap('Search classes');
+  await app.field('Search classes').fill('Gone');
+  await expect(app.text('No match in what was read')).toBeVisible();
+  await expect(app.text(/classes2.dex could not be read/)).toBeVisible();
+  await app.field('Search classes').fill('Child');
+  await app.tap(/^Child/);
+  await expect(app.text('Superclass')).toBeVisible();
+  await expect(app.text('Not in the files that were read')).toBeVisible();
+});
+
+test('goes down one level for a double tap, and back to where the tree was left', async ({ app, page }) => {
+  const names = Array.from({ length: 200 }, (_, i) => ['x/A', 'y/A'].map((name) => `n${100 + i}/${name}`)).flat();
+  await app.open(apkOf({ 'classes.dex': dexOf(names) }));
+  await app.tap(/^DEX files,/, /^Packages/);
+  await app.doubleTap(app.button(/^n100 /));
+  await expect(app.button(/^x /)).toBeVisible();
+  await app.back();
+  await page.mouse.move(200, 600);
+  await expect
+    .poll(() => page.mouse.wheel(0, 400).then(() => app.button(/^n160 /).count()), { intervals: [100] })
+    .toBe(1);
+  await app.tap(/^n160 /);
+  await expect(app.button(/^y /)).toBeVisible();
+  await app.back();
+  await expect(app.button(/^n160 /)).toBeInViewport();
 });
