@@ -4,19 +4,17 @@ import type { Job } from '../formats/job';
 import { enforce } from '../formats/limits';
 import { INNER_ARCHIVE_KEEP_BYTES, ZipArchive } from '../formats/zip/zipArchive';
 import { STORED, type ZipDirectory, type ZipEntry } from '../formats/zip/zipDirectory';
-import { readApk, unreadApk, warnOfIrregularZip, type ApkParsers, type ApkReading } from './apk';
+import { readApk, unreadApk, type ApkParsers, type ApkReading } from './apk';
 import { assignRoles, splitNameOf, type Roles } from './bundle/bundleRoles';
-import { readClaims } from './bundle/xapkManifest';
-import { densestSplitName, findIcon, readIconFile, type PackageIcon } from './icon/icon';
-import { detectKind, isApkEntry, isObbEntry } from './kind';
+import { densestSplitName, findIcon } from './icon/icon';
 import { readArtifacts, type Artifact } from './libraries/artifacts';
 import { sumOf } from './lists';
 import { readResources, type DecodedManifest } from './manifest/readManifest';
 import type { PackageReport } from './model';
 import { Refusal } from './refusal';
 import { composeReport } from './report';
-import { baseName } from './text';
 import { Warnings } from './warnings';
+import { readWrapping, type Wrapping } from './wrapping';
 
 const MAX_FILE_BYTES = 2 ** 32;
 
@@ -50,9 +48,6 @@ export async function inspectPackage(
   }
 }
 
-// Names only set the order of reading, so that the base's fields show first.
-const looksLikeSplit = ({ path }: ZipEntry) => /^(split_|config\.|base-(?!master))/.test(baseName(path));
-
 /** A deflated APK takes one pass to reach its directory, and another unless all of it can be kept. */
 function bytesToInflate(apk: ZipEntry | null): number {
   if (!apk || apk.method === STORED) return 0;
@@ -76,36 +71,20 @@ const artifactsReader = (file: ZipArchive, apks: ApkReading[]) => async () => {
 };
 
 async function readPackage(archive: ZipArchive, publish: (early: Inspection) => void): Promise<Inspection> {
-  const { source, directory, job } = archive;
-  const kind = await detectKind(archive);
-  const isBundle = kind !== 'apk';
-  const warnings = new Warnings();
-  const entries = isBundle ? await directory.allEntries(job) : [];
-  const apks = isBundle
-    ? entries.filter(isApkEntry).sort((a, b) => Number(looksLikeSplit(a)) - Number(looksLikeSplit(b)))
-    : [null];
-  enforce('innerApks', apks.length);
-  if (isBundle) warnOfIrregularZip(directory, warnings);
-  const claims = kind === 'xapk' ? await readClaims(archive, warnings) : {};
-  const { iconPath } = claims;
-  const claimedIcon = iconPath ? (await warnings.attempt(iconPath, () => readIconFile(archive, iconPath))).value : null;
-
+  const { directory, job } = archive;
+  const wrapping = await readWrapping(archive);
+  const { apks, claims } = wrapping;
   const readings = apks.map((apk) =>
     unreadApk(apk, { part: 'The APK', apk: apk?.path ?? null, cause: 'the bundle is still being read', waiting: true }),
   );
   const parsers = new Map<ApkReading, ApkParsers>();
   let roles = assignRoles(readings, claims.packageName);
-  const inspection = (icon?: PackageIcon | null): Inspection => {
-    const file = { kind, sizeBytes: source.size, fileCount: directory.fileCount, obbs: entries.filter(isObbEntry) };
-    const wrapping = { ...file, claims, icon: icon ?? claimedIcon ?? null, warnings: warnings.list };
-    const { lead, counted } = roles;
-    return {
-      report: composeReport(wrapping, roles),
-      directory,
-      manifest: parsers.get(lead)?.manifest ?? null,
-      artifacts: artifactsReader(archive, counted),
-    };
-  };
+  const inspection = (around: Wrapping): Inspection => ({
+    report: composeReport(around, roles),
+    directory,
+    manifest: parsers.get(roles.lead)?.manifest ?? null,
+    artifacts: artifactsReader(archive, roles.counted),
+  });
 
   let factsHeld = 0;
   async function readOne(apk: ZipEntry | null, own: Warnings) {
@@ -119,7 +98,7 @@ async function readPackage(archive: ZipArchive, publish: (early: Inspection) => 
   job.plan(sumOf(apks, bytesToInflate));
   for (const [i, apk] of apks.entries()) {
     job.step(bytesToInflate(apk));
-    if (bytesToInflate(apk) > 0) publish(inspection());
+    if (bytesToInflate(apk) > 0) publish(inspection(wrapping));
     const own = new Warnings(apk?.path);
     const read = await own.attempt('The APK', () => readOne(apk, own));
     readings[i] = read.unread ? unreadApk(apk, read.unread, own.list) : read.value.reading;
@@ -130,7 +109,9 @@ async function readPackage(archive: ZipArchive, publish: (early: Inspection) => 
     for (const reading of parsers.keys()) if (!needed.includes(reading)) parsers.delete(reading);
   }
   const [lead, ...splits] = iconApks(roles).map((apk) => parsers.get(apk));
-  return inspection(lead && (await readIcon(lead, splits, warnings)));
+  const warnings = new Warnings();
+  const icon = (lead && (await readIcon(lead, splits, warnings))) ?? wrapping.icon;
+  return inspection({ ...wrapping, icon, warnings: wrapping.warnings.concat(warnings.list) });
 }
 
 async function readIcon({ archive, manifest }: ApkParsers, splits: (ApkParsers | undefined)[], warnings: Warnings) {

@@ -1,4 +1,3 @@
-import type { ZipEntry } from '../formats/zip/zipDirectory';
 import type { ApkReading } from './apk';
 import { libsOfOtherAbis, listItems, packageOf, splitNameOf, type Roles } from './bundle/bundleRoles';
 import { findConflicts } from './bundle/xapkManifest';
@@ -15,13 +14,8 @@ import { gapsOf, listingOf, mapPart, type Listing, type Part } from './part';
 import { addedPermissions } from './permissions/addedPermissions';
 import { mergePermissions } from './permissions/permissions';
 import { composeSigning } from './signing/signers';
-import type { Finding, Warning } from './warnings';
-
-/** What is known of the file around its APKs. */
-export interface Wrapping extends Pick<PackageReport, 'kind' | 'sizeBytes' | 'fileCount' | 'claims' | 'icon'> {
-  obbs: ZipEntry[];
-  warnings: Warning[];
-}
+import type { Finding } from './warnings';
+import type { Wrapping } from './wrapping';
 
 function partialState({ lead, splits, unknown }: Roles): PackageReport['partial'] {
   if (splitNameOf(lead) !== null) return 'split';
@@ -67,7 +61,7 @@ function requestsOf(manifests: Part<ManifestFacts>[]): Listing<Permission> {
 }
 
 /** One report from the APKs of a package. A lone APK is a list of one. */
-export function composeReport({ obbs, warnings, ...wrapping }: Wrapping, roles: Roles): PackageReport {
+export function composeReport({ apks, obbs, warnings, ...wrapping }: Wrapping, roles: Roles): PackageReport {
   const { lead, base, counted, unknown } = roles;
   const isBundle = wrapping.kind !== 'apk';
   const details = lead.manifest.unread ? unreadDetails(lead.manifest.unread) : lead.manifest.value.details;
