@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { AppText } from './ui/AppText';
 import { SHOWN_SIZE } from './inspect/icon/drawables';
 import type { PackageIcon } from './inspect/icon/icon';
@@ -7,6 +7,8 @@ import type { Bitmap, Picture } from './inspect/icon/picture';
 import { replaceHidden } from './inspect/text';
 import { OverviewIconShape } from './OverviewIconShape';
 import { themedStyles } from './Theme';
+
+const RADIUS = 12;
 
 // Spaces, joiners, fillers, and the accents and selectors that only change the character before them.
 const BLANK =
@@ -35,6 +37,7 @@ export function OverviewIcon({ icon, name }: { icon: PackageIcon | null; name: s
   return (
     // With a new key, a late error of the picture before cannot count against this one.
     <View key={undecodable.length} aria-hidden testID="package-icon" style={styles.frame}>
+      {picture.plate && <View style={[styles.plate, { backgroundColor: picture.plate }]} />}
       {picture.layers.map((layer, i) =>
         layer.kind === 'bitmap' ? (
           <BitmapLayer key={i} bitmap={layer} scale={SHOWN_SIZE / picture.size} onError={giveUp} />
@@ -42,6 +45,7 @@ export function OverviewIcon({ icon, name }: { icon: PackageIcon | null; name: s
           <OverviewIconShape key={i} shape={layer} size={picture.size} />
         ),
       )}
+      {picture.plate && <View style={styles.rim} />}
     </View>
   );
 }
@@ -67,10 +71,20 @@ const useStyles = themedStyles(({ tones, onTone }) => ({
   frame: {
     width: SHOWN_SIZE,
     height: SHOWN_SIZE,
-    borderRadius: 12,
+    borderRadius: RADIUS,
     overflow: 'hidden',
     // To test a touch, react-native-svg would work out the area of every path.
     pointerEvents: 'none',
+  },
+  // A little smaller than the frame, or it would show as a fringe at the corners.
+  plate: { position: 'absolute', inset: 1, borderRadius: RADIUS - 1 },
+  // Gives an edge to an icon of the page's own colour.
+  rim: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: '#80808040',
   },
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: tones.accent },
   letter: { fontSize: 32, lineHeight: 40, fontWeight: 'bold', color: onTone },

@@ -46,9 +46,9 @@ const iconOf = async (...parts: IconPart[]) => (await reportOf(apkOf(...parts)))
 type Art = (resource: Lookup) => Element | Value;
 const withForeground = (art: Art) => launcherPart((resource) => adaptiveIcon(ANDROID_WHITE, art(resource)));
 
-/** The layers of a foreground, which lie on black and on the background. */
+/** The layers of a foreground, which lie on the background. */
 const layersOf = async (art: Art, ...parts: IconPart[]) =>
-  (await iconOf(withForeground(art), ...parts))!.pictures[0].layers.slice(2);
+  (await iconOf(withForeground(art), ...parts))!.pictures[0].layers.slice(1);
 const shapesOf = async (art: Art, ...parts: IconPart[]) => ((await layersOf(art, ...parts))[0] as GroupShape).children;
 const fillOf = async (fillColor: (resource: Lookup) => Value, ...parts: IconPart[]) =>
   (
@@ -73,7 +73,7 @@ describe('which icon shows', () => {
     const layer = (rgb: string, alpha: number) => ({ data: 'M-18 -18h108v108h-108Z', fill: { rgb, alpha } });
     expect(icon).toMatchObject({
       path: ADAPTIVE_PATH,
-      pictures: [{ size: 72, layers: [layer('#000000', 1), layer('#ffffff', 1), layer('#112233', 128 / 255)] }],
+      pictures: [{ size: 72, plate: 'black', layers: [layer('#ffffff', 1), layer('#112233', 128 / 255)] }],
     });
   });
 
@@ -105,10 +105,22 @@ describe('which icon shows', () => {
     ]);
   });
 
-  test('a plain vector, and the round icon where there is no other', async () => {
+  test('a plain vector, on white, and the round icon where there is no other', async () => {
     const set = iconSet([launcherPart(() => vector({ width: dp(24), height: dp(12) }, path(SQUARE, RED)))]);
     const { icon } = await reportOf(writeIconApk(set, { icon: undefined, roundIcon: reference(0x7f010000) }));
-    expect(icon?.pictures).toMatchObject([{ size: 48, layers: [{ matrix: [48 / 108, 0, 0, 24 / 108, 0, 12] }] }]);
+    expect(icon?.pictures).toMatchObject([
+      { size: 48, plate: 'white', layers: [{ matrix: [48 / 108, 0, 0, 24 / 108, 0, 12] }] },
+    ]);
+  });
+
+  test('a state list is a layer too, of a colour or of drawables', async () => {
+    const list = (item: Attributes) =>
+      layersOf(
+        (resource) => resource('color/list'),
+        color('list', () => element('selector', {}, element('item', item))),
+      );
+    expect(await list({ color: rgb(1) })).toMatchObject([{ fill: { rgb: '#000001' } }]);
+    expect(await list({ drawable: rgb(2) })).toMatchObject([{ fill: { rgb: '#000002' } }]);
   });
 
   test.each([EVERY_DRAWABLE_ICON, TRAIL_NOTES_ICON])('the ready-made icon %# is drawn whole', async (set) => {

@@ -1,4 +1,5 @@
 import { attributeId } from './androidAttributes';
+import type { XmlAttribute, XmlElement } from './binaryXml';
 
 /** Ids of the framework's attributes that drawables and colours use. Shrunk builds blank the names. */
 // prettier-ignore
@@ -21,6 +22,11 @@ export const DRAWABLE_ATTRIBUTES = {
 };
 
 export type DrawableAttribute = keyof typeof DRAWABLE_ATTRIBUTES;
+
+export function drawableAttribute(element: XmlElement | undefined, name: DrawableAttribute): XmlAttribute | undefined {
+  const id = DRAWABLE_ATTRIBUTES[name];
+  return element?.attributes.find((attribute) => attribute.id === id);
+}
 
 /** The `@android:color/…` that are the same on every phone, as 0xAARRGGBB by id. */
 export const FRAMEWORK_COLORS = new Map([

@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
 import { readBitmapHeader } from '../../formats/resources/bitmapHeader';
-import { DRAWABLE_ATTRIBUTES, type DrawableAttribute } from '../../formats/resources/drawableAttributes';
+import { drawableAttribute, type DrawableAttribute } from '../../formats/resources/drawableAttributes';
 import {
   drawnOnlyIf,
   isPresent,
@@ -12,7 +12,7 @@ import {
   type IconReader,
   type Piece,
 } from './iconReader';
-import { paintOf, readColor, readTint, restingItem, solid } from './paints';
+import { paintOf, readColor, readTint, restingItem } from './paints';
 import {
   filledBox,
   fitted,
@@ -35,7 +35,6 @@ const ADAPTIVE_SIZE = 72;
 const ADAPTIVE_LAYER: Box = { x: -18, y: -18, width: 108, height: 108 };
 // A bitmap is decoded at the size of its box.
 const MAX_BOX = 4 * ADAPTIVE_LAYER.width;
-const BLACK = 0xff000000;
 const STACKED = 1;
 // A gravity has these bits for each axis, the vertical ones four places up.
 const Gravity = { center: 1, end: 5, fill: 7, both: 0x77 };
@@ -58,12 +57,12 @@ async function readBitmap(reader: IconReader, piece: Piece, box?: Box): Promise<
 }
 
 /** Drawables nest only by placing each other, so they flatten into one list of layers. */
-class Drawing implements Picture {
+class Drawing {
   readonly layers: Layer[] = [];
 
   constructor(
     private readonly reader: IconReader,
-    readonly size: number,
+    private readonly size: number,
   ) {}
 
   /** Draws what an element names or holds. Like `draw`, it returns the drawable's padding. */
@@ -158,7 +157,7 @@ class Drawing implements Picture {
 }
 
 const isColorList = ({ name, children }: XmlElement) =>
-  name === 'selector' && !!children[0]?.attributes.some(({ id }) => id === DRAWABLE_ATTRIBUTES.color);
+  name === 'selector' && !!drawableAttribute(children[0], 'color');
 
 /** An item's start and length along one axis of its room. A negative length is none. */
 function placed(start: number, room: number, gravity: number, length: number): [number, number] {
@@ -169,31 +168,29 @@ function placed(start: number, room: number, gravity: number, length: number): [
   return [start + (room - length) * share, length];
 }
 
-async function drawAdaptive(reader: IconReader, icon: XmlElement): Promise<Drawing> {
+async function drawAdaptive(reader: IconReader, icon: XmlElement): Promise<Picture> {
   reader.density = densityFor(ADAPTIVE_SIZE);
   const drawing = new Drawing(reader, ADAPTIVE_SIZE);
   for (const name of ['background', 'foreground']) {
     const layer = childrenNamed(icon, name).pop();
     if (layer) await drawing.drawContent(layer, ADAPTIVE_LAYER);
   }
-  drawnOnlyIf(drawing.layers.length > 0);
-  // Android paints black behind the layers.
-  drawing.layers.unshift(filledBox(ADAPTIVE_LAYER, solid(BLACK)));
-  return drawing;
+  return { size: ADAPTIVE_SIZE, plate: 'black', layers: drawing.layers };
 }
 
-async function drawPlain(reader: IconReader, root: XmlElement): Promise<Drawing> {
+async function drawPlain(reader: IconReader, root: XmlElement): Promise<Picture> {
   const drawing = new Drawing(reader, PLAIN_SIZE);
   const side = (name: DrawableAttribute) => Math.max(1, reader.number(root, name, PLAIN_SIZE));
   await drawing.draw(root, fitted(PLAIN_SIZE, side('width'), side('height')));
-  drawnOnlyIf(drawing.layers.length > 0);
-  return drawing;
+  // It is often a black glyph, which a dark screen would hide.
+  return { size: PLAIN_SIZE, plate: 'white', layers: drawing.layers };
 }
 
 /** The picture of a file that is a whole icon. Throws NotDrawn unless all of it can be drawn. */
 export async function readPicture(reader: IconReader, file: Piece): Promise<Picture> {
-  if (!isXmlFile(file)) return { size: PLAIN_SIZE, layers: [await readBitmap(reader, file)] };
+  if (!isXmlFile(file)) return { size: PLAIN_SIZE, plate: null, layers: [await readBitmap(reader, file)] };
   const root = await reader.xml(file);
-  const { size, layers } = await (root.name === 'adaptive-icon' ? drawAdaptive : drawPlain)(reader, root);
-  return { size, layers };
+  const picture = await (root.name === 'adaptive-icon' ? drawAdaptive : drawPlain)(reader, root);
+  drawnOnlyIf(picture.layers.length > 0);
+  return picture;
 }

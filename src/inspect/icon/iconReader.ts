@@ -2,7 +2,7 @@ import { FormatError } from '../../formats/errors';
 import { enforce } from '../../formats/limits';
 import { parseBinaryXml, type XmlElement } from '../../formats/resources/binaryXml';
 import {
-  DRAWABLE_ATTRIBUTES,
+  drawableAttribute,
   FRAMEWORK_COLORS,
   type DrawableAttribute,
 } from '../../formats/resources/drawableAttributes';
@@ -53,6 +53,8 @@ function densityRank({ density }: ResourceVariant, wanted: number): number {
   return dots >= wanted ? dots : 2 * ANY_DENSITY - dots;
 }
 
+const isAnything: (piece: Piece) => boolean = () => true;
+
 const isSpecial = ({ narrowed, language }: ResourceVariant) => Number(narrowed || language !== 0);
 
 /** Reads the resources of one picture as a launcher would, and counts the work against the limits. */
@@ -102,13 +104,8 @@ export class IconReader {
   }
 
   /** Undefined where the attribute is absent, or is left to a theme: a launcher reads icons with none. */
-  piece(
-    element: XmlElement | undefined,
-    name: DrawableAttribute,
-    accepts: (piece: Piece) => boolean = () => true,
-  ): Piece | undefined {
-    const id = DRAWABLE_ATTRIBUTES[name];
-    const value = element?.attributes.find((attribute) => attribute.id === id);
+  piece(element: XmlElement | undefined, name: DrawableAttribute, accepts = isAnything): Piece | undefined {
+    const value = drawableAttribute(element, name);
     if (!value || value.type === ValueType.attribute || value.type === ValueType.null) return undefined;
     if (!isReference(value)) return { value, archive: this.archive };
     if (value.data === 0) return undefined;

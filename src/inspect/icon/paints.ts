@@ -14,7 +14,7 @@ const MIN_RADIUS = 0.001;
 
 const colorOf = (argb: number): Color => ({ rgb: `#${hex32(argb).slice(4)}`, alpha: (argb >>> 24) / 255 });
 
-export const solid = (argb: number): Paint => ({ kind: 'color', ...colorOf(argb) });
+const solid = (argb: number): Paint => ({ kind: 'color', ...colorOf(argb) });
 
 /** The item of a selector that needs no state, such as being pressed. */
 export function restingItem(selector: XmlElement): XmlElement {

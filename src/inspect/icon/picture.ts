@@ -70,6 +70,8 @@ export type Layer = Shape | Bitmap;
 export interface Picture {
   /** The side of the square that shows, in dp. */
   size: number;
+  /** The plate that a phone puts behind the layers. */
+  plate: 'black' | 'white' | null;
   /** The lowest comes first. */
   layers: Layer[];
 }
