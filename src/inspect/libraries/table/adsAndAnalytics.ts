@@ -180,9 +180,8 @@ Xiaomi Statistics | com.xiaomi.mistatistic com.xiaomi.stat com.xiaomi.onetrack
 JAnalytics | cn.jiguang.analytics
 `,
   crashes: `
-Firebase > Crashlytics | com.google.firebase.crashlytics :firebase-crashlytics* libcrashlytics*.so
+Crashlytics | com.google.firebase.crashlytics com.crashlytics +io.fabric.sdk :firebase-crashlytics* libcrashlytics*.so
 Firebase > Crash Reporting | com.google.firebase.crash :firebase-crash
-Fabric Crashlytics | com.crashlytics io.fabric.sdk
 Sentry | io.sentry com.getsentry.raven libsentry.so libsentry-android.so
 Bugsnag | com.bugsnag libbugsnag*.so
 ACRA | org.acra

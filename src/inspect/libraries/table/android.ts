@@ -138,8 +138,6 @@ Huawei AppGallery Connect | com.huawei.agconnect
 Huawei advertising ID and referrer | com.huawei.hms.ads.identifier com.huawei.hms.ads.installreferrer
 MSA device ID (OAID) | com.bun.miitmdid +com.bun.lib +com.bun.supplier libmsaoaid*.so
 microG client | org.microg.gms org.microg.safeparcel
-Shizuku | rikka.shizuku moe.shizuku rikka.sui
-Xposed API | de.robv.android.xposed io.github.libxposed
 `,
   language: `
 Kotlin | kotlin org.jetbrains.kotlin:*

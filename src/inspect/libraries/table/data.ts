@@ -130,6 +130,7 @@ XML APIs | org.w3c.dom org.xml.sax javax.xml org.apache.xmlcommons
 PsychoPath XPath | org.eclipse.wst.xml.xpath2
 jsoup | org.jsoup
 Ksoup | com.fleeksoft.ksoup
+JsoupXpath | org.seimicrawler.xpath
 TagSoup | org.ccil.cowan.tagsoup
 HtmlCleaner | org.htmlcleaner
 ROME | com.rometools

@@ -218,6 +218,7 @@ SectionedRecyclerViewAdapter | io.github.luizgrp.sectionedrecyclerviewadapter
 Expandable RecyclerView | com.bignerdranch.expandablerecyclerview com.thoughtbot.expandablerecyclerview
 AndroidTreeView | com.unnamed.b.atv
 TableView | com.evrencoskun.tableview de.codecrafters.tableview
+SmartTable | com.bin.david.form
 StaggeredGridView | com.etsy.android.grid
 TwoWayView | org.lucasr.twowayview
 Swipecards | com.lorentzos.flingswipe

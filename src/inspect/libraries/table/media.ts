@@ -7,7 +7,7 @@ Glide Transformations | jp.wasabeef.glide
 Picasso | com.squareup.picasso com.squareup.picasso3 com.jakewharton.picasso
 Picasso Transformations | jp.wasabeef.picasso
 Coil | coil coil3
-Fresco | com.facebook.fresco com.facebook.imagepipeline com.facebook.imagepipelinebase com.facebook.drawee com.facebook.imageformat com.facebook.imageutils +com.facebook.common +com.facebook.cache +com.facebook.datasource +com.facebook.binaryresource +com.facebook.animated +com.facebook.webpsupport +com.facebook.widget.text +com.facebook.callercontext +com.facebook.drawable +com.facebook.memory +com.facebook.middleware +com.facebook.nativefilters +com.facebook.nativeimagetranscoder libimagepipeline.so libnative-imagetranscoder.so libnative-filters.so libgifimage.so libstatic-webp.so libwebpimage.so
+Fresco | com.facebook.fresco com.facebook.imagepipeline com.facebook.imagepipelinebase com.facebook.drawee com.facebook.imageformat com.facebook.imageutils +com.facebook.common +com.facebook.fbcore +com.facebook.cache +com.facebook.datasource +com.facebook.binaryresource +com.facebook.animated +com.facebook.webpsupport +com.facebook.widget.text +com.facebook.callercontext +com.facebook.drawable +com.facebook.memory +com.facebook.middleware +com.facebook.nativefilters +com.facebook.nativeimagetranscoder libimagepipeline.so libnative-imagetranscoder.so libnative-filters.so libgifimage.so libstatic-webp.so libwebpimage.so
 Universal Image Loader | com.nostra13.universalimageloader
 Landscapist | com.skydoves.landscapist
 Sketch | com.github.panpf.sketch me.panpf.sketch
@@ -21,7 +21,7 @@ CircleImageView | de.hdodenhof.circleimageview
 CircularImageView | com.mikhaellopez.circularimageview
 RoundedImageView | com.makeramen.roundedimageview
 Shape Image View | com.github.siyamed.shapeimageview
-android-gif-drawable | pl.droidsonroids.gif libpl_droidsonroids_gif*.so
+android-gif-drawable | pl.droidsonroids.gif +pl.droidsonroids.relinker libpl_droidsonroids_gif*.so
 APNG4Android | com.github.penfeizhou.animation
 libavif | org.aomedia.avif libavif_android.so
 AndroidSVG | com.caverock.androidsvg

@@ -15,8 +15,8 @@ Supabase | io.github.jan.supabase
 Appwrite | io.appwrite
 Parse | com.parse
 Backendless | com.backendless +weborb
-LeanCloud | cn.leancloud com.avos.avoscloud
-Bmob | cn.bmob libbmob.so
+LeanCloud | cn.leancloud com.avos.avoscloud +com.avoscloud
+Bmob | cn.bmob +com.bmob libbmob.so
 Dropbox | com.dropbox.core com.dropbox.client2
 Nextcloud and ownCloud library | com.owncloud.android.lib com.nextcloud.android.sso
 Algolia | com.algolia

@@ -68,6 +68,7 @@ Sophix and AndFix | com.taobao.sophix com.alipay.euler.andfix libsophix.so liban
 Robust | com.meituan.robust
 RePlugin | com.qihoo360.replugin
 VirtualApp | com.lody.virtual
+Xposed API | de.robv.android.xposed io.github.libxposed
 LSPatch | org.lsposed.lspatch liblspatch.so
 HiddenApiBypass | org.lsposed.hiddenapibypass
 FreeReflection | me.weishu.reflection libfree-reflection.so
@@ -212,6 +213,7 @@ ReLinker | com.getkeepsafe.relinker
 ProcessPhoenix | com.jakewharton.processphoenix
 libsu | com.topjohnwu.superuser
 libsuperuser | eu.chainfire.libsuperuser
+libRootJava | eu.chainfire.librootjava
 RootTools | com.stericson
 Termux terminal | com.termux.terminal com.termux.view libtermux.so
 Tasker and Locale plugin API | com.joaomgcd.taskerpluginlibrary com.twofortyfouram net.dinglisch.android.tasker
@@ -230,6 +232,7 @@ AndroidDeviceNames | com.jaredrummler.android.device
 AppUpdater | com.github.javiersantos.appupdater
 XUpdate | com.xuexiang.xupdate
 Android-Rate | hotchemi.android.rate
+Fabric | io.fabric.sdk
 Walle | com.meituan.android.walle
 Jodd | jodd
 Apache Velocity | org.apache.velocity
@@ -261,6 +264,7 @@ AndroidProcesses | com.jaredrummler.android.processes
 AppUpdate | com.azhon.appupdate
 Lingver | com.yariksoffice.lingver
 Once | jonathanfinerty.once
+Shizuku | rikka.shizuku moe.shizuku rikka.sui
 Dhizuku API | com.rosan.dhizuku
 `,
 };
