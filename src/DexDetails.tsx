@@ -98,7 +98,7 @@ function CompilerRows({ markers }: Pick<DexSummary, 'markers'>) {
   return (
     <>
       <Row title="Built with" value={marker.tool} details={[...markers.value.map(describeMarker), library]} />
-      {marker.mappingId !== null && <DexMappingRow id={marker.mappingId} />}
+      {marker.mappingId !== null && !library && <DexMappingRow id={marker.mappingId} />}
     </>
   );
 }

@@ -19,8 +19,8 @@ export function DexDuplicates({ route, navigation }: ScreenProps<'DexDuplicates'
   const rows = useMemo(() => indexing.duplicateRows(), [indexing]);
 
   function renderRow({ className, name, namespace, duplicate }: ClassRow) {
-    const { files = [], used } = duplicate ?? {};
-    const copies = files.map((file, i) => `${placeOf(file)}${used && i === 0 ? ' (used)' : ''}`);
+    const { files = [], used, isSure } = duplicate ?? {};
+    const copies = files.map((file, i) => `${placeOf(file)}${used && isSure && i === 0 ? ' (used)' : ''}`);
     return (
       <Row
         opens

@@ -10,10 +10,10 @@ export const namespaceName = (path: string): string => path || '(unnamed package
 /** Marks a copy of a class that several files define, and says which one counts. */
 export function describeDuplicate({ duplicate, file }: ClassRow): { pill: PillSpec; explanation: string } | null {
   if (!duplicate) return null;
-  const { used } = duplicate;
-  let explanation = 'Android loads none of the files that define it.';
-  if (used) explanation = used === file ? 'Android uses this one.' : `Android uses the one in ${placeOf(used)}.`;
-  return { pill: { text: 'duplicate', tone: 'caution' }, explanation };
+  const { used, isSure } = duplicate;
+  let uses = 'Android loads none of the files that define it.';
+  if (used) uses = used === file ? 'Android uses this one.' : `Android uses the one in ${placeOf(used)}.`;
+  return { pill: { text: 'duplicate', tone: 'caution' }, explanation: isSure ? uses : `Of the copies found, ${uses}` };
 }
 
 /** Of a class that has no definition in the index. */

@@ -29,7 +29,7 @@ test('goes from Overview to a package, a class and its superclass, and finds a c
   await app.back();
   await app.tap('Search classes');
   await app.field('Search classes').fill('\tat org.example.trailnotes.map.Terrain.slope(Terrain.java:40)');
-  await app.tap(/^Terrain org\.example\.trailnotes\.map · classes\.dex At slope/);
+  await app.tap(/^Terrain org\.example\.trailnotes\.map · classes\.dex .*At slope/);
   await expect(app.text('public static native float heightAt(double, double)')).toBeVisible();
   await expect(app.text('native')).toBeVisible();
 });
@@ -184,6 +184,9 @@ test('goes down one level for a double tap, and back to where the tree was left'
   await expect
     .poll(() => page.mouse.wheel(0, 400).then(() => app.button(/^n160 /).count()), { intervals: [100] })
     .toBe(1);
+  await app.button(/^n160 /).scrollIntoViewIfNeeded();
+  // As a finger waits for the list to stand still.
+  await page.waitForTimeout(500);
   await app.tap(/^n160 /);
   await expect(app.button(/^y /)).toBeVisible();
   await app.back();

@@ -1,6 +1,6 @@
 import { MemoryDevice } from '../../src/device/memory';
 import { flagsOf } from '../../src/DexFileFlags';
-import { describeAbsence, describeBuild } from '../../src/DexWords';
+import { describeAbsence, describeBuild, describeDuplicate } from '../../src/DexWords';
 import { ownNamespace, type TreeOptions } from '../../src/inspect/dex/classRows';
 import { countIn, fullestTable } from '../../src/inspect/dex/dexFiles';
 import type { IndexView } from '../../src/inspect/dex/indexView';
@@ -139,6 +139,16 @@ describe('what was not read is no fact', () => {
       { atLeast: 0 },
       { atLeast: 1 },
     ]);
+  });
+
+  test('of which copy Android uses, where an earlier file could have one', async () => {
+    const explanationWith = async (files: Uint8Array[]) => {
+      const { view } = await indexOf({ 'classes.dex': files[0], 'classes2.dex': files[1], 'classes3.dex': files[2] });
+      return describeDuplicate(view.definitionsOf('a.Main')[0])?.explanation;
+    };
+    const [good, bad] = [code[0].data, noise(300)];
+    expect(await explanationWith([good, bad, good])).toBe('Android uses this one.');
+    expect(await explanationWith([bad, good, good])).toBe('Of the copies found, Android uses this one.');
   });
 
   test('with a DEX file that Android does not look for', async () => {

@@ -11,6 +11,8 @@ export interface TreeVersion {
   size: number;
   /** In the order that Android loads them. */
   files: DexFile[];
+  /** The first of them that Android loads and that is not in the tree, or Infinity. */
+  firstUnread: number;
   /** Where the app's own code is. */
   ownPath: string | null;
 }
@@ -36,7 +38,12 @@ export interface ClassRow {
   codeBytes: number;
   references: number;
   /** Set where several files define the class: those files, and the one that Android uses if it loads any of them. */
-  duplicate: { files: DexFile[]; used: DexFile | null } | null;
+  duplicate: {
+    files: DexFile[];
+    used: DexFile | null;
+    /** False where a file that Android loads earlier was not read. */
+    isSure: boolean;
+  } | null;
 }
 
 export interface NamespaceRow extends Amounts {
@@ -78,6 +85,11 @@ function referencesTo({ tree, size }: TreeVersion, record: number, inOneFile: bo
   return sumOf(namesakes, (each) => (each === record || !tree.isDefined(each) ? references[each] : 0));
 }
 
+function duplicateIn({ files: all, firstUnread }: TreeVersion, files: DexFile[]): ClassRow['duplicate'] {
+  const used = files[0].notLoaded ? null : files[0];
+  return { files, used, isSure: (used ? all.indexOf(used) : all.length) < firstUnread };
+}
+
 export function classRow(version: TreeVersion, record: number, inOneFile = false): ClassRow {
   const { tree, size } = version;
   const { namespace, shard } = tree.runOf(record);
@@ -96,7 +108,7 @@ export function classRow(version: TreeVersion, record: number, inOneFile = false
     methods: tree.columns.methods[record],
     codeBytes: tree.columns.codeBytes[record],
     references: referencesTo(version, record, inOneFile),
-    duplicate: files && { files, used: files[0].notLoaded ? null : files[0] },
+    duplicate: files && duplicateIn(version, files),
   };
 }
 

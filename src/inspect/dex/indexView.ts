@@ -69,10 +69,12 @@ export class IndexView {
     const { classes, renamedClasses } = tree.root.amounts(tree.size);
     this.files = files;
     this.filesDone = summaries.size;
+    const unread = files.findIndex((file) => !file.notLoaded && this.summaryOf(file).unread);
     this.version = {
       tree,
       size: tree.size,
       files,
+      firstUnread: unread < 0 ? Infinity : unread,
       ownPath: ownNamespace(tree, report.details.packageName.value ?? ''),
     };
     this.duplicateCount = tree.duplicates.length;
