@@ -1,8 +1,8 @@
 import { apkFiles, buildRecordFiles, intentFilter, type ApkSpec } from './writers/apk';
 import { element } from './writers/binaryXml';
 import { writeDex, type ClassSpec } from './writers/dex';
+import { TRAIL_NOTES_ICON } from './writers/drawables';
 import { writeElf } from './writers/elf';
-import { writePng } from './writers/png';
 import { reference, writeResourceTable } from './writers/resources';
 import { DEBUG_KEY, writeSignedApk } from './writers/signing';
 import { writeZip } from './writers/zip';
@@ -90,18 +90,12 @@ const libraryDex = () =>
     ],
   });
 
-function iconColorAt(x: number, y: number): number {
-  if (y > 0.34 + Math.abs(x - 0.38) * 1.3) return y < 0.47 ? 0xffffffff : 0x2f6b4fff;
-  if (y > 0.52 + Math.abs(x - 0.74) * 1.3) return 0x5d9c74ff;
-  return Math.hypot(x - 0.72, y - 0.27) < 0.1 ? 0xffc53dff : 0xbfe3f5ff;
-}
-
 const writeApk = (spec: ApkSpec) => writeSignedApk(apkFiles(spec), { v2: DEBUG_KEY, v3: DEBUG_KEY });
 
 function baseApk(): Uint8Array {
   const table = writeResourceTable([
     { type: 'string', name: 'app_name', value: 'Trail Notes' },
-    { type: 'mipmap', name: 'ic_launcher', value: 'res/mipmap-xxxhdpi/ic_launcher.png', density: 640 },
+    ...TRAIL_NOTES_ICON.resources,
     { type: 'style', name: 'AppTheme', value: null },
   ]);
   const resource = (name: string) => reference(table.idOf(name));
@@ -164,7 +158,7 @@ function baseApk(): Uint8Array {
       { path: 'classes2.dex', data: libraryDex() },
       { path: 'assets/about.txt', data: 'A made-up package for trying the inspector. It holds no program.\n' },
       { path: 'assets/trails/ridge.json', data: '{ "name": "Ridge", "lengthKm": 12.4 }\n' },
-      { path: 'res/mipmap-xxxhdpi/ic_launcher.png', data: writePng(192, iconColorAt), stored: true },
+      ...TRAIL_NOTES_ICON.files(resource),
       { path: 'resources.arsc', data: table.bytes, stored: true, align: 4 },
       ...buildRecordFiles('8.7.3', '2.1.0', '5a3c9e1f7b2d4c6a8e0f1b3d5c7a9e2f4b6d8c01'),
     ],

@@ -2,8 +2,8 @@ import { writeSamplePackage } from './samplePackage';
 import { apkFiles, buildRecordFiles, intentFilter } from './writers/apk';
 import { element, writeBinaryXml } from './writers/binaryXml';
 import { writeDex, writeDexContainer } from './writers/dex';
+import { EVERY_DRAWABLE_ICON } from './writers/drawables';
 import { writeElf } from './writers/elf';
-import { writePng } from './writers/png';
 import { reference, writeResourceTable } from './writers/resources';
 import { RELEASE_KEY, writeSignedApk } from './writers/signing';
 import type { ZipFile } from './writers/zip';
@@ -14,8 +14,7 @@ export function soundFiles(): ZipFile[] {
     [
       { type: 'string', name: 'label', value: 'Größe' },
       { type: 'xml', name: 'network', value: 'res/network.xml' },
-      { type: 'mipmap', name: 'icon', value: 'ic_launcher.xml', density: 0xfffe },
-      { type: 'drawable', name: 'front', value: 'ic_launcher.png' },
+      ...EVERY_DRAWABLE_ICON.resources,
     ],
     'sparse',
   );
@@ -32,7 +31,7 @@ export function soundFiles(): ZipFile[] {
     permissions: ['CAMERA'],
     application: {
       label: resource('string/label'),
-      icon: resource('mipmap/icon'),
+      icon: resource('mipmap/ic_launcher'),
       networkSecurityConfig: resource('xml/network'),
     },
     components: [
@@ -41,13 +40,7 @@ export function soundFiles(): ZipFile[] {
     xml: { utf8: true },
     files: [
       { path: 'resources.arsc', data: table.bytes, stored: true },
-      {
-        path: 'ic_launcher.xml',
-        data: writeBinaryXml(
-          element('adaptive-icon', {}, element('foreground', { drawable: resource('drawable/front') })),
-        ),
-      },
-      { path: 'ic_launcher.png', data: writePng(2) },
+      ...EVERY_DRAWABLE_ICON.files(resource),
       {
         path: 'res/network.xml',
         data: writeBinaryXml(

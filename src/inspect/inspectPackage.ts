@@ -121,5 +121,6 @@ async function readIcon({ archive, manifest }: ApkParsers, splits: (ApkParsers |
     const resources = split && (await readResources(split.archive, warnings)).value;
     if (resources) holders.push({ archive: split.archive, resources });
   }
-  return (await warnings.attempt('The icon', () => findIcon(manifest.document.root, holders))).value;
+  const onDamage = (error: unknown) => warnings.failed('The icon', error);
+  return (await warnings.attempt('The icon', () => findIcon(manifest.document.root, holders, onDamage))).value;
 }

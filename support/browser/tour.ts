@@ -47,7 +47,7 @@ export async function tourSample(app: AppDriver, visit: (screen: string) => Prom
 
   await app.tap(/^Included files,/);
   await stop('bundle-contents', 'base');
-  await app.tap(/^org\.example\.trailnotes\.apk/, /^Files, 10/);
+  await app.tap(/^org\.example\.trailnotes\.apk/, /^Files,/);
   await app.page.getByRole('checkbox', { name: 'Select assets' }).click();
   await stop('files', /2 files selected/);
   await app.tap(/^Extract$/);

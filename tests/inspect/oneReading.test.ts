@@ -53,7 +53,7 @@ test.each<[string, (files: ZipFile[]) => ZipFile[]]>([
   ['reversed', (files) => [...files].reverse()],
   ['by name', (files) => [...files].sort((a, b) => a.path.localeCompare(b.path))],
 ])('a large deflated APK takes two passes, and its bar keeps pace: entries %s', async (_, order) => {
-  const filler = noise(3_500_000, 1, 60);
+  const filler = noise(Math.ceil(24_000_000 / soundFiles().length), 1, 60);
   const files = order(soundFiles()).flatMap((file, i) => [{ path: `assets/${i}`, data: filler, stored: true }, file]);
   const apk = writeZip(files);
   const source = countingSource(inBundle(apk, false));
