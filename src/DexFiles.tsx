@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { flagsOf } from './DexFileFlags';
 import { IndexProgress, NoCode, UncheckedFiles, useIndexing } from './DexIndexing';
+import { DexLibrariesRow } from './DexLibraries';
 import { dexListingLines } from './DexListing';
 import { describeBuild } from './DexWords';
 import { countIn, fullestTable, REFERENCE_LIMIT, totalCount, type LimitedTable } from './inspect/dex/dexFiles';
@@ -57,12 +58,13 @@ function Summary({ indexing }: { indexing: IndexView }) {
           },
         ]}
       />
+      <DexLibrariesRow />
       <Row
         opens
         icon="apartment"
         tone="accent"
         title="Packages"
-        details={['Which libraries are in here, and what takes the space.', complete && describeBuild(indexing)]}
+        details={[complete ? describeBuild(indexing) : 'Indexing…']}
         onPress={() => navigation.navigate('DexPackages', { packageId })}
       />
       {hasDuplicates && (

@@ -2,6 +2,7 @@ import { DexClass } from './DexClass';
 import { DexDetails } from './DexDetails';
 import { DexDuplicates } from './DexDuplicates';
 import { DexFiles } from './DexFiles';
+import { DexLibraries } from './DexLibraries';
 import { DexPackages } from './DexPackages';
 import { DexSearch } from './DexSearch';
 import { Stack, type OfPackage } from './Routes';
@@ -24,6 +25,7 @@ export const dexScreens = (
     <Stack.Screen name="DexFiles" component={DexFiles} />
     <Stack.Screen name="DexDetails" component={DexDetails} />
     <Stack.Screen name="DexPackages" component={DexPackages} />
+    <Stack.Screen name="DexLibraries" component={DexLibraries} />
     <Stack.Screen name="DexDuplicates" component={DexDuplicates} />
     <Stack.Screen name="DexSearch" component={DexSearch} />
     <Stack.Screen name="DexClass" component={DexClass} />

@@ -6,6 +6,7 @@ import { ZipArchive } from '../src/formats/zip/zipArchive';
 import { DexIndex, type DexStorage } from '../src/inspect/dex/dexIndex';
 import type { Inspection } from '../src/inspect/inspectPackage';
 import type { DexFile } from '../src/inspect/model';
+import { plainLibraries } from './plainLibraries';
 
 export const IN_MEMORY: DexStorage = { spill: async (inflated) => inflated, unpack: async () => null };
 
@@ -51,5 +52,6 @@ export async function plainDex<Row>(inspection: Inspection, source: ByteSource, 
   const dexFiles = [];
   for (const [i, file] of index.files.entries())
     dexFiles.push({ ...rows[i], ...(await describeDexFile(index, file, job)) });
-  return { dexFiles };
+  const { namespaces } = index.view.getState();
+  return { dexFiles, ...plainLibraries(inspection.report, await inspection.artifacts(), namespaces) };
 }

@@ -50,7 +50,7 @@ export async function countTypes(dex: DexTables, job: Job): Promise<DexCounts> {
   return counts;
 }
 
-/** An index spends most of its time here, so the numbers that it does not need are stepped over, with no call. */
+/** An index spends most of its time here, so a member costs no call, and numbers that are not needed are stepped over. */
 function countMembers({ header, bytes, words }: DexTables, from: number, to: number, counts: DexCounts): void {
   const { classDefs, methods: methodsOf, codeBytes: codeBytesOf } = counts;
   const size = bytes.length;
@@ -81,8 +81,11 @@ function countMembers({ header, bytes, words }: DexTables, from: number, to: num
     for (let left = methods; left > 0; left--) {
       if (bytes[at++] > 0x7f && bytes[at++] > 0x7f && bytes[at++] > 0x7f && bytes[at++] > 0x7f) at++;
       if (bytes[at++] > 0x7f && bytes[at++] > 0x7f && bytes[at++] > 0x7f && bytes[at++] > 0x7f) at++;
-      at = readUlebs(bytes, at, 1, read);
-      const code = read[0];
+      let code = bytes[at++];
+      if (code > 0x7f) code = (code & 0x7f) | (bytes[at++] << 7);
+      if (code > 0x3fff) code = (code & 0x3fff) | (bytes[at++] << 14);
+      if (code > 0x1fffff) code = (code & 0x1fffff) | (bytes[at++] << 21);
+      if (code > 0xfffffff) code = ((code & 0xfffffff) | (bytes[at++] << 28)) >>> 0;
       if (code === 0) continue;
       const length = words[(code >>> 2) + lengthWord] * 2;
       // Past the end, the length is not a number and the comparison fails too.

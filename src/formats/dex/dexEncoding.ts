@@ -17,16 +17,9 @@ export const misplaced = () => new FormatError('it points to a place that is mis
 export function readUlebs(bytes: Uint8Array, at: number, count: number, values: number[]): number {
   for (let i = 0; i < count; i++) {
     let value = bytes[at++];
-    // Unrolled, since without a JIT a loop takes twice as long.
-    if (value > 0x7f) {
-      value = (value & 0x7f) | (bytes[at++] << 7);
-      if (value > 0x3fff) {
-        value = (value & 0x3fff) | (bytes[at++] << 14);
-        if (value > 0x1fffff) {
-          value = (value & 0x1fffff) | (bytes[at++] << 21);
-          if (value > 0xfffffff) value = ((value & 0xfffffff) | (bytes[at++] << 28)) >>> 0;
-        }
-      }
+    // Each step moves the byte's "more follows" bit to just above the bits so far.
+    for (let bits = 7; bits < 35 && value >>> bits !== 0; bits += 7) {
+      value = ((value & ((1 << bits) - 1)) | (bytes[at++] << bits)) >>> 0;
     }
     values[i] = value;
   }
@@ -35,11 +28,12 @@ export function readUlebs(bytes: Uint8Array, at: number, count: number, values: 
 }
 
 const lengthRead = [0];
+// Only names are read, so a string is cut just past their limit, which its reader can then enforce.
+const LONGEST = LIMITS.nameLength.max + 1;
 
-/** Only names are read, so a string is cut just past their limit, which its reader can then enforce. */
-export function readString(bytes: Uint8Array, offset: number): string {
+export function readString(bytes: Uint8Array, offset: number, longest = LONGEST): string {
   const at = readUlebs(bytes, offset, 1, lengthRead);
-  const length = Math.min(lengthRead[0], LIMITS.nameLength.max + 1);
+  const length = Math.min(lengthRead[0], longest);
   if (at + length >= bytes.length) throw new FormatError('it is cut short');
   // One byte for each unit means that it is all ASCII.
   if (bytes[at + length] === 0) return fromCodeUnits(bytes.subarray(at, at + length));
@@ -48,5 +42,5 @@ export function readString(bytes: Uint8Array, offset: number): string {
 
 /** The most bytes that `readString` needs, from the first few of them. */
 export function stringExtent(head: Uint8Array): number {
-  return readUlebs(head, 0, 1, lengthRead) + 3 * Math.min(lengthRead[0], LIMITS.nameLength.max + 1) + 1;
+  return readUlebs(head, 0, 1, lengthRead) + 3 * Math.min(lengthRead[0], LONGEST) + 1;
 }

@@ -12,9 +12,10 @@ export interface CompilerMarker {
 }
 
 const MARKER_PREFIX = '~~';
+const HEAD_LENGTH = '~~D8{'.length;
 const MAX_MARKERS = 32;
 // A merge by D8 adds its marker to that of R8. L8 leaves the making of the DEX to one of those.
-const TOOL_ORDER = ['R8', 'D8', 'L8'];
+const TOOL_ORDER = ['R8', 'D8', 'L8'] as const;
 
 /** The distinct markers, the most telling first. */
 export function readCompilerMarkers(dex: DexTables): CompilerMarker[] {
@@ -23,25 +24,25 @@ export function readCompilerMarkers(dex: DexTables): CompilerMarker[] {
   let first = 0;
   for (let high = count; first < high;) {
     const middle = (first + high) >>> 1;
-    if (dex.string(middle) < MARKER_PREFIX) first = middle + 1;
+    if (dex.string(middle, MARKER_PREFIX.length) < MARKER_PREFIX) first = middle + 1;
     else high = middle;
   }
   const markers = new Map<string, CompilerMarker>();
   for (let index = first; index < Math.min(count, first + MAX_MARKERS); index++) {
-    const text = dex.string(index);
-    if (!text.startsWith(MARKER_PREFIX)) break;
-    const marker = parseMarker(text);
+    // The list of a debug build's checksums has the same prefix, and is long.
+    const head = dex.string(index, HEAD_LENGTH);
+    if (!head.startsWith(MARKER_PREFIX)) break;
+    const tool = TOOL_ORDER.find((each) => head === `${MARKER_PREFIX}${each}{`);
+    const marker = tool && parseMarker(tool, dex.string(index).slice(HEAD_LENGTH - 1));
     if (marker) markers.set(JSON.stringify(marker), marker);
   }
   return [...markers.values()].sort((a, b) => TOOL_ORDER.indexOf(a.tool) - TOOL_ORDER.indexOf(b.tool));
 }
 
-function parseMarker(text: string): CompilerMarker | null {
-  const tool = text.slice(2, 4);
-  if ((tool !== 'D8' && tool !== 'R8' && tool !== 'L8') || text[4] !== '{') return null;
+function parseMarker(tool: CompilerMarker['tool'], json: string): CompilerMarker | null {
   let fields: Record<string, unknown>;
   try {
-    fields = JSON.parse(text.slice(4));
+    fields = JSON.parse(json);
   } catch {
     return null;
   }

@@ -28,8 +28,8 @@ export class DexTables {
     return value;
   }
 
-  string(index: number): string {
-    return readString(this.bytes, this.words[itemOffset(this.header, 'strings', index) >>> 2]);
+  string(index: number, longest?: number): string {
+    return readString(this.bytes, this.words[itemOffset(this.header, 'strings', index) >>> 2], longest);
   }
 
   /** The descriptors of a range of types. Short ASCII ones that lie together are decoded in one call. */

@@ -15,6 +15,9 @@ export type Unzip = (archive: string, entry: string, watch: (writtenBytes: numbe
 // Below this, two files and a trip to another thread save nothing.
 const MIN_UNZIP_BYTES = 128 * 1024;
 
+export const isWorthUnzipping = ({ method, sizeBytes }: ZipEntry) =>
+  method === DEFLATED && sizeBytes >= MIN_UNZIP_BYTES;
+
 /** The cache files and handles of one open package. Their names begin with its id. */
 export class PackageCache {
   private readonly names: string[] = [];
@@ -61,7 +64,7 @@ export class PackageCache {
   async unpack(reader: ZipReader, entry: ZipEntry): Promise<ByteSource | null> {
     const { native } = this;
     const { sizeBytes, compressedBytes } = entry;
-    if (!native || entry.method !== DEFLATED || sizeBytes < MIN_UNZIP_BYTES) return null;
+    if (!native || !isWorthUnzipping(entry)) return null;
     const { job } = reader;
     // These two are not among `names` yet, since removing them on closing would not stop the device's work.
     const [archive, output] = [this.newName(), this.newName()];
