@@ -29,6 +29,7 @@ export interface AppDetails {
   targetSdk: Declared<SdkLevel>;
   compileSdk: Declared<SdkLevel>;
   debuggable: Declared<boolean>;
+  applicationClass: Declared<string>;
   testOnly: Declared<boolean>;
   allowBackup: Declared<boolean>;
   extractNativeLibs: Declared<boolean>;

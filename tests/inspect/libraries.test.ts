@@ -2,12 +2,14 @@ import * as fc from 'fast-check';
 import { artifactEntries, readArtifacts, type Artifact } from '../../src/inspect/libraries/artifacts';
 import { findLibraries, type FoundCode, type LibraryClues } from '../../src/inspect/libraries/findLibraries';
 import { isAdsOrAnalytics } from '../../src/inspect/libraries/kinds';
+import { libraryClues } from '../../src/inspect/libraries/libraryClues';
 import { groupLibraries, prefixesOf, searchLibraries } from '../../src/inspect/libraries/libraryGroups';
 import { libraryTable, SUBJECTS } from '../../src/inspect/libraries/libraryTable';
 import { libraryOfNativeFile } from '../../src/inspect/libraries/nativeOwner';
 import { ownNamespaces } from '../../src/inspect/libraries/ownNamespaces';
 import { sumOf } from '../../src/inspect/lists';
-import { archiveOf } from '../../support/engine';
+import { archiveOf, reportOf } from '../../support/engine';
+import { writeApk } from '../../support/writers/apk';
 import { writeZip, type ZipFile } from '../../support/writers/zip';
 
 const namespace = (path: string, classes = 1, renamedClasses = 0) => ({
@@ -202,6 +204,11 @@ describe('the app’s own code', () => {
     ['io.flutter.demo', ['io.flutter.app.FlutterApplication'], ['io.flutter.demo']],
     ['', [], []],
   ])('of %s, started by %j, is in %j', (id, starts, expected) => expect(ownNamespaces(id, starts)).toEqual(expected));
+
+  test('is found by the application class, where the id is another', async () => {
+    const report = await reportOf(writeApk({ application: { name: 'com.acme.notes.App' } }));
+    expect(findLibraries(libraryClues(report, [], [namespace('com.acme.notes.ui', 3)])).own.classes).toBe(3);
+  });
 
   test('is not taken for the library under whose prefix it lies', () => {
     const code = find({

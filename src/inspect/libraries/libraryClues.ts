@@ -18,9 +18,10 @@ export function libraryClues(
   namespaces: readonly NamespaceAmount[],
 ): LibraryClues {
   const components = report.components.found;
+  const launchers = components.filter(({ reach }) => reach.value === 'launcher').map(classOf);
   return {
     packageName: report.details.packageName.value ?? '',
-    entryClasses: components.filter(({ reach }) => reach.value === 'launcher').map(classOf),
+    entryClasses: launchers.concat(report.details.applicationClass.value ?? []),
     components: components.map(classOf),
     nativeFiles: report.nativeLibs.found.map(({ entry }) => baseName(entry.path)),
     artifacts: [...artifacts, ...kotlinRecord(report)],

@@ -1,7 +1,8 @@
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
 import type { AppDetails } from '../model';
-import { withParts, type Gap } from '../part';
+import { mapPart, withParts, type Gap } from '../part';
 import { rawText, type AttributeReader } from './attributeReader';
+import { qualify } from './components';
 
 export function unreadDetails(gap: Gap): AppDetails {
   const unread = { unread: gap };
@@ -15,6 +16,7 @@ export function unreadDetails(gap: Gap): AppDetails {
     targetSdk: unread,
     compileSdk: unread,
     debuggable: unread,
+    applicationClass: unread,
     testOnly: unread,
     allowBackup: unread,
     extractNativeLibs: unread,
@@ -51,6 +53,7 @@ export function readAppDetails(
     ...readSdk(topLevel, read),
     compileSdk: read.level(root, 'compileSdkVersion'),
     debuggable: read.boolean(application, 'debuggable'),
+    applicationClass: mapPart(read.text(application, 'name'), (name) => name && qualify(name, packageName)),
     testOnly: read.boolean(application, 'testOnly'),
     allowBackup: read.boolean(application, 'allowBackup'),
     extractNativeLibs: read.boolean(application, 'extractNativeLibs'),
