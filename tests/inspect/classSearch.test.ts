@@ -114,6 +114,7 @@ describe('a pasted line', () => {
     'a quoted class': (k) => `java.lang.ClassNotFoundException: Didn't find class "${k}" on path`,
     'a descriptor': (k) => `java.lang.NoClassDefFoundError: Failed resolution of: L${slashed(k)};`,
     'a cast': (k) => `java.lang.String cannot be cast to ${k}`,
+    'a cast to what could be a member': (k) => `${k} cannot be cast to q7.Gone`,
     'a lock': (k) => `  - locked <0x0abc> (a ${k})`,
     'a cause': (k) => `Caused by: ${k}: it broke`,
   };

@@ -37,21 +37,20 @@ class Search {
   }
 
   *run(text: string): Scan {
-    const typed = typedName(text);
-    const mentions: Mention[] = [];
-    for (const mention of mentionsIn(text)) {
-      mentions.push(mention);
-      yield BREATH;
-    }
+    const unsure: number[] = [];
     const referenced: number[] = [];
-    for (const mention of mentions.filter(({ weak }) => !weak).concat(mentions.filter(({ weak }) => weak))) {
-      for (const record of yield* this.resolve(mention)) {
-        if (this.version.tree.isDefined(record)) yield* this.unseen(record);
-        else referenced.push(record);
+    for (const mention of mentionsIn(text)) {
+      const found = yield* this.resolve(mention);
+      for (const record of found?.records ?? []) {
+        this.noteMember(record, found?.reading.member ?? null);
+        if (!this.version.tree.isDefined(record)) referenced.push(record);
+        else if (mention.weak || found?.reading.isGuess) unsure.push(record);
+        else yield* this.unseen(record);
       }
       yield BREATH;
     }
-    for (const record of referenced) yield* this.unseen(record);
+    for (const record of unsure.concat(referenced)) yield* this.unseen(record);
+    const typed = typedName(text);
     if (typed !== null) yield* this.resembling(typed);
   }
 
@@ -62,17 +61,17 @@ class Search {
   }
 
   /** The classes that a mention names, letter for letter. */
-  private *resolve({ readings, weak }: Mention): Generator<number, number[]> {
+  private *resolve({ readings, weak }: Mention): Generator<number, { records: number[]; reading: Reading } | null> {
     for (const reading of readings) {
       const records = this.qualifiedBy(reading);
-      if (records.length > 0) return this.withMember(records, reading);
+      if (records.length > 0) return { records, reading };
     }
     for (const reading of weak ? [] : readings) {
       const name = reading.parts.join('$');
       const records = WRITTEN_NAME.test(name) ? yield* this.simplyNamed(name) : [];
-      if (records.length > 0) return this.withMember(records, reading);
+      if (records.length > 0) return { records, reading };
     }
-    return [];
+    return null;
   }
 
   /** The name as it is written comes first. After that, more and more of its dots stand for an inner class's `$`. */
@@ -99,12 +98,9 @@ class Search {
     return records;
   }
 
-  private withMember(records: number[], { member }: Reading): number[] {
-    for (const record of records) {
-      const known = this.members.get(record) ?? [];
-      if (member !== null && !known.includes(member)) this.members.set(record, [...known, member]);
-    }
-    return records;
+  private noteMember(record: number, member: string | null): void {
+    const known = this.members.get(record) ?? [];
+    if (member !== null && !known.includes(member)) this.members.set(record, [...known, member]);
   }
 
   /** The whole simple name, its start, any part of it, then the namespace. Letter case only breaks ties. */

@@ -10,6 +10,8 @@ export interface Reading {
   /** The class's name, split at its dots or slashes. */
   parts: string[];
   member: string | null;
+  /** Only a dot says that the last part is a member, and it may as well be a class that is not here. */
+  isGuess: boolean;
 }
 
 // Longer than any crash report that is pasted, and than any name in one.
@@ -28,7 +30,7 @@ const SOURCE_PLACE =
 // What follows a log's tag, which is often a class's name.
 const BEFORE_FRAME = /^\s*(?:\(\s*\d+\))?:\s+at\s/;
 const FILE_ENDING = /^(?:java|kt|class|smali)$/;
-// Renamed classes have such names too. Before another word, these are prose or a log's level.
+// Renamed classes have such names too. Before another word, these are prose or a log's level, unless they are its subject.
 const SHORT_WORDS =
   /^(?:[AVDIWEF]|a|an|and|are|as|at|be|but|by|can|for|has|in|is|it|its|new|no|[Nn]ot?|of|on|or|pc|the|to|use|was)$/;
 
@@ -61,10 +63,10 @@ function spellings(run: string, isDescriptor: boolean): string[] {
 function readingsOf(name: string, isCalled: boolean): Reading[] {
   const parts = name.split(/[./]/).filter(Boolean);
   if (parts.length === 0 || parts.length > MAX_PARTS) return [];
-  const whole = { parts, member: null };
+  const whole = { parts, member: null, isGuess: false };
   const member = parts[parts.length - 1];
   if (parts.length === 1 || !name.includes(`.${member}`)) return [whole];
-  const withMember = { parts: parts.slice(0, -1), member };
+  const withMember = { parts: parts.slice(0, -1), member, isGuess: !isCalled };
   return isCalled ? [withMember, whole] : [whole, withMember];
 }
 
@@ -87,7 +89,7 @@ export function* mentionsIn(input: string): Generator<Mention> {
   const runs = new RegExp(NAME_RUN);
   for (let match; (match = runs.exec(text));) {
     const after = text.slice(runs.lastIndex, runs.lastIndex + LOOK_AHEAD);
-    if (SHORT_WORDS.test(match[0]) && /^\s+[^\s)]/.test(after)) continue;
+    if (SHORT_WORDS.test(match[0]) && /^\s+(?!cannot )[^\s)]/.test(after)) continue;
     const signed = SIGNED_MEMBER.exec(after);
     runs.lastIndex += signed?.[0].length ?? 0;
     yield mentionOf(match[0], after, signed?.[1]);
