@@ -38,6 +38,15 @@ test.each([
   expect([view.namespaces.map(({ path }) => path), view.definitionsOf('First')]).toEqual([['b'], []]);
 });
 
+test('types that all have one long name', async () => {
+  const names = [`A${'a'.repeat(4000)}`, ...Array.from({ length: 50 }, (_, i) => `B${i}`)];
+  const bytes = writeDex({ classes: names.map((name) => ({ descriptor: `L${name};` })) });
+  const view = new DataView(bytes.buffer);
+  const types = view.getUint32(0x44, true);
+  for (let type = 1; type < names.length; type++) view.setUint32(types + 4 * type, view.getUint32(types, true), true);
+  expect(await dexFaultOf(bytes)).toBe('its type names overlap');
+});
+
 // Each file has 10 classes in a namespace of its own, and names 10 more.
 test.each<[Limit, number, number]>([
   ['indexedClasses', 20, 2],

@@ -1,4 +1,5 @@
 import { aligned, fromCodeUnits, halvesOf } from '../bytes';
+import { FormatError } from '../errors';
 import { enforce } from '../limits';
 import { misplaced, readString } from './dexEncoding';
 import { itemOffset, type DexHeader } from './dexHeader';
@@ -12,6 +13,7 @@ export class DexTables {
   /** The same bytes as aligned numbers: without a JIT, indexing is four times faster than DataView. */
   readonly words: Uint32Array;
   readonly halves: Uint16Array;
+  private characters = 0;
 
   constructor(
     bytes: Uint8Array,
@@ -32,7 +34,7 @@ export class DexTables {
     return readString(this.bytes, this.words[itemOffset(this.header, 'strings', index) >>> 2], longest);
   }
 
-  /** The descriptors of a range of types. Short ASCII ones that lie together are decoded in one call. */
+  /** The descriptors of a range of types, each read once. Short ASCII ones that lie together are decoded in one call. */
   descriptors(from: number, to: number): string[] {
     const { bytes, words, header } = this;
     const [types, strings, stringCount] = [
@@ -41,6 +43,7 @@ export class DexTables {
       header.strings.count,
     ];
     const found: string[] = [];
+    let characters = 0;
     for (let type = from; type < to;) {
       const starts: number[] = [];
       let end = 0;
@@ -52,10 +55,12 @@ export class DexTables {
         if (end > 0 && (start < end || start > end + MAX_GAP_BYTES)) break;
         starts.push(start);
         end = start + length;
+        characters += length;
       }
       if (end === 0) {
         const descriptor = this.string(words[types + type++]);
         enforce('nameLength', descriptor.length);
+        characters += descriptor.length;
         found.push(descriptor);
         continue;
       }
@@ -66,6 +71,7 @@ export class DexTables {
         found.push(text.slice(start - first, start - first + bytes[start - 1]));
       }
     }
+    if ((this.characters += characters) > bytes.length) throw new FormatError('its type names overlap');
     return found;
   }
 }

@@ -28,13 +28,10 @@ const WRITTEN_NAME = /^[A-Z].{3}/;
 /** One search of one version of the tree. Each way of finding gives records, the best first. */
 class Search {
   readonly members = new Map<number, string[]>();
-  private readonly scanner: NameScanner;
   private readonly seen = new Set<number>();
   private readonly bySimpleName = new Map<string, number[]>();
 
-  constructor(private readonly version: TreeVersion) {
-    this.scanner = new NameScanner(version);
-  }
+  constructor(private readonly version: TreeVersion) {}
 
   *run(text: string): Scan {
     const unsure: number[] = [];
@@ -90,7 +87,7 @@ class Search {
     const known = this.bySimpleName.get(name);
     if (known) return known;
     const records: number[] = [];
-    for (const record of this.scanner.named(`/${searchable(name)}/`)) {
+    for (const record of new NameScanner(this.version, searchable(name)).named('/', '/')) {
       if (record === BREATH) yield BREATH;
       else if (this.version.tree.names[record] === name && isListed(this.version, record)) records.push(record);
     }
@@ -105,23 +102,22 @@ class Search {
 
   /** The whole simple name, its start, any part of it, then the namespace. Letter case only breaks ties. */
   private *resembling(typed: string): Scan {
-    const { scanner } = this;
     const { tree } = this.version;
-    const query = searchable(typed);
+    const scanner = new NameScanner(this.version, searchable(typed));
     const simpleName = typed.slice(typed.lastIndexOf('.') + 1);
     const isOuter = (record: number) => !tree.names[record].includes('$');
     const referenced: number[] = [];
 
-    const whole = [scanner.qualified(query, '/'), scanner.named(`/${query}/`)];
+    const whole = [scanner.qualified('/'), scanner.named('/', '/')];
     yield* this.tier(whole, (record) => tree.names[record].endsWith(simpleName), referenced);
     // An inner class goes by its own name too.
-    yield* this.tier([scanner.named(`.${query}/`)], () => true, referenced);
+    yield* this.tier([scanner.named('.', '/')], () => true, referenced);
     yield* referenced.splice(0);
     // A DEX lists Main$1 before Main, but Main is more often the one that is meant.
-    yield* this.tier([scanner.qualified(query, ''), scanner.named(`/${query}`)], isOuter, referenced);
-    yield* this.tier([scanner.named(`.${query}`)], () => true, referenced);
-    yield* this.tier([scanner.named(query)], isOuter, referenced);
-    yield* this.tier([scanner.inNamespaces(query, '/')], isOuter, referenced);
+    yield* this.tier([scanner.qualified(), scanner.named('/')], isOuter, referenced);
+    yield* this.tier([scanner.named('.')], () => true, referenced);
+    yield* this.tier([scanner.named()], isOuter, referenced);
+    yield* this.tier([scanner.inNamespace()], isOuter, referenced);
     yield* referenced;
   }
 

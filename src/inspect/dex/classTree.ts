@@ -12,6 +12,8 @@ interface Columns extends TypeColumns {
   /** Both hold a record plus one, so that zero is none. */
   firstOfName: Int32Array;
   nextOfName: Int32Array;
+  /** How many of the earlier records of its name are definitions. */
+  definedBefore: Int32Array;
 }
 
 /** The records of one DEX, with their simple names as one text to search. */
@@ -29,7 +31,8 @@ export interface Shard {
 
 /** The longest run, and the most work between two looks at the clock. */
 const BATCH = 512;
-const COLUMN_NAMES = ['classDefs', 'methods', 'codeBytes', 'references', 'firstOfName', 'nextOfName'] as const;
+const TYPE_COLUMNS = ['classDefs', 'methods', 'codeBytes', 'references'] as const;
+const COLUMN_NAMES = [...TYPE_COLUMNS, 'firstOfName', 'nextOfName', 'definedBefore'] as const;
 
 function resized(old: Columns | null, length: number): Columns {
   const columns = {} as Columns;
@@ -119,9 +122,7 @@ export class ClassTree {
     const { count } = header.types;
     const room = this.columns.classDefs.length;
     if (first + count > room) this.columns = resized(this.columns, Math.max(first + count, Math.ceil(1.5 * room)));
-    for (const name of ['classDefs', 'methods', 'codeBytes', 'references'] as const) {
-      this.columns[name].set(counts[name], first);
-    }
+    for (const name of TYPE_COLUMNS) this.columns[name].set(counts[name], first);
     const shard = { first, end: first + count, file, header, text: '', slashes: new Int32Array(count + 1) };
     const pieces = [''];
     for (let from = 0; from < count; from += BATCH) {
@@ -208,16 +209,15 @@ export class ClassTree {
     namespace.chainedRuns++;
     const lastByName = (namespace.lastByName ??= new Map<string, number>());
     const { names } = this;
-    const { firstOfName, nextOfName } = this.columns;
+    const { firstOfName, nextOfName, definedBefore } = this.columns;
     for (let record = run.from; record < run.to; record++) {
       const last = lastByName.get(names[record]);
       lastByName.set(names[record], record);
       if (last === undefined) continue;
       firstOfName[record] = firstOfName[last] || last + 1;
       nextOfName[last] = record + 1;
-      if (!this.isDefined(record)) continue;
-      const definitions = this.namesakes(record, record + 1).filter((each) => this.isDefined(each));
-      if (definitions[1] === record) this.duplicates.push(record);
+      definedBefore[record] = definedBefore[last] + Number(this.isDefined(last));
+      if (definedBefore[record] === 1 && this.isDefined(record)) this.duplicates.push(record);
     }
     return true;
   }

@@ -21,7 +21,7 @@ const MAX_TYPED_LENGTH = 600;
 const LOOK_AHEAD = 256;
 
 // Outside ASCII, all but spaces and punctuation can be in a name.
-const NAME_RUN = /(?:[\w$./\-\u00aa-\u1fff\u2070-\u2fff\u3040-\ufefe]|<(?:cl)?init>)+/g;
+const NAME_RUN = /(?:[\w$./\-\u00aa-\u1fff\u2070-\u2fff\u3040-\ufefe]+|<(?:cl)?init>)+/g;
 // A member that follows its class with some sign other than a dot.
 const SIGNED_MEMBER = /^(?:#|::|;->|;\.)(<(?:cl)?init>|[^\s(:;.,)]+)/;
 // What a frame says of its source, which would pass for a class of the same simple name.

@@ -1,7 +1,6 @@
 import { lastAtMost } from './bisect';
 import type { TreeVersion } from './classRows';
 import type { Shard } from './classTree';
-import { searchable } from './javaNames';
 import { isWithin, type Namespace } from './namespace';
 
 /** Comes between records, so that a scan with few hits can still be paused. */
@@ -9,6 +8,7 @@ export const BREATH = -1;
 export type Scan = Generator<number>;
 
 const NAMESPACE_BATCH = 1024;
+const SPAN_BATCH = 4;
 
 /** A stretch of a shard's searchable names, and where in them it starts. */
 interface Span {
@@ -17,54 +17,71 @@ interface Span {
   offset: number;
 }
 
-/** Finds records by their simple names and namespaces, in searchable form. */
+/** Finds the records that a searchable query matches, by their simple names or their namespaces. */
 export class NameScanner {
-  private readonly everywhere: Span[];
-  private own: Span[] | undefined;
-  private paths: string[] | undefined;
+  /** Both are narrowed to what has the query when first needed, so that later scans have little to read. */
+  private readonly spans = new Map<string, Span[]>();
+  private namespaces: Namespace[] | undefined;
 
-  constructor(private readonly version: TreeVersion) {
-    const { tree, size } = version;
-    this.everywhere = tree.shards
-      .filter(({ end }) => end <= size)
-      .map((shard) => ({ shard, text: shard.text, offset: 0 }));
+  constructor(
+    private readonly version: TreeVersion,
+    private readonly query: string,
+  ) {}
+
+  /** A slash pins the query to the start or the end of a name. The app's own classes come first, and then again. */
+  *named(before = '', after = ''): Scan {
+    yield* matches(yield* this.spansWith(before), before + this.query + after);
   }
 
-  /** Slashes in the needle pin it to the start or the end of a name. The app's own classes come first, and again. */
-  *named(needle: string): Scan {
+  /** Where the query's first parts end a namespace, and the rest starts a name. */
+  *qualified(after = ''): Scan {
+    const { query } = this;
+    for (let dot = query.lastIndexOf('.'); dot > 0; dot = query.lastIndexOf('.', dot - 1)) {
+      const path = query.slice(0, dot + 1);
+      yield* this.inNamespaces((searchPath) => searchPath.endsWith(path), path, `/${query.slice(dot + 1)}${after}`);
+    }
+  }
+
+  /** Every class of the namespaces that have the query. */
+  inNamespace(): Scan {
+    const { query } = this;
+    return this.inNamespaces((searchPath) => searchPath.includes(query), `${query}.`, '/');
+  }
+
+  /** The namespace that is `whole`, and the app's own, come first. */
+  private *inNamespaces(isWanted: (searchPath: string) => boolean, whole: string, needle: string): Scan {
     const { tree, ownPath } = this.version;
-    const below = (namespace: Namespace): Namespace[] => [namespace, ...namespace.children.flatMap(below)];
-    const top = ownPath === null ? undefined : tree.namespaceAt(ownPath);
-    this.own ??= top ? below(top).flatMap((namespace) => this.spansOf(namespace)) : [];
-    yield* matches(this.own, needle);
-    yield* matches(this.everywhere, needle);
-  }
-
-  /** Where the query's first parts end a namespace and the rest starts a name. Whole namespaces come first. */
-  *qualified(query: string, end: '/' | ''): Scan {
-    const parts = query.split('.');
-    for (let count = parts.length - 1; count > 0; count--) {
-      const path = parts.slice(0, count).join('.');
-      const needle = `/${parts.slice(count).join('.')}${end}`;
-      if (path !== '') yield* this.inNamespaces(`${path}./`, needle);
-    }
-  }
-
-  /** The matches in each namespace whose path, closed with `./`, has this text. */
-  *inNamespaces(text: string, needle: string): Scan {
-    const { namespaces } = this.version.tree;
-    const paths = (this.paths ??= []);
-    const found: Namespace[] = [];
-    for (let i = 0; i < namespaces.length; i++) {
-      if ((paths[i] ??= `${searchable(namespaces[i].path)}./`).includes(text)) found.push(namespaces[i]);
-      if (i % NAMESPACE_BATCH === 0) yield BREATH;
-    }
-    const { ownPath } = this.version;
-    const isFirst = ({ path }: Namespace) =>
-      path.length + 2 === text.length || (ownPath !== null && isWithin(path, ownPath));
+    const [firstPart] = this.query.split('.');
+    this.namespaces ??= yield* those(
+      tree.namespaces,
+      ({ searchPath }) => searchPath.includes(firstPart),
+      NAMESPACE_BATCH,
+    );
+    const found = yield* those(this.namespaces, ({ searchPath }) => isWanted(searchPath), NAMESPACE_BATCH);
+    const isFirst = ({ path, searchPath }: Namespace) =>
+      searchPath === whole || (ownPath !== null && isWithin(path, ownPath));
     for (const namespace of found.filter(isFirst).concat(found.filter((each) => !isFirst(each)))) {
       yield* matches(this.spansOf(namespace), needle);
     }
+  }
+
+  /** Those that have the query after this character, or with none anywhere. */
+  private *spansWith(before: string): Generator<number, Span[]> {
+    let spans = this.spans.get(before);
+    if (!spans) {
+      const among = before ? yield* this.spansWith('') : this.allSpans();
+      spans = yield* those(among, ({ text }) => text.includes(before + this.query), SPAN_BATCH);
+      this.spans.set(before, spans);
+    }
+    return spans;
+  }
+
+  private allSpans(): Span[] {
+    const { tree, size, ownPath } = this.version;
+    const below = (namespace: Namespace): Span[] => this.spansOf(namespace).concat(namespace.children.flatMap(below));
+    const own = ownPath === null ? undefined : tree.namespaceAt(ownPath);
+    const whole = tree.shards.filter(({ end }) => end <= size).map((shard) => ({ shard, text: shard.text, offset: 0 }));
+    return (own ? below(own) : []).concat(whole);
   }
 
   private spansOf({ runs }: Namespace): Span[] {
@@ -75,6 +92,15 @@ export class NameScanner {
         return { shard, offset, text: shard.text.slice(offset, shard.slashes[to - shard.first] + 1) };
       });
   }
+}
+
+function* those<T>(items: T[], holds: (item: T) => boolean, batch: number): Generator<number, T[]> {
+  const found: T[] = [];
+  for (let from = 0; from < items.length; from += batch) {
+    found.push(...items.slice(from, from + batch).filter(holds));
+    yield BREATH;
+  }
+  return found;
 }
 
 function* matches(spans: Span[], needle: string): Scan {

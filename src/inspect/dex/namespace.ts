@@ -1,4 +1,5 @@
 import type { Shard } from './classTree';
+import { searchable } from './javaNames';
 
 export interface Amounts {
   classes: number;
@@ -45,6 +46,8 @@ export class Namespace {
   /** What each file has here and below, and the first record of that. */
   readonly shares: { file: number; from: number; amounts: Amounts }[] = [];
   readonly depth: number;
+  /** Ends with a dot, as it does before a class's name. */
+  readonly searchPath: string;
   /** The latest record of each name in the first `chainedRuns` runs. */
   lastByName: Map<string, number> | null = null;
   chainedRuns = 0;
@@ -55,6 +58,7 @@ export class Namespace {
     readonly parent: Namespace | null,
   ) {
     this.depth = parent ? parent.depth + 1 : 0;
+    this.searchPath = `${searchable(path)}.`;
   }
 
   /** With everything below, among the first `size` records, and in one file or in all. */

@@ -13,7 +13,7 @@ import { isStorageProblem, type Cache, type CachedSource, type FileWriter } from
 export type Unzip = (archive: string, entry: string, watch: (writtenBytes: number) => Promise<void>) => Promise<void>;
 
 // Below this, two files and a trip to another thread save nothing.
-const MIN_UNZIP_BYTES = 128 * 1024;
+const MIN_UNZIP_BYTES = 16 * 1024;
 
 export const isWorthUnzipping = ({ method, sizeBytes }: ZipEntry) =>
   method === DEFLATED && sizeBytes >= MIN_UNZIP_BYTES;
