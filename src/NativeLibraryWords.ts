@@ -48,8 +48,7 @@ export function describeTests(lib: NativeLib, app: AppDetails): TestResult[] {
           remedy: `${update} If you compile it, use NDK r28 or later, or link with:`,
           flag: '-Wl,-z,max-page-size=16384',
         },
-        unread: (cause) =>
-          `${sentence(cause)} Android’s 16 KB check skips what is not 64-bit ELF, and it cannot be loaded.`,
+        unread: (cause) => `${sentence(cause)} Android’s own 16 KB check skips any file that is not 64-bit ELF.`,
       },
       place: {
         pass:

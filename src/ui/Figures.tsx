@@ -14,8 +14,8 @@ export interface Figure {
 }
 
 const MIN_WIDTH = 100;
-// Longer values are words, which would not fit a third of a phone at the size of a number.
-const MAX_BIG_LENGTH = 8;
+// At the size of a number, these would not fit a third of a small phone.
+const TOO_WIDE = /.{9}|[a-z]{6}/;
 
 /** Big numbers over grey labels, in a row that wraps. One that leads somewhere is a card. */
 export function Figures({ figures }: { figures: Figure[] }) {
@@ -33,7 +33,7 @@ export function Figures({ figures }: { figures: Figure[] }) {
             <AppText
               variant="heading"
               tone={tone}
-              style={[styles.centred, figures.length > 1 && value.length > MAX_BIG_LENGTH && styles.words]}
+              style={[styles.centred, figures.length > 1 && TOO_WIDE.test(value) && styles.words]}
             >
               {value}
             </AppText>

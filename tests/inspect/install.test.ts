@@ -111,6 +111,12 @@ test.each<[string, Uint8Array, string[], string]>([
     'No phone',
   ],
   ['a lone split', split('config.en'), [], 'Only with its base APK'],
+  [
+    'a broken manifest and no signature',
+    writeZip([{ path: 'AndroidManifest.xml', data: 'junk' }]),
+    ['unsigned'],
+    'No phone',
+  ],
   ['a broken manifest', writeSignedApk([{ path: 'AndroidManifest.xml', data: 'junk' }]), [], 'Unknown'],
 ])('%s', async (_, bytes, codes, answer) => {
   const { installation } = await reportOf(bytes);

@@ -52,7 +52,10 @@ export function assessInstallation(evidence: Evidence, roles: Roles): Installati
   const refusedFrom = Math.min(...problems.found.map((problem) => problem.refusedFrom ?? Infinity));
   const requirements = listingOf(roles.counted.map((apk) => mapPart(apk.manifest, (facts) => facts.requirements)));
   return {
-    range: mapPart(min, (level) => rangeOf(details.splitName.value ? null : level, target.value, oldest, refusedFrom)),
+    // What every phone refuses needs no minimum SDK to tell.
+    range: mapPart(min.unread && refusedFrom === 1 ? { value: 1 } : min, (level: SdkLevel | null) =>
+      rangeOf(details.splitName.value ? null : level, target.value, oldest, refusedFrom),
+    ),
     signedFrom: oldest > declaredFrom ? oldest : null,
     problems,
     requirements: { ...requirements, found: onceEach(requirements.found, ({ name }) => name) },
