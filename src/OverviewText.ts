@@ -8,7 +8,7 @@ import { buildFacts, headerFacts } from './OverviewFacts';
 import { describePartial } from './PackageScreen';
 import { describePart } from './PartWords';
 import { describeMaxSdk, permissionPill } from './PermissionWords';
-import { signerPills, signerSummary } from './SignerWords';
+import { formatFingerprint, signerPills, signerSummary } from './SignerWords';
 import { describeConflict, describeWarning } from './WarningWords';
 
 const line = (label: string, value: string, ...notes: (string | null | undefined)[]) => {
@@ -27,7 +27,9 @@ export function overviewLines(report: PackageReport): string[] {
   const exported = report.components.found.filter(({ isExported }) => isExported.value !== false);
   const lists = [
     installation.problems.found.map(({ code }) => line('Install problem', PROBLEMS[code].title)),
-    signing.signers.found.map(({ sha256, schemes }) => line('Signer SHA-256', sha256, schemes.join(', '))),
+    signing.signers.found.map(({ sha256, schemes }) =>
+      line('Signer SHA-256', formatFingerprint(sha256), schemes.join(', ')),
+    ),
     report.permissions.found.map(permissionLine('Permission')),
     report.addedPermissions.found.map(permissionLine('Added by Android')),
     exported.map((each) => line(`Exported ${each.type}`, each.name, reachPill(each).text, ...describeGuards(each))),

@@ -5,6 +5,7 @@ import { Job } from '../src/formats/job';
 import { shownDetails } from '../src/inspect/bundle/xapkManifest';
 import { countIn } from '../src/inspect/dex/dexFiles';
 import { inspectPackage } from '../src/inspect/inspectPackage';
+import { effectiveFlag } from '../src/inspect/manifest/androidVersions';
 import { requiresSplits } from '../src/inspect/manifest/splitNeeds';
 import type {
   BundleItem,
@@ -118,7 +119,7 @@ export function flatten(report: PackageReport) {
     targetSdk: levelOf(shown.targetSdk),
     targetSdkCodename: codenameOf(shown.targetSdk),
     compileSdk: levelOf(shown.compileSdk),
-    debuggable: orNull(shown.debuggable),
+    debuggable: orNull(effectiveFlag(shown, 'debuggable')),
     splitName: orNull(shown.splitName),
     requiresSplits: splitNeeds.value ? requiresSplits(splitNeeds.value) : null,
     requiredSplitTypes: splitNeeds.value?.requiredTypes ?? [],

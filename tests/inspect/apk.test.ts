@@ -221,6 +221,25 @@ describe('a bad part', () => {
     },
   );
 
+  test.each<[string, object]>([
+    ['a.ACTION', { permissions: [{ group: 'camera' }], components: [{ reach: 'open', actions: ['\ufffd'] }] }],
+    ['Example', { label: null, unread: { label: 'its text is damaged' }, permissions: [{ group: 'camera' }] }],
+    ['2.1', { versionName: null, unread: { versionName: 'its text is damaged' } }],
+    [
+      'android.permission.CAMERA',
+      { permissions: [], unread: { permissions: 'its text is damaged' }, label: 'Example' },
+    ],
+    ['org.example.app', { manifestFault: 'the name of its package or split is damaged' }],
+  ])('in the string %s spoils only what uses it', async (text, expected) => {
+    const [manifest] = apkFiles({
+      permissions: ['CAMERA'],
+      components: [element('receiver', { name: 'R' }, intentFilter('a.ACTION'))],
+    });
+    const data = Buffer.from(manifest.data);
+    data.writeUInt16LE(0x7fff, data.indexOf(text, 0, 'utf16le') - 2);
+    expect(await flatReportOf(writeZip([{ ...manifest, data }]))).toMatchObject(expected);
+  });
+
   test('in a DEX header gives no count, and the total is only a floor', async () => {
     const absurd = { path: 'classes2.dex', data: patched(code[0].data, 0x60, 0xffffffff) };
     const classesIn = async (...files: ZipFile[]) => describeTotal(reportTotals(await inspect({ files })).classes);

@@ -29,6 +29,8 @@ export const isReference = ({ type }: ResourceValue) =>
 export const isInteger = ({ type }: ResourceValue) => type === ValueType.decimal || type === ValueType.hex;
 export const isColor = ({ type }: ResourceValue) => type >= ValueType.firstColor && type <= ValueType.lastColor;
 
+export const DAMAGED_TEXT = '\ufffd';
+
 const DIMENSION_UNITS = ['px', 'dp', 'sp', 'pt', 'in', 'mm'];
 const FRACTION_UNITS = ['%', '%p'];
 const RADIX_DIVISORS = [2 ** 8, 2 ** 15, 2 ** 23, 2 ** 31];
@@ -43,8 +45,9 @@ export function formatValue(value: ResourceValue): string {
   if (isColor(value)) return `#${hex32(data).slice(2)}`;
   switch (type) {
     case ValueType.null:
+      return '';
     case ValueType.string:
-      return text ?? '';
+      return text ?? DAMAGED_TEXT;
     case ValueType.attribute:
       return `?${hex32(data)}`;
     case ValueType.float: {

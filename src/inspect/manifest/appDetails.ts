@@ -1,8 +1,10 @@
+import { FormatError } from '../../formats/errors';
+import { enforce } from '../../formats/limits';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
+import { DAMAGED_TEXT } from '../../formats/resources/resourceValue';
 import type { AppDetails } from '../model';
 import { mapPart, withParts, type Gap } from '../part';
 import { rawText, type AttributeReader } from './attributeReader';
-import { qualify } from './components';
 
 export function unreadDetails(gap: Gap): AppDetails {
   const unread = { unread: gap };
@@ -23,6 +25,27 @@ export function unreadDetails(gap: Gap): AppDetails {
   };
 }
 
+export interface Identity {
+  packageName: string;
+  splitName: string | null;
+}
+
+/** Without this, nothing else in a manifest can be placed. */
+export function readIdentity(root: XmlElement): Identity {
+  if (root.name !== 'manifest') throw new FormatError('its root element is not <manifest>');
+  const [packageName, splitName] = [rawText(root, 'package'), rawText(root, 'split')];
+  if (!packageName) throw new FormatError('it names no package');
+  if ([packageName, splitName].includes(DAMAGED_TEXT))
+    throw new FormatError('the name of its package or split is damaged');
+  enforce('nameLength', Math.max(packageName.length, splitName?.length ?? 0));
+  return { packageName, splitName };
+}
+
+export function qualify(name: string, packageName: string): string {
+  if (name.startsWith('.')) return packageName + name;
+  return name === '' || name.includes('.') ? name : `${packageName}.${name}`;
+}
+
 const fullVersionCode = (code: number | null, major: number | null) =>
   major ? String(BigInt(major) * BigInt(2 ** 32) + BigInt(code ?? 0)) : (code?.toString() ?? null);
 
@@ -35,7 +58,7 @@ export function readSdk(elements: XmlElement[], read: AttributeReader): Pick<App
 export function readAppDetails(
   root: XmlElement,
   topLevel: XmlElement[],
-  packageName: string,
+  { packageName, splitName }: Identity,
   read: AttributeReader,
 ): AppDetails {
   const [application] = childrenNamed(root, 'application');
@@ -43,9 +66,9 @@ export function readAppDetails(
   const versionId = versionName.unread && read.textOrId(root, 'versionName');
   return {
     packageName: { value: packageName },
-    splitName: { value: rawText(root, 'split') },
+    splitName: { value: splitName },
     label: read.text(application, 'label'),
-    versionName: versionId ? { value: versionId } : versionName,
+    versionName: versionId && versionId !== DAMAGED_TEXT ? { value: versionId } : versionName,
     versionCode: withParts(
       [read.integer(root, 'versionCode'), read.integer(root, 'versionCodeMajor')],
       fullVersionCode,

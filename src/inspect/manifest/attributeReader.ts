@@ -1,5 +1,4 @@
 import { FormatError } from '../../formats/errors';
-import { enforce } from '../../formats/limits';
 import { ANDROID_NAMESPACE, androidAttribute, type AndroidAttribute } from '../../formats/resources/androidAttributes';
 import type { XmlAttribute, XmlElement } from '../../formats/resources/binaryXml';
 import type { ResourceTable } from '../../formats/resources/resourceTable';
@@ -30,11 +29,7 @@ export function rawText(element: XmlElement, name: 'package' | 'split' | 'name')
   const attribute =
     element.attributes.find((each) => each.name === name && isReadRaw(element, each)) ??
     (name === 'name' ? androidAttribute(element, name) : undefined);
-  const text = attribute?.raw ?? attribute?.text;
-  if (attribute?.type === ValueType.string && text === null)
-    throw new FormatError(`the text of its "${name}" is damaged`);
-  enforce('nameLength', text?.length ?? 0);
-  return text || null;
+  return (attribute && (attribute.raw ?? (attribute.type === ValueType.string && formatValue(attribute)))) || null;
 }
 
 const asText = (value: ResourceValue) => value.text ?? formatValue(value);
@@ -56,7 +51,7 @@ export class AttributeReader {
     return this.read(element, name, asText);
   }
 
-  /** Like `text`, but what is unread shows as its id. */
+  /** Like `text`, but a reference that leads nowhere shows as its id, and damaged text as a mark. */
   textOrId(element: Element, name: AndroidAttribute): string | null {
     const { value, unread } = this.text(element, name);
     const attribute = androidAttribute(element, name);

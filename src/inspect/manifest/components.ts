@@ -1,6 +1,7 @@
 import type { AndroidAttribute } from '../../formats/resources/androidAttributes';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
 import type { Capability, ComponentType, Declared, DeclaredComponent, IntentFilter } from '../model';
+import { qualify, type Identity } from './appDetails';
 import { rawText, type AttributeReader } from './attributeReader';
 
 const TYPE_OF_ELEMENT = new Map<string, ComponentType>([
@@ -34,11 +35,6 @@ const PATH_FORMS: [AndroidAttribute, string, string][] = [
   ['pathAdvancedPattern', '', ''],
 ];
 
-export function qualify(name: string, packageName: string): string {
-  if (name.startsWith('.')) return packageName + name;
-  return name === '' || name.includes('.') ? name : `${packageName}.${name}`;
-}
-
 function readFilter(filter: XmlElement, read: AttributeReader): IntentFilter {
   const names = (tag: string) => childrenNamed(filter, tag).flatMap((element) => rawText(element, 'name') ?? []);
   const data = childrenNamed(filter, 'data');
@@ -65,7 +61,7 @@ function capabilityOf(permission: Declared<string>, filters: IntentFilter[]): Ca
 
 export function readComponents(
   application: XmlElement | undefined,
-  { packageName, splitName }: { packageName: string; splitName: string | null },
+  { packageName, splitName }: Identity,
   read: AttributeReader,
 ): DeclaredComponent[] {
   return (application?.children ?? []).flatMap((element) => {

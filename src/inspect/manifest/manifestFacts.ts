@@ -1,11 +1,10 @@
-import { FormatError } from '../../formats/errors';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
 import type { AppDetails, Declared, DeclaredComponent, DeclaredPermission, Permission } from '../model';
 import type { Listing } from '../part';
 import { readDeclaredPermissions, readRequests } from '../permissions/requests';
 import { effectiveSdk } from './androidVersions';
-import { readAppDetails, readSdk } from './appDetails';
-import { rawText, type AttributeReader } from './attributeReader';
+import { readAppDetails, readIdentity, readSdk } from './appDetails';
+import type { AttributeReader } from './attributeReader';
 import { readComponents } from './components';
 import type { ComponentDefaults } from './reach';
 import { readRequirements, type Requirement } from './requirements';
@@ -25,15 +24,13 @@ export interface ManifestFacts {
 }
 
 export function readManifestFacts(root: XmlElement, read: AttributeReader): ManifestFacts {
-  if (root.name !== 'manifest') throw new FormatError('its root element is not <manifest>');
-  const packageName = rawText(root, 'package');
-  if (!packageName) throw new FormatError('it names no package');
+  const identity = readIdentity(root);
   const [application] = childrenNamed(root, 'application');
   // Android passes over a second application's tag, and reads its children as the manifest's own.
   const topLevel = root.children.flatMap((child) =>
     child.name === 'application' && child !== application ? child.children : child,
   );
-  const details = readAppDetails(root, topLevel, packageName, read);
+  const details = readAppDetails(root, topLevel, identity, read);
   const sdkSoFar = readSdk(topLevel.slice(0, Math.max(0, topLevel.indexOf(application))), read);
   return {
     details,
@@ -41,7 +38,7 @@ export function readManifestFacts(root: XmlElement, read: AttributeReader): Mani
     requirements: readRequirements(topLevel, application, read),
     permissions: readRequests(topLevel, read),
     declaredPermissions: readDeclaredPermissions(topLevel, read),
-    components: readComponents(application, { packageName, splitName: details.splitName.value ?? null }, read),
+    components: readComponents(application, identity, read),
     componentDefaults: {
       permission: read.text(application, 'permission'),
       enabled: read.boolean(application, 'enabled'),
