@@ -3,6 +3,7 @@ import { StorageError } from '../inspect/open/storage';
 import { awakeDuring } from './androidAwake';
 import { androidCache, downloadInTheWay } from './androidCache';
 import { pickAndroidFolder } from './androidFolder';
+import { androidUnzip } from './androidUnzip';
 import { commonDevice, pickDocument } from './common';
 import type { Device } from './types';
 
@@ -25,6 +26,7 @@ async function sizeOf(uri: string): Promise<number | null> {
 export const device: Device = {
   ...commonDevice,
   cache: androidCache,
+  unzip: androidUnzip,
   pickFolder: pickAndroidFolder,
   pause: () => awakeDuring(nextIdle),
   downloadInTheWay,

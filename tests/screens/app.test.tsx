@@ -61,11 +61,11 @@ test('every screen of the sample is drawn, and leaving it empties the cache', as
   await tap('Try a sample');
   const visits: [(string | RegExp)[], string | RegExp][] = [
     [[/^Permissions,/], 'Take photos and record video.'],
-    [[/^Manifest,/, 'XML'], /android:versionCode/],
-    [[/^Manifest,/, /MainActivity/, /Open its class/], 'public final class'],
+    [[/^Manifest components,/, 'XML'], /android:versionCode/],
+    [[/^Manifest components,/, /MainActivity/, /Open its class/], 'public final class'],
     [[/^16KB,/], /max-page-size/],
     [[/^DEX files,/, /^classes2.dex/], 'Holds'],
-    [[/^DEX files,/, /Which libraries/, 'Search classes'], 'Find a class'],
+    [[/^DEX files,/, 'Search classes'], 'Find a class'],
     [[/^Included files,/, /Expansion data/], 'Total size'],
     [[/^Files,/], 'manifest.json'],
   ];
@@ -283,7 +283,7 @@ test('a cancelled folder pick leaves the sheet as it was', async () => {
 
 test('a clipboard that cannot take the XML says so', async () => {
   await open();
-  await tap(/^Manifest,/, 'XML', 'Copy XML');
+  await tap(/^Manifest components,/, 'XML', 'Copy XML');
   expect(device.clipboard).toContain('android.permission.CAMERA');
   device.clipboardCapacity = 10;
   await tap('Copy XML');
