@@ -1,6 +1,7 @@
 import { ASN1, Stream } from '@lapo/asn1js';
 import { fromCodeUnits } from '../bytes';
 import { FormatError } from '../errors';
+import { enforce } from '../limits';
 
 // prettier-ignore
 export const TAG = {
@@ -11,8 +12,6 @@ export const TAG = {
 // Numeric, printable, Teletex, IA5, visible and general strings. Java reads Teletex as Latin-1 too.
 const ONE_BYTE_STRINGS = [0x12, 0x13, 0x14, 0x16, 0x1a, 0x1b];
 const END_OF_CONTENTS = 0;
-// A signature with a chain of certificates and a timestamp has a few hundred.
-const MAX_ELEMENTS = 5000;
 const MAX_OID_BYTES = 64;
 const UTF8 = new TextDecoder('utf-8', { ignoreBOM: true });
 
@@ -22,11 +21,11 @@ export const malformed = (): FormatError => new FormatError('its certificate dat
 interface Encoding {
   bytes: Uint8Array;
   stream: Stream;
-  elementsLeft: number;
+  elementsRead: number;
 }
 
 function readHeader(encoding: Encoding): { tag: number; length: number | null } {
-  if (encoding.elementsLeft-- <= 0) throw new FormatError(`it is over the limit of ${MAX_ELEMENTS} ASN.1 elements`);
+  enforce('asn1Elements', ++encoding.elementsRead);
   try {
     return { tag: encoding.stream.get(), length: ASN1.decodeLength(encoding.stream) };
   } catch {
@@ -46,7 +45,7 @@ export class Asn1Element {
 
   static of(bytes: Uint8Array): Asn1Element {
     if (bytes.length === 0) throw malformed();
-    return new Asn1Element({ bytes, stream: new Stream(bytes, 0), elementsLeft: MAX_ELEMENTS }, 0, bytes.length);
+    return new Asn1Element({ bytes, stream: new Stream(bytes, 0), elementsRead: 0 }, 0, bytes.length);
   }
 
   private constructor(

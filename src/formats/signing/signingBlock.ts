@@ -14,8 +14,6 @@ const MAGIC = 'APK Sig Block 42';
 const SIZE_BYTES = 8;
 const ID_BYTES = 4;
 const FOOTER_BYTES = SIZE_BYTES + MAGIC.length;
-// A store adds a few of its own, and each costs a read.
-const MAX_PAIRS = 256;
 
 const wrongSizes = () => new FormatError('its sizes do not agree');
 
@@ -40,7 +38,7 @@ export async function forEachScheme(
   const pairs = await locatePairs(source, directoryOffset);
   const taken = new Set<BlockScheme>();
   for (let at = 0, count = 0; pairs && at < pairs.size; count++) {
-    if (count === MAX_PAIRS) throw new FormatError(`it is over the limit of ${MAX_PAIRS} values in a signing block`);
+    enforce('signingBlockValues', count + 1);
     const header = viewOf(await readRange(pairs, at, SIZE_BYTES + ID_BYTES));
     const value = windowOn(pairs, at + header.byteLength, uint64At(header, 0) - ID_BYTES);
     const scheme = SCHEME_BY_ID.get(header.getUint32(SIZE_BYTES, true));

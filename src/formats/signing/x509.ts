@@ -1,9 +1,5 @@
-import { FormatError } from '../errors';
 import { enforce } from '../limits';
 import { Asn1Element, TAG } from './asn1';
-
-// One with a key of 16,384 bits takes under 5 KB.
-const MAX_CERTIFICATE_KB = 64;
 
 // As keytool prints them.
 const NAME_KEYS: Record<string, string | undefined> = {
@@ -38,11 +34,7 @@ export interface CertificateFacts {
   validUntil: string | null;
 }
 
-export function checkCertificateSize({ length }: Uint8Array): void {
-  if (length > MAX_CERTIFICATE_KB * 1024) {
-    throw new FormatError(`it is over the limit of ${MAX_CERTIFICATE_KB} KB for a certificate`);
-  }
-}
+export const checkCertificateSize = ({ length }: Uint8Array): void => enforce('certificateBytes', length);
 
 export function readName(name: Asn1Element): NameField[] {
   enforce('nameLength', name.content.length);

@@ -40,8 +40,6 @@ const ANY_DENSITY = 0xfffe;
 export const MEDIUM_DENSITY = 160;
 /** Of the screen that an icon is made for. */
 export const PIXELS_PER_DP = 3;
-// Some formats are decoded whole before they are scaled down, at four bytes a pixel.
-const MAX_PIXELS = 25_000_000;
 
 /** As on Android, the name says which files are XML. */
 export const isXmlFile = ({ value }: Piece): boolean => value.text?.endsWith('.xml') ?? false;
@@ -79,8 +77,7 @@ export class IconReader {
   }
 
   spendPixels(pixels: number): void {
-    if ((this.pixels += pixels) > MAX_PIXELS)
-      throw new FormatError(`it is over the limit of ${MAX_PIXELS} pixels in an icon`);
+    enforce('iconPixels', (this.pixels += pixels));
   }
 
   /** The best of what a value can lead to that `accepts` takes. */
