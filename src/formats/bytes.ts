@@ -103,4 +103,6 @@ export function fromModifiedUtf8(bytes: Uint8Array): string {
   return fromCodeUnits(units.subarray(0, length));
 }
 
+export const toBase64 = (bytes: Uint8Array): string => btoa(fromCodeUnits(bytes));
+
 export const hex32 = (value: number): string => `0x${(value >>> 0).toString(16).padStart(8, '0')}`;

@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { toBase64 } from '../../formats/bytes';
 import { childrenNamed, type XmlElement } from '../../formats/resources/binaryXml';
 import { readBitmapHeader } from '../../formats/resources/bitmapHeader';
 import { drawableAttribute, type DrawableAttribute } from '../../formats/resources/drawableAttributes';
@@ -52,7 +52,7 @@ async function readBitmap(reader: IconReader, piece: Piece, box?: Box): Promise<
   const header = readBitmapHeader(bytes);
   drawnOnlyIf(header && header.width > 0 && header.height > 0);
   reader.spendPixels(header.width * header.height);
-  const uri = `data:${header.mimeType};base64,${fromByteArray(bytes)}`;
+  const uri = `data:${header.mimeType};base64,${toBase64(bytes)}`;
   return { kind: 'bitmap', uri, box: box ?? fitted(PLAIN_SIZE, header.width, header.height), alpha: 1, tint: null };
 }
 

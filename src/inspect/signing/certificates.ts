@@ -1,7 +1,8 @@
 import { sha1 } from '@noble/hashes/legacy.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { toByteArray } from 'base64-js';
+import { toBase64 } from '../../formats/bytes';
 import type { Job } from '../../formats/job';
 import { checkCertificateSize, readCertificate, type CertificateFacts } from '../../formats/signing/x509';
 
@@ -18,7 +19,7 @@ const readByJob = new WeakMap<Job, Map<string, Certificate>>();
 export function certificateOf(bytes: Uint8Array, job: Job): Certificate {
   checkCertificateSize(bytes);
   const known = readByJob.get(job) ?? new Map<string, Certificate>();
-  const base64 = fromByteArray(bytes);
+  const base64 = toBase64(bytes);
   const certificate = known.get(base64) ?? { ...readCertificate(bytes), base64, sha256: bytesToHex(sha256(bytes)) };
   readByJob.set(job, known.set(base64, certificate));
   return certificate;
