@@ -1,7 +1,7 @@
 import { MemoryDevice } from '../../src/device/memory';
 import { flagsOf } from '../../src/DexFileFlags';
 import { describeAbsence, describeBuild, describeDuplicate } from '../../src/DexWords';
-import { ownNamespace, type TreeOptions } from '../../src/inspect/dex/classRows';
+import { mainNamespace, type TreeOptions } from '../../src/inspect/dex/classRows';
 import { countIn, fullestTable } from '../../src/inspect/dex/dexFiles';
 import type { IndexView } from '../../src/inspect/dex/indexView';
 import {
@@ -21,6 +21,7 @@ import { writeApk, writeSplit } from '../../support/writers/apk';
 import { noise } from '../../support/writers/byteWriter';
 import { writeDex, writeDexContainer } from '../../support/writers/dex';
 import { writeZip } from '../../support/writers/zip';
+import { ownNamespaces } from '../../src/inspect/libraries/ownNamespaces';
 
 const ALL: TreeOptions = { file: null, withReferenced: false, sort: 'name' };
 const labelsOf = (view: IndexView, path: string | null, options?: Partial<TreeOptions>) =>
@@ -301,7 +302,7 @@ describe('the tree', () => {
   test('finds the app’s own namespace, also under a variant’s suffix', async () => {
     const { index, view } = await indexOf(TWO_FILES);
     const names = ['org.example.app', 'org.example.app.debug', 'org.example.other', ''];
-    expect(names.map((name) => ownNamespace(index.tree, name))).toEqual([
+    expect(names.map((name) => mainNamespace(index.tree, ownNamespaces(name, [])))).toEqual([
       'org.example.app',
       'org.example.app',
       null,

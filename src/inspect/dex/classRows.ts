@@ -172,10 +172,8 @@ export function* treeRows(version: TreeVersion, namespace: Namespace, options: T
   }
 }
 
-/** Where the app's own code is. A build variant often adds a last part to the package name, such as ".debug". */
-export function ownNamespace(tree: ClassTree, packageName: string): string | null {
-  if (packageName && tree.namespaceAt(packageName)?.amounts(tree.size).classes) return packageName;
-  const parent = packageName.slice(0, Math.max(0, packageName.lastIndexOf('.')));
-  const hasClasses = tree.namespaceAt(parent)?.runs.some(({ amounts }) => amounts.classes > 0);
-  return parent.includes('.') && hasClasses ? parent : null;
+/** Of the places where the app's own code may be, the one with the most classes. */
+export function mainNamespace(tree: ClassTree, own: string[]): string | null {
+  const classesIn = (path: string) => tree.namespaceAt(path)?.amounts(tree.size).classes ?? 0;
+  return own.filter(classesIn).sort((a, b) => classesIn(b) - classesIn(a))[0] ?? null;
 }

@@ -8,7 +8,7 @@ import { inOrder } from '../lists';
 import {
   classRow,
   inOrderOfUse,
-  ownNamespace,
+  mainNamespace,
   treeRows,
   type ClassRow,
   type TreeOptions,
@@ -19,6 +19,7 @@ import { searchClasses, type SearchResults } from './classSearch';
 import { compilerOf } from './dexFiles';
 import type { ClassTree } from './classTree';
 import type { Amounts } from './namespace';
+import { ownNamespacesOf } from '../libraries/libraryClues';
 
 export interface DexSummary {
   definedMethods: number;
@@ -75,7 +76,7 @@ export class IndexView {
       size: tree.size,
       files,
       firstUnread: unread < 0 ? Infinity : unread,
-      ownPath: ownNamespace(tree, report.details.packageName.value ?? ''),
+      ownPath: mainNamespace(tree, ownNamespacesOf(report)),
     };
     this.duplicateCount = tree.duplicates.length;
     this.gaps = [...report.dexFiles.gaps, ...gapsOf(files.map((file) => this.summaryOf(file)))];
