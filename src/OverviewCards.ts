@@ -69,7 +69,7 @@ export function cardsOf(report: PackageReport): Card[] {
   const abis = installation.abis.length > 0 ? countOf(installation.abis.length, 'ABI') : null;
   const cards: Card[] = [
     { route: 'Permissions', label: 'Permissions', ...permissionsFace(totals) },
-    { route: 'Manifest', label: 'Manifest', ...faceOf(components, ...reach) },
+    { route: 'Manifest', label: 'Manifest components', ...faceOf(components, ...reach) },
     { route: 'NativeLibraries', label: '16KB', ...pageSizeFace(report, totals) },
     { route: 'DexFiles', label: 'DEX files', ...dexFace(report, totals) },
     { route: 'NativeLibraries', label: 'Native libraries', ...faceOf(totals.nativeLibs, abis) },

@@ -9,6 +9,7 @@ import { renderManifestXml } from '../src/inspect/manifest/manifestXml';
 import { archiveOf, newJob } from './engine';
 import { seededRandom } from './writers/byteWriter';
 import { writeZip } from './writers/zip';
+import { withSigningBlock } from './writers/signing';
 
 type Random = () => number;
 type Part = { path: string; data: Uint8Array };
@@ -16,7 +17,9 @@ type Part = { path: string; data: Uint8Array };
 const EDGE_VALUES = [
   0, 1, 3, 8, 0x7f, 0x80, 0xff, 0x7fff, 0x8000, 0xffff, 0x10000, 0x7fffffff, 0x80000000, 0xfffffffe, 0xffffffff,
 ];
-const IS_PARSED = /^AndroidManifest|\.(arsc|dex|so|apk)$|^manifest\.json$|ic_launcher/;
+const IS_PARSED = /\.(xml|arsc|dex|so|apk|json|properties|textproto|version|RSA|DSA|EC|SF)$|ic_launcher/;
+const SIGNING_BLOCK = 'the signing block';
+const BLOCK_FOOTER_BYTES = 24;
 
 const below = (random: Random, limit: number) => Math.floor(random() * limit);
 
@@ -46,6 +49,11 @@ async function partsOf(bytes: Uint8Array): Promise<Part[]> {
   const parts = [];
   for (const entry of entries)
     parts.push({ path: entry.path, data: new Uint8Array(await archive.readWhole(entry, 'dexBytes')) });
+  const end = archive.directory.offset;
+  if (Buffer.from(bytes.subarray(end - 16, end)).toString() === 'APK Sig Block 42') {
+    const size = Buffer.from(bytes.subarray(end - BLOCK_FOOTER_BYTES, end)).readUInt32LE() + 8;
+    parts.push({ path: SIGNING_BLOCK, data: bytes.slice(end - size, end) });
+  }
   return parts;
 }
 
@@ -62,16 +70,13 @@ export async function damagedPackage(
     ? (await damagedPackage(victim.data, seed + 1)).bytes
     : damage(victim.data, random);
   const stored = random() < 0.8;
-  return {
-    bytes: writeZip(
-      parts.map((part) => ({
-        ...part,
-        align: part.path.endsWith('.so') ? 16384 : 1,
-        stored: stored || part !== victim,
-      })),
-    ),
-    part: victim.path,
-  };
+  const block = parts.find(({ path }) => path === SIGNING_BLOCK);
+  const zip = writeZip(
+    parts
+      .filter((part) => part !== block)
+      .map((part) => ({ ...part, align: part.path.endsWith('.so') ? 16384 : 1, stored: stored || part !== victim })),
+  );
+  return { bytes: block ? withSigningBlock(zip, block.data) : zip, part: victim.path };
 }
 
 /** Runs everything that a screen would, and throws unless it ends in a report or a clear refusal. */

@@ -68,6 +68,7 @@ const appDex = () =>
       sampleClass(own('data/TrailStore'), ['all()Ljava/util/List; 260', `save(${own('data/Trail')})Z 380`]),
       sampleClass(own('data/TrailStore$Listener'), [`onTrailChanged(${own('data/Trail')})V 0 0x401`], { flags: 0x601 }),
       sampleClass(own('data/TrailProvider'), ['onCreate()Z 30'], { superclass: 'Landroid/content/ContentProvider;' }),
+      sampleClass('Lnet/example/gpx/Point;', ['<init>()V 8']),
       sampleClass(own('map/Terrain'), ['<clinit>()V 12 8', 'heightAt(DD)F 0 0x109', 'slope(DD)F 120 9']),
     ],
   });
@@ -84,6 +85,14 @@ const libraryDex = () =>
           `draw(Landroid/graphics/Canvas;)V ${300 + 160 * i}`,
         ]),
       ),
+      ...[
+        'okhttp3/OkHttpClient',
+        'okhttp3/Request',
+        'androidx/core/app/ActivityCompat',
+        'androidx/room/RoomDatabase',
+        'com/google/firebase/analytics/FirebaseAnalytics',
+      ].map((name, i) => sampleClass(`L${name};`, ['<init>()V 8', `build()V ${640 - 90 * i}`])),
+      sampleClass('Lnet/example/gpx/Point;', ['<init>()V 8']),
       ...['GpxReader', 'GpxWriter'].map((name) =>
         sampleClass(`Lnet/example/gpx/${name};`, ['<init>()V 8', 'close()V 220']),
       ),
@@ -160,12 +169,14 @@ function baseApk(): Uint8Array {
       { path: 'assets/trails/ridge.json', data: '{ "name": "Ridge", "lengthKm": 12.4 }\n' },
       ...TRAIL_NOTES_ICON.files(resource),
       { path: 'resources.arsc', data: table.bytes, stored: true, align: 4 },
+      { path: 'META-INF/androidx.core_core.version', data: '1.13.1\n' },
+      { path: 'META-INF/androidx.room_room-runtime.version', data: '2.6.1\n' },
       ...buildRecordFiles('8.7.3', '2.1.0', '5a3c9e1f7b2d4c6a8e0f1b3d5c7a9e2f4b6d8c01'),
     ],
   });
 }
 
-/** An XAPK, since only a bundle has something for every screen. Its debug key and one failing library are on purpose. */
+/** An XAPK, since only a bundle has something for every screen. Its debug key, failing library and duplicate class are on purpose. */
 export function writeSamplePackage(): Uint8Array {
   const libraries = (abi: string, is64bit: boolean) => ({
     path: `config.${abi.replace('-', '_')}.apk`,

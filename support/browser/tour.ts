@@ -18,7 +18,7 @@ export async function tourSample(app: AppDriver, visit: (screen: string) => Prom
   await app.tap(/^Permissions,/);
   await stop('permissions', 'android.permission.CAMERA');
   await app.back();
-  await app.tap(/^Manifest,/);
+  await app.tap(/^Manifest components,/);
   await stop('manifest', 'Activities');
   await app.tap(/MainActivity launcher/);
   await stop('component', 'Actions');
@@ -33,6 +33,14 @@ export async function tourSample(app: AppDriver, visit: (screen: string) => Prom
 
   await app.tap(/^DEX files,/);
   await stop('dex-files', /Built with D8/);
+  await app.tap(/^Libraries/);
+  await stop('dex-libraries', 'OkHttp');
+  await app.tap(/^OkHttp/);
+  await stop('dex-library', 'okhttp3');
+  await app.back(2);
+  await app.tap(/^Defined more than once/);
+  await stop('dex-duplicates', /copies$/);
+  await app.back();
   await app.tap(/^classes\.dex/);
   await stop('dex-file', 'Holds');
   await app.back();

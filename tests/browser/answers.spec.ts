@@ -75,7 +75,7 @@ test('a very long version name leaves the cards in view, and is copied whole', a
 });
 
 test('the Summary is filtered, and a component shows its links and leads to its class', async ({ app }) => {
-  await app.tap('Try a sample', 'Manifest, 6, 4 exported, 3 unguarded');
+  await app.tap('Try a sample', 'Manifest components, 6, 4 exported, 3 unguarded');
   await app.page.getByRole('switch', { name: 'Only exported' }).click();
   await expect(app.button(/PhotoActivity/)).toHaveCount(0);
   await app.field('Filter components').fill('trails.example');
@@ -93,7 +93,7 @@ test('the XML is searched with next and previous, keeps its place, and wraps bet
     element('activity', { name: nameOf(i) }, intentFilter('a.B')),
   );
   await app.open(signed({ components }));
-  await app.tap(/^Manifest,/, 'XML');
+  await app.tap(/^Manifest components,/, 'XML');
   await app.field('Find in XML').fill('needle');
   for (const [step, count, number] of [
     [null, 1, 70],
@@ -154,7 +154,7 @@ test('what could not be read is Unknown on every card and screen, with its cause
   await app.open({ name: 'a.apks', bytes: writeZip([{ path: 'base.apk', data: writeApk().subarray(0, 200) }]) });
   for (const name of ['Installs on', 'Signed by', 'Min SDK', 'Debuggable', 'ABIs'])
     await expect(app.button(`${name} Unknown`)).toBeVisible();
-  for (const card of ['Permissions', 'Manifest', '16KB', 'DEX files', 'Native libraries']) {
+  for (const card of ['Permissions', 'Manifest components', '16KB', 'DEX files', 'Native libraries']) {
     await app.tap(`${card}, Unknown`);
     await expect(app.text(/base.apk.*cut short/)).toBeVisible();
     await app.back();

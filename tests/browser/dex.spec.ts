@@ -86,7 +86,7 @@ test('scrolls to the end of thousands of renamed classes, and says that names ma
     name: 'app.apk',
     bytes: writeApk({ components, files: [{ path: 'classes.dex', data: dexOf([...new Set(names)]) }] }),
   });
-  await app.tap(/^Manifest,/, /Gone/, /Open its class/);
+  await app.tap(/^Manifest components,/, /Gone/, /Open its class/);
   await expect(app.text(/^No DEX file here defines org.example.app.Gone.*renamed/)).toBeVisible();
   await app.back(3);
   await app.tap(/^DEX files,/, /^Packages/);

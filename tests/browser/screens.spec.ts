@@ -19,7 +19,7 @@ test('a manifest that cannot be decoded leaves the other screens working, and is
   await expect(app.text('broken.apk').first()).toBeVisible();
   for (const [card, sign] of [
     ['Permissions, Unknown', 'Manifest could not be decoded'],
-    ['Manifest, Unknown', 'Manifest could not be decoded'],
+    ['Manifest components, Unknown', 'Manifest could not be decoded'],
     ['16KB, OK', 'liba.so'],
     ['DEX files, 0', 'No code'],
   ]) {
@@ -83,7 +83,7 @@ test('the XML view is cut at 2 MB, says so, and draws only what is in view', asy
     element('activity', { name: `A${i}`, label: 'x'.repeat(600) }),
   );
   await app.open(asFile(writeApk({ components })));
-  await app.tap(/^Manifest,/, 'XML');
+  await app.tap(/^Manifest components,/, 'XML');
   await expect(app.text(/truncated/)).toBeVisible();
   expect(await page.getByText('<activity').count()).toBeLessThan(60);
 });
@@ -91,7 +91,7 @@ test('the XML view is cut at 2 MB, says so, and draws only what is in view', asy
 test('the XML view scrolls to the end of a long manifest', async ({ app, page }) => {
   const components = Array.from({ length: 700 }, (_, i) => element('activity', { name: `A${i}` }));
   await app.open(asFile(writeApk({ components })));
-  await app.tap(/^Manifest,/, 'XML');
+  await app.tap(/^Manifest components,/, 'XML');
   await page.mouse.move(200, 600);
   const scrollAndLook = () => page.mouse.wheel(0, 100_000).then(() => app.text('</manifest>').count());
   await expect.poll(scrollAndLook, { intervals: [100] }).toBe(1);

@@ -18,6 +18,8 @@ test.each(Object.keys(packages))('every damaged form of %s ends in a report or a
     // One bad part never takes the others with it.
     if (part !== 'AndroidManifest.xml') expect(report?.permissions).toEqual(sound.permissions);
     if (!part.endsWith('.dex')) expect(report?.dexFiles.map((file) => file.classCount)).toEqual([2, 4]);
+    if (!/signing block|^META-INF\/CERT/.test(part)) expect(report?.signers).toEqual(sound.signers);
+    if (!/ic_launcher|Manifest|arsc/.test(part)) expect(report?.iconPath).toBe(sound.iconPath);
     if (!part.endsWith('.so')) expect(report?.pageSizeVerdict).toBe('ok');
   }
   expect([...outcomes].sort()).toEqual(['read', 'refused', 'warned']);
