@@ -25,8 +25,10 @@ export const sourceOf = (bytes: Uint8Array): ByteSource => ({
   read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
 });
 
+export const cutShort = (): FormatError => new FormatError('it is cut short');
+
 export function checkRange(offset: number, length: number, size: number): void {
-  if (!(offset >= 0 && length >= 0 && offset + length <= size)) throw new FormatError('it is cut short');
+  if (!(offset >= 0 && length >= 0 && offset + length <= size)) throw cutShort();
 }
 
 export function readRange(source: ByteSource, offset: number, length: number): Promise<Uint8Array> {

@@ -41,6 +41,9 @@ export const isFrameworkAttribute = (id: number): boolean => id >>> 16 === FRAME
 
 /** Finds an attribute by its id, as Android does. */
 export function androidAttribute(element: XmlElement | undefined, name: AndroidAttribute): XmlAttribute | undefined {
-  const id = attributeId(name);
-  return element?.attributes.find((attribute) => attribute.id === id);
+  const attributes = element?.attributes ?? [];
+  const id = FRAMEWORK_ATTRIBUTE + ATTRIBUTE_IDS[name];
+  // Most look-ups find nothing, and without a JIT a callback for each attribute would double their cost.
+  for (let i = 0; i < attributes.length; i++) if (attributes[i].id === id) return attributes[i];
+  return undefined;
 }

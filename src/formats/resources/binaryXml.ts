@@ -10,6 +10,7 @@ const END_ELEMENT = 0x0103;
 const TEXT = 0x0104;
 const LAST_NODE_TYPE = 0x017f;
 const RESOURCE_MAP = 0x0180;
+const NO_STRING = 0xffffffff;
 
 // Field offsets in an element's body and in an attribute.
 const ELEMENT = { name: 4, firstAttribute: 8, attributeBytes: 10, attributeCount: 12 };
@@ -57,12 +58,12 @@ export function parseBinaryXml(bytes: Uint8Array): XmlDocument {
     const text = type === ValueType.string ? stringOf(data) : null;
     return {
       id: ids && ids.body + nameIndex * 4 + 4 <= ids.end ? view.getUint32(ids.body + nameIndex * 4, true) : 0,
-      namespace: stringAt(at + ATTRIBUTE.namespace),
+      namespace: stringOf(view.getUint32(at + ATTRIBUTE.namespace, true)),
       name: stringOf(nameIndex) ?? '',
       type,
       data,
       text,
-      raw: text !== null && rawIndex === data ? text : stringOf(rawIndex),
+      raw: rawIndex === NO_STRING ? null : text !== null && rawIndex === data ? text : stringOf(rawIndex),
     };
   }
 

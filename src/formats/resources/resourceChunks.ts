@@ -1,6 +1,6 @@
-import { checkRange, fromCodeUnits, fromModifiedUtf8, halvesOf, viewOf } from '../bytes';
+import { cutShort, fromCodeUnits, fromModifiedUtf8, halvesOf, viewOf } from '../bytes';
 import { FormatError } from '../errors';
-import { enforce } from '../limits';
+import { LIMITS, overLimit } from '../limits';
 
 export const STRING_POOL = 0x0001;
 export const CHUNK_HEADER_BYTES = 8;
@@ -17,20 +17,25 @@ export interface Chunk {
 }
 
 export function chunkAt(view: DataView, start: number, parentEnd: number): Chunk {
-  checkRange(start, CHUNK_HEADER_BYTES, parentEnd);
-  const headerBytes = view.getUint16(start + 2, true);
+  if (start + CHUNK_HEADER_BYTES > parentEnd) throw cutShort();
+  const typeAndHeader = view.getUint32(start, true);
+  const headerBytes = typeAndHeader >>> 16;
   const size = view.getUint32(start + 4, true);
   if (headerBytes < CHUNK_HEADER_BYTES || size < headerBytes) throw new FormatError('a chunk has an impossible size');
-  checkRange(start, size, parentEnd);
-  return { type: view.getUint16(start, true), start, body: start + headerBytes, end: start + size };
+  if (start + size > parentEnd) throw cutShort();
+  return { type: typeAndHeader & 0xffff, start, body: start + headerBytes, end: start + size };
 }
 
 /** Each chunk is checked only when `visit` has asked for it, by returning true for the one before. */
 export function visitChunks(view: DataView, parent: Chunk, visit: (chunk: Chunk) => boolean): void {
+  const { end } = parent;
   // Some tools pad the end with zeros.
-  for (let at = parent.body, count = 1; at + CHUNK_HEADER_BYTES <= parent.end && view.getUint32(at + 4, true) !== 0;) {
-    const chunk = chunkAt(view, at, parent.end);
-    enforce('chunks', count++);
+  for (
+    let at = parent.body, left = LIMITS.chunks.max;
+    at + CHUNK_HEADER_BYTES <= end && view.getUint32(at + 4) !== 0;
+  ) {
+    if (left-- === 0) throw overLimit('chunks');
+    const chunk = chunkAt(view, at, end);
     if (!visit(chunk)) return;
     at = chunk.end;
   }
@@ -50,7 +55,7 @@ export class StringPool {
   private readonly stringsStart: number;
   private readonly decoded = new Map<number, string | null>();
   private units: Uint16Array | undefined;
-  private charactersRead = 0;
+  private charactersLeft = LIMITS.poolCharacters.max;
 
   constructor(
     private readonly bytes: Uint8Array,
@@ -73,7 +78,7 @@ export class StringPool {
       this.decoded.set(index, text);
     }
     // Repeats count too: one long string named many times is how a small file becomes a huge report.
-    enforce('poolCharacters', (this.charactersRead += text?.length ?? 0));
+    if (text !== null && (this.charactersLeft -= text.length) < 0) throw overLimit('poolCharacters');
     return text;
   }
 
