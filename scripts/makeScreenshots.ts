@@ -10,7 +10,7 @@ const IN_README = [
   'permissions-light',
   'native-libraries-light',
   'dex-files-dark',
-  'dex-file-dark',
+  'dex-libraries-dark',
   'dex-class-dark',
 ];
 const SETTLE_MS = 350;

@@ -22,7 +22,7 @@ test('goes from Overview to a package, a class and its superclass, and finds a c
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('org.example.trailnotes.BaseActivity');
 
   await app.back(3);
-  await expect(app.button(/^com\.example\.charts/)).toBeVisible();
+  await expect(app.button(/^net\.example\.gpx/)).toBeVisible();
   await page.getByRole('switch', { name: 'Show referenced classes' }).click();
   await expect(app.button(/^android 3 method refs Referenced only/)).toBeVisible();
 
