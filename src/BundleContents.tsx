@@ -19,9 +19,8 @@ export function BundleContents({ navigation }: ScreenProps<'BundleContents'>) {
         opens
         title={entry.path}
         tone="accent"
-        value={formatSize(entry.sizeBytes)}
         details={[
-          splitName && `Split name: ${splitName}`,
+          formatSize(entry.sizeBytes) + (splitName ? ` · Split name: ${splitName}` : ''),
           aside && describeAside(aside),
           isObb && 'Expansion data. Tap to extract it.',
         ]}

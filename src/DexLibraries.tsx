@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LibraryFrame, LibraryGaps, useLibraries, type Libraries } from './DexLibraryFrame';
 import { LibraryPage, OtherCodePage } from './DexLibraryPage';
 import { LibraryRow, OtherCodeRow } from './DexLibraryRow';
@@ -14,7 +14,6 @@ import { EmptyState } from './ui/EmptyState';
 import { Figures } from './ui/Figures';
 import { useBackStep } from './ui/Hooks';
 import { copyLines } from './ui/Notices';
-import { Pill } from './ui/Pill';
 import { Row } from './ui/Row';
 import { RowList, section } from './ui/RowList';
 import { HeaderAction } from './ui/Screen';
@@ -52,7 +51,7 @@ export function DexLibrariesRow() {
   const { value, note } = describeCount(groups.length, libraries);
   const pills = (['advertising', 'analytics'] as const).flatMap((kind) => {
     const count = ofKind(libraries, kind).length;
-    return count > 0 ? <Pill key={kind} text={`${formatCount(count)} ${kind}`} tone="caution" /> : [];
+    return count > 0 ? ({ text: `${formatCount(count)} ${kind}`, tone: 'caution' } as const) : [];
   });
   const [largest] = groups;
   const more = groups.length > 1 ? ` and ${formatCount(groups.length - 1)} more` : '';
@@ -62,12 +61,10 @@ export function DexLibrariesRow() {
       icon="appstore"
       tone="accent"
       title="Libraries"
-      value={note ? `${value} ${note}` : value}
-      details={[largest && pills.length === 0 && largest.name + more]}
+      pills={pills}
+      details={[[note ? `${value} ${note}` : value, largest && largest.name + more].filter(Boolean).join(' · ')]}
       onPress={() => navigation.navigate('DexLibraries', { packageId })}
-    >
-      {pills.length > 0 && <View style={styles.pills}>{pills}</View>}
-    </Row>
+    />
   );
 }
 
@@ -185,7 +182,3 @@ export function DexLibraries({ route }: ScreenProps<'DexLibraries'>) {
   if (other) return <OtherCodePage which={other} libraries={libraries} />;
   return group ? <LibraryPage group={group} libraries={libraries} /> : <LibraryList libraries={libraries} />;
 }
-
-const styles = StyleSheet.create({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-});

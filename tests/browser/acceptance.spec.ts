@@ -59,10 +59,10 @@ test('check 5: an XAPK lists its base, two splits and OBB, and the base opens', 
   await app.open({ name: 'game.xapk', bytes: writeZip(Object.entries(files).map(([path, data]) => ({ path, data }))) });
   await app.tap('Included files, 4');
   for (const row of [
-    /^two.apk.* base$/,
-    /^one.apk.* split .*config.en$/,
-    /^three.apk.* split .*config.x86_64$/,
-    /^main.obb 4 B OBB/,
+    /^two.apk base \d+ B$/,
+    /^one.apk split .*config.en$/,
+    /^three.apk split .*config.x86_64$/,
+    /^main.obb OBB 4 B/,
   ]) {
     await expect(app.button(row)).toBeVisible();
   }

@@ -40,7 +40,7 @@ const APP = apkOf(
 
 test('lists advertising and analytics first, and shares that add up', async ({ app, page }) => {
   await app.open(APP);
-  await app.tap(/^DEX files,/, /^Libraries 4 found 1 advertising 1 analytics/);
+  await app.tap(/^DEX files,/, /^Libraries 1 advertising 1 analytics 4 found/);
   await expect(app.button(/^Unknown code 10% 1 class/)).toBeVisible();
   await expect(app.text(/^Code being here does not show that it runs.* 20% of the code is renamed/)).toBeVisible();
   const lines = await linesOnScreen(page);
@@ -57,7 +57,7 @@ test('lists advertising and analytics first, and shares that add up', async ({ a
 
 test('opens a family, a part with what it was found by, and its package', async ({ app }) => {
   await app.open(APP);
-  await app.tap(/^DEX files,/, /^Libraries 4 found/, /^AndroidX 20%.* 2 parts/, /^Room 2\.6\.1/);
+  await app.tap(/^DEX files,/, /^Libraries .*4 found/, /^AndroidX 20%.* 2 parts/, /^Room 2\.6\.1/);
   await expect(app.text('Found by a build record and class names.')).toBeVisible();
   await expect(app.text('META-INF/androidx.room_room-runtime.version')).toBeVisible();
   await app.tap(/^androidx\.room 10%/);
@@ -68,7 +68,7 @@ test('opens a family, a part with what it was found by, and its package', async 
 
 test('searches inside families, and Back leaves the search', async ({ app }) => {
   await app.open(APP);
-  await app.tap(/^DEX files,/, /^Libraries 4 found/, 'Search libraries');
+  await app.tap(/^DEX files,/, /^Libraries .*4 found/, 'Search libraries');
   await app.field('Search libraries').fill('storage');
   await expect(app.button(/^AndroidX Room 2\.6\.1/)).toBeVisible();
   await expect(app.button(/^OkHttp/)).toBeHidden();
