@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 import type { ManifestXml } from './inspect/manifest/manifestXml';
 import { SummaryRow, summaryRows, type SummaryItem } from './ManifestSummary';
-import { XmlFind, XmlLine } from './ManifestXml';
+import { useXmlRoom, XmlFind, XmlLine } from './ManifestXml';
 import { findsIn } from './ManifestXmlSpans';
 import { MissingRows, NothingFound, Unread } from './PackageGaps';
 import { PackageScreen, usePackage } from './PackageScreen';
@@ -41,6 +41,7 @@ export function Manifest() {
   const [onlyExported, setOnlyExported] = useState(false);
   // `isFollowed` ends when the view is left, so that coming back returns to where it was and not to the match.
   const [find, setFind] = useState({ query: '', position: 0, isFollowed: false });
+  const room = useXmlRoom();
   const isXml = view === 'xml';
   const xml = isXml ? opened.manifestXml() : null;
   const lines = xml?.lines ?? NO_LINES;
@@ -114,7 +115,7 @@ export function Manifest() {
         empty={isXml ? undecoded : noComponents}
         renderRow={(row, index) =>
           typeof row === 'string' ? (
-            <XmlLine line={row} query={find.query} isCurrent={index === current} />
+            <XmlLine {...room} line={row} query={find.query} isCurrent={index === current} />
           ) : (
             <SummaryRow item={row} />
           )

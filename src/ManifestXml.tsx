@@ -1,7 +1,7 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { formatCount } from './inspect/text';
+import { formatCount, visibleText } from './inspect/text';
 import { indentOf, spansOf } from './ManifestXmlSpans';
 import { SERIES_COLORS } from './Palette';
 import { themedStyles } from './Theme';
@@ -16,26 +16,45 @@ const MARGIN = 8;
 const INDENT_WIDTH = 4;
 const MAX_INDENT = 16;
 
-export function XmlLine({ line, query, isCurrent }: { line: string; query: string; isCurrent: boolean }) {
-  const styles = useStyles();
+/** What lines wrap by. */
+export interface XmlRoom {
+  width: number;
+  fontScale: number;
+}
+
+export function useXmlRoom(): XmlRoom {
   const { width, fontScale } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
+  return { width: width - left - right, fontScale };
+}
+
+interface LineProps extends XmlRoom {
+  line: string;
+  query: string;
+  isCurrent: boolean;
+}
+
+// A screen holds dozens, and the list draws them again at each step of its layout.
+export const XmlLine = memo(function XmlLine({ line, query, isCurrent, width, fontScale }: LineProps) {
+  const styles = useStyles();
   // The indent is padding, so that a wrapped line keeps it.
   const paddingLeft = MARGIN + Math.min(indentOf(line), MAX_INDENT) * INDENT_WIDTH;
-  const columns = Math.floor((width - left - right - paddingLeft - MARGIN) / (CHARACTER_WIDTH * fontScale));
+  const columns = Math.floor((width - paddingLeft - MARGIN) / (CHARACTER_WIDTH * fontScale));
+  const foundStyle = isCurrent ? styles.current : styles.found;
   return (
     <AppText variant="code" selectable style={{ paddingLeft }}>
-      {spansOf(clipped(line), columns, query).map(({ text, kind, isFound, startsLine }, i) => (
-        <Fragment key={i}>
-          {startsLine && <Text>{'\n'}</Text>}
-          <AppText variant="inherit" style={[styles[kind], isFound && (isCurrent ? styles.current : styles.found)]}>
-            {text}
-          </AppText>
-        </Fragment>
-      ))}
+      {spansOf(clipped(line), columns, query).map(({ text, kind, isFound, startsLine }, i) => {
+        const style = isFound ? foundStyle : kind !== 'plain' && styles[kind];
+        return (
+          <Fragment key={i}>
+            {startsLine && '\n'}
+            {style ? <Text style={style}>{visibleText(text)}</Text> : visibleText(text)}
+          </Fragment>
+        );
+      })}
     </AppText>
   );
-}
+});
 
 interface FindProps {
   query: string;
@@ -72,7 +91,6 @@ export function XmlFind({ query, onChange, position, count, onStep }: FindProps)
 const useStyles = themedStyles(({ colors, scheme, tones, onTone }) => ({
   tag: { color: SERIES_COLORS[0][scheme] },
   value: { color: SERIES_COLORS[1][scheme] },
-  plain: {},
   found: { color: colors.onSurface, backgroundColor: colors.surfaceVariant },
   current: { color: onTone, backgroundColor: tones.accent },
   steps: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
