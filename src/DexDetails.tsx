@@ -1,22 +1,22 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { Bar } from './ui/Bar';
 import { Callout } from './ui/Callout';
 import { androidNeededFor, flagsOf } from './DexFileFlags';
 import { DexMappingRow } from './DexMappingRow';
 import { IndexProgress, useDexIndex, useIndexing, usePreferred } from './DexIndexing';
 import { DexSectionsBar } from './DexSectionsBar';
-import { EmptyState } from './ui/EmptyState';
 import { Facts } from './ui/Facts';
 import { Figures } from './ui/Figures';
 import type { DexHeader, DexTableName } from './formats/dex/dexHeader';
 import type { CompilerMarker } from './formats/dex/dexMarkers';
+import type { Job } from './formats/job';
 import { STORED } from './formats/zip/zipDirectory';
-import { useLoaded } from './ui/Hooks';
 import { fullestCount, isDesugaredLibrary, REFERENCE_LIMIT, totalCount } from './inspect/dex/dexFiles';
 import type { DexSummary } from './inspect/dex/indexView';
 import type { DexFile } from './inspect/model';
 import { formatCount, formatShare, formatSize, sentence } from './inspect/text';
-import { PackageScreen, usePackage } from './PackageScreen';
+import { NotInThisApp } from './PackageGaps';
+import { PackageScreen, useJob, usePackage } from './PackageScreen';
 import { Page } from './ui/Page';
 import type { ScreenProps } from './Routes';
 import { Row } from './ui/Row';
@@ -56,16 +56,7 @@ function LimitRow({
 
 function ChecksumRow({ file }: { file: DexFile }) {
   const index = useDexIndex();
-  const { opened } = usePackage();
-  const check = useMemo(
-    () => (onLeave: (stop: () => void) => void) => {
-      const job = opened.newJob();
-      onLeave(() => job.cancel());
-      return index.checksumHolds(file, job);
-    },
-    [opened, index, file],
-  );
-  const holds = useLoaded(check);
+  const holds = useJob(useCallback((job: Job) => index.checksumHolds(file, job), [index, file]));
   if (!holds) return <Row title="Checksum" value="Checking…" />;
   if (holds.fault) return <Row title="Checksum" value="Unknown" details={[sentence(holds.fault)]} />;
   if (holds.value)
@@ -127,11 +118,7 @@ export function DexDetails({ route, navigation }: ScreenProps<'DexDetails'>) {
   if (!file) {
     return (
       <PackageScreen title="DEX file">
-        <EmptyState
-          icon="file-unknown"
-          title="Not part of this app"
-          hint="Another APK of the bundle turned out to be the one that counts."
-        />
+        <NotInThisApp />
       </PackageScreen>
     );
   }

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { describeExport, describeGuards, linksOf, REACH_EXPLANATIONS, reachPill } from './ComponentWords';
 import { splitName } from './inspect/dex/javaNames';
 import type { Component, IntentFilter } from './inspect/model';
+import { NotInThisApp } from './PackageGaps';
 import { PackageScreen, usePackage } from './PackageScreen';
 import type { ScreenProps } from './Routes';
 import { AppText } from './ui/AppText';
-import { EmptyState } from './ui/EmptyState';
 import { copyValue } from './ui/Notices';
 import { QualifiedName } from './ui/QualifiedName';
 import { Row } from './ui/Row';
@@ -72,15 +72,7 @@ export function ManifestComponent({ route, navigation }: ScreenProps<'ManifestCo
       <RowList
         rows={rows}
         header={header}
-        empty={
-          component ? null : (
-            <EmptyState
-              icon="file-unknown"
-              title="Not part of this app"
-              hint="Another APK of the bundle turned out to be the one that counts."
-            />
-          )
-        }
+        empty={component ? null : <NotInThisApp />}
         renderRow={(text) => (
           <Row
             title={

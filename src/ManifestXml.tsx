@@ -6,9 +6,8 @@ import { indentOf, spansOf } from './ManifestXmlSpans';
 import { SERIES_COLORS } from './Palette';
 import { themedStyles } from './Theme';
 import { AppText, clipped } from './ui/AppText';
-import { Icon, type IconName } from './ui/Icon';
+import { IconAction } from './ui/IconAction';
 import { SearchField } from './ui/SearchField';
-import { Touchable } from './ui/Touchable';
 
 const CHARACTER_WIDTH = 7.25;
 const MARGIN = 8;
@@ -67,11 +66,6 @@ interface FindProps {
 
 export function XmlFind({ query, onChange, position, count, onStep }: FindProps) {
   const styles = useStyles();
-  const stepper = (icon: IconName, label: string, step: 1 | -1) => (
-    <Touchable aria-label={label} disabled={count === 0} onPress={() => onStep(step)} style={styles.stepper}>
-      <Icon name={icon} size={18} />
-    </Touchable>
-  );
   return (
     <View>
       <SearchField label="Find in XML" value={query} onChange={onChange} />
@@ -80,8 +74,8 @@ export function XmlFind({ query, onChange, position, count, onStep }: FindProps)
           <AppText aria-live="polite" style={styles.count}>
             {count > 0 ? `${formatCount(position + 1)} of ${formatCount(count)}` : 'No matches'}
           </AppText>
-          {stepper('up', 'Previous match', -1)}
-          {stepper('down', 'Next match', 1)}
+          <IconAction icon="up" label="Previous match" disabled={count === 0} onPress={() => onStep(-1)} />
+          <IconAction icon="down" label="Next match" disabled={count === 0} onPress={() => onStep(1)} />
         </View>
       )}
     </View>
@@ -95,5 +89,4 @@ const useStyles = themedStyles(({ colors, scheme, tones, onTone }) => ({
   current: { color: onTone, backgroundColor: tones.accent },
   steps: { flexDirection: 'row', alignItems: 'center', paddingLeft: 16, paddingRight: 4 },
   count: { flex: 1 },
-  stepper: { alignItems: 'center', justifyContent: 'center' },
 }));

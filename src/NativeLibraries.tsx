@@ -1,5 +1,6 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Job } from './formats/job';
 import { groupBy } from './inspect/lists';
 import type { PackageReport, PageSizeVerdict } from './inspect/model';
 import { is64bitAbi, worstFirst } from './inspect/native/nativeLibs';
@@ -9,12 +10,11 @@ import { reportTotals } from './inspect/totals';
 import { NativeLibraryRow } from './NativeLibraryRow';
 import { failureLines, VERDICTS } from './NativeLibraryWords';
 import { describeUnchecked, MissingRows, NothingFound } from './PackageGaps';
-import { describePartial, PackageScreen, usePackage } from './PackageScreen';
+import { describePartial, PackageScreen, useJob, usePackage } from './PackageScreen';
 import { describeTotal, totalWithNoun } from './PartWords';
 import { AppText } from './ui/AppText';
 import { Callout } from './ui/Callout';
 import { Figures } from './ui/Figures';
-import { useLoaded } from './ui/Hooks';
 import { copyLines } from './ui/Notices';
 import { RowList, section } from './ui/RowList';
 import { HeaderAction } from './ui/Screen';
@@ -70,15 +70,8 @@ export function NativeLibraries() {
       failing: sorted.filter(({ verdict }) => verdict === 'not_aligned'),
     };
   }, [nativeLibs]);
-  const readNdks = useMemo(
-    () => (onLeave: (stop: () => void) => void) => {
-      const job = opened.newJob();
-      onLeave(() => job.cancel());
-      return readNdkVersions(opened.archive(job), failing);
-    },
-    [opened, failing],
-  );
-  const ndks = useLoaded(complete && failing.length > 0 ? readNdks : null)?.value;
+  const readNdks = useCallback((job: Job) => readNdkVersions(opened.archive(job), failing), [opened, failing]);
+  const ndks = useJob(complete && failing.length > 0 ? readNdks : null)?.value;
 
   const copy = () =>
     copyLines(

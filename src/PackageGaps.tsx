@@ -1,4 +1,4 @@
-import type { Gap, Listing } from './inspect/part';
+import { leadingGap, type Gap, type Listing } from './inspect/part';
 import { nameSome, sentence } from './inspect/text';
 import { describeGap } from './PartWords';
 import { Callout } from './ui/Callout';
@@ -13,13 +13,24 @@ export function Unread({ title, gap }: { title: string; gap: Gap }) {
   return <EmptyState icon="file-exclamation" title={title} hint={gap.apk ? describeGap(gap) : sentence(gap.cause)} />;
 }
 
+/** For a page that was opened while its bundle was still being read. */
+export function NotInThisApp() {
+  return (
+    <EmptyState
+      icon="file-unknown"
+      title="Not part of this app"
+      hint="Another APK of the bundle turned out to be the one that counts."
+    />
+  );
+}
+
 /** The empty state of a list. It says that there is nothing only where all was read. */
 export function NothingFound({
   listing,
   unreadTitle,
   ...none
 }: EmptyStateProps & { listing: Listing<unknown>; unreadTitle: string }) {
-  const gap: Gap | undefined = listing.gaps.find(({ waiting }) => waiting) ?? listing.gaps[0];
+  const gap = leadingGap(listing.gaps);
   return gap ? <Unread title={unreadTitle} gap={gap} /> : <EmptyState {...none} />;
 }
 

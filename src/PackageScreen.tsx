@@ -1,6 +1,7 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
 import { ThemeProvider } from 'react-native-paper';
-import { useLive } from './ui/Hooks';
+import type { Job } from './formats/job';
+import { useLive, useLoaded, type Load, type Loaded } from './ui/Hooks';
 import { shownDetails } from './inspect/bundle/xapkManifest';
 import type { PackageReport } from './inspect/model';
 import type { OpenPackage } from './inspect/open/openPackage';
@@ -31,6 +32,24 @@ export function usePackage(): { opened: OpenPackage; report: PackageReport; pack
   const opened = useContext(PackageContext);
   if (!opened) throw new Error('This screen has no package.');
   return { opened, report: useLive(opened.report), packageId: opened.id };
+}
+
+export type Work<T> = (job: Job) => Promise<T>;
+
+/** Runs memoised `work` as a job of the package, which stops when the work changes or the screen is left. */
+export function useJob<T>(work: Work<T> | null, onProgress?: (fraction: number) => void): Loaded<T> | null {
+  const { opened } = usePackage();
+  const load = useMemo<Load<T> | null>(
+    () =>
+      work &&
+      ((onLeave) => {
+        const job = opened.newJob(onProgress);
+        onLeave(() => job.cancel());
+        return work(job);
+      }),
+    [opened, work, onProgress],
+  );
+  return useLoaded(load);
 }
 
 export function titleOf(report: PackageReport, opened: OpenPackage): string {

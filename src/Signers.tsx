@@ -5,7 +5,7 @@ import { sha1Of } from './inspect/signing/certificates';
 import type { Signer } from './inspect/signing/signers';
 import { formatShare, formatSize, nameSome, sentence } from './inspect/text';
 import { MissingRows, NothingFound } from './PackageGaps';
-import { PackageScreen, usePackage } from './PackageScreen';
+import { PackageScreen, useJob, usePackage, type Work } from './PackageScreen';
 import { CopyRow, HashRow } from './SignerRows';
 import {
   describeDay,
@@ -18,7 +18,6 @@ import {
 } from './SignerWords';
 import { Bar } from './ui/Bar';
 import { Callout } from './ui/Callout';
-import { useLoaded } from './ui/Hooks';
 import { Row } from './ui/Row';
 import { RowList } from './ui/RowList';
 import { SectionTitle } from './ui/SectionTitle';
@@ -53,18 +52,12 @@ function Certificate({ signer, title }: { signer: Signer; title: string }) {
 /** The screen holds this, since a row is unmounted when it scrolls away. */
 function useFileHash() {
   const { opened } = usePackage();
-  const [run, setRun] = useState<{ load: Parameters<typeof useLoaded<string>>[0] } | null>(null);
+  const [run, setRun] = useState<{ work: Work<string> } | null>(null);
   const [fraction, setFraction] = useState(0);
-  const hash = useLoaded(run && run.load);
+  const hash = useJob(run && run.work, setFraction);
   const start = () => {
     setFraction(0);
-    setRun({
-      load: (onLeave) => {
-        const job = opened.newJob(setFraction);
-        onLeave(() => job.cancel());
-        return sha256Of(opened.archive(job).source, job);
-      },
-    });
+    setRun({ work: (job) => sha256Of(opened.archive(job).source, job) });
   };
   return { hash, fraction: run && fraction, start, stop: () => setRun(null) };
 }

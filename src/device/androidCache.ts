@@ -5,14 +5,16 @@ import { StorageError, type Cache } from '../inspect/open/storage';
 import { awakeDuring } from './androidAwake';
 import { isOutOfSpace, writerTo, writing } from './androidWriter';
 
+export const CACHE_FOLDER = 'packages';
+
 function folder(): Directory {
   // Android may empty the cache at any time, so this is made each time that it is needed.
-  const directory = new Directory(Paths.cache, 'packages');
+  const directory = new Directory(Paths.cache, CACHE_FOLDER);
   writing(() => directory.create({ idempotent: true, intermediates: true }));
   return directory;
 }
 
-const fileNamed = (name: string) => new File(Paths.cache, 'packages', name);
+const fileNamed = (name: string) => new File(Paths.cache, CACHE_FOLDER, name);
 
 let download: Promise<void> | null = null;
 

@@ -27,6 +27,9 @@ export const mapPart = <T, U>(part: Part<T>, map: (value: T) => U): Part<U> =>
 
 export const gapsOf = (parts: Part<unknown>[]): Gap[] => parts.flatMap((part) => part.unread ?? []);
 
+/** The gap that speaks for the rest. While any is waiting, the answer may still come. */
+export const leadingGap = (gaps: Gap[]): Gap | undefined => gaps.find(({ waiting }) => waiting) ?? gaps[0];
+
 /** A value that needs all of these parts, and is unread if any of them is. */
 export function withParts<T extends unknown[], U>(
   parts: [...{ [K in keyof T]: Part<T[K]> }],

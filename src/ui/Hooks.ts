@@ -12,8 +12,10 @@ export function useLive<State, Value = State>(store: StoreApi<State>, pick?: (st
 
 export type Loaded<T> = { value: T; fault?: undefined } | { value?: undefined; fault: string };
 
+export type Load<T> = (onLeave: (stop: () => void) => void) => Promise<T>;
+
 /** Runs `load` whenever it changes, so memoise it. Null until there is an answer. */
-export function useLoaded<T>(load: ((onLeave: (stop: () => void) => void) => Promise<T>) | null): Loaded<T> | null {
+export function useLoaded<T>(load: Load<T> | null): Loaded<T> | null {
   const [answer, setAnswer] = useState<{ load: unknown; loaded: Loaded<T> }>();
   useEffect(() => {
     let stop: (() => void) | undefined;

@@ -1,4 +1,5 @@
 import { Inflate } from 'fflate';
+import { lastAtMost } from '../bisect';
 import type { ByteSource } from '../bytes';
 import { FormatError, messageOf } from '../errors';
 import type { Job } from '../job';
@@ -66,13 +67,7 @@ export class InflatingSource implements ByteSource {
 
   /** The last kept chunk that starts at or before this offset. */
   private keptAt(offset: number): number {
-    let low = 0;
-    for (let high = this.kept.length - 1; low < high;) {
-      const middle = (low + high + 1) >>> 1;
-      if (this.keptStarts[middle] <= offset) low = middle;
-      else high = middle - 1;
-    }
-    return low;
+    return lastAtMost(this.kept.length, (place) => this.keptStarts[place], offset);
   }
 
   private createInflate(): Inflate {

@@ -3,7 +3,7 @@ import type { DexHeader } from '../../formats/dex/dexHeader';
 import type { DexTables } from '../../formats/dex/dexTables';
 import type { Job } from '../../formats/job';
 import { enforce, LIMITS } from '../../formats/limits';
-import { lastAtMost } from './bisect';
+import { lastAtMost } from '../../formats/bisect';
 import { binaryName, looksRenamed, searchable, splitName } from './javaNames';
 import { addAmounts, Namespace, noAmounts, type Run } from './namespace';
 

@@ -2,7 +2,7 @@ import type { CompilerMarker } from '../../formats/dex/dexMarkers';
 import type { DexSection } from '../../formats/dex/dexSections';
 import type { Job } from '../../formats/job';
 import type { DexFile, PackageReport } from '../model';
-import { gapsOf, listingOf, mapPart, totalOf, type Gap, type Part, type Total } from '../part';
+import { gapsOf, leadingGap, listingOf, mapPart, totalOf, type Gap, type Part, type Total } from '../part';
 import { compareText } from '../text';
 import { inOrder } from '../lists';
 import {
@@ -122,7 +122,7 @@ export class IndexView {
   /** Of a namespace with all below it. A null path is the top, and the empty one the unnamed namespace. */
   totalsAt(path: string | null, file: DexFile | null = null): TreeTotals {
     const amounts = this.at(path)?.amounts(this.version.size, file && this.files.indexOf(file));
-    const gap = file ? this.summaryOf(file).unread : this.firstGap;
+    const gap = file ? this.summaryOf(file).unread : leadingGap(this.gaps);
     const total = (key: keyof Amounts) => floored(amounts?.[key] ?? 0, gap);
     return {
       classes: total('classes'),
@@ -148,7 +148,7 @@ export class IndexView {
 
   /** How many classes are defined more than once. */
   get duplicates(): Total {
-    return floored(this.duplicateCount, this.firstGap);
+    return floored(this.duplicateCount, leadingGap(this.gaps));
   }
 
   /** Each of those by its name, as the definition that Android uses. */
@@ -164,10 +164,6 @@ export class IndexView {
 
   search(text: string, job: Job, show?: (early: SearchResults) => void): Promise<SearchResults> {
     return searchClasses(this.version, text, job, show);
-  }
-
-  private get firstGap(): Gap | undefined {
-    return this.gaps.find(({ waiting }) => waiting) ?? this.gaps[0];
   }
 
   private at(path: string | null) {

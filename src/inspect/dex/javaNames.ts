@@ -68,9 +68,11 @@ export function binaryName(descriptor: string): string {
   return name + '[]'.repeat(depth);
 }
 
+/** The namespace that holds a class or another namespace. At the top it is empty. */
+export const parentOf = (name: string): string => name.slice(0, Math.max(0, name.lastIndexOf('.')));
+
 export function splitName(name: string): { namespace: string; simpleName: string } {
-  const dot = name.lastIndexOf('.');
-  return { namespace: name.slice(0, Math.max(0, dot)), simpleName: name.slice(dot + 1) };
+  return { namespace: parentOf(name), simpleName: name.slice(name.lastIndexOf('.') + 1) };
 }
 
 /** A type as source code has it. A renamed class keeps its namespace, which is all that tells it apart. */

@@ -1,4 +1,4 @@
-import { lastAtMost } from './bisect';
+import { lastAtMost } from '../../formats/bisect';
 import type { TreeVersion } from './classRows';
 import type { Shard } from './classTree';
 import { isWithin, type Namespace } from './namespace';

@@ -1,4 +1,5 @@
-import { libraryTable, parentOf, type Claim, type Library } from './libraryTable';
+import { parentOf } from '../dex/javaNames';
+import { libraryTable, type Claim, type Library } from './libraryTable';
 
 export const OWN = 'own';
 

@@ -1,6 +1,7 @@
 import type { Artifact } from './artifacts';
 import { Attribution, OWN } from './attribution';
-import { libraryTable, parentOf, type Library } from './libraryTable';
+import { parentOf } from '../dex/javaNames';
+import { libraryTable, type Library } from './libraryTable';
 import { nativeOwner } from './nativeOwner';
 import { ownNamespaces } from './ownNamespaces';
 

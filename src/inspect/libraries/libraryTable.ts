@@ -1,3 +1,4 @@
+import { parentOf } from '../dex/javaNames';
 import type { LibraryKind, LibraryLines } from './kinds';
 import { ADS_AND_ANALYTICS } from './table/adsAndAnalytics';
 import { ANDROID } from './table/android';
@@ -36,9 +37,6 @@ export interface Claim {
   /** Whether the namespaces below are claimed too. */
   deep: boolean;
 }
-
-/** The namespace that holds a class or another namespace. At the top it is empty. */
-export const parentOf = (name: string): string => name.slice(0, Math.max(0, name.lastIndexOf('.')));
 
 /** Names that are given whole, or by how they begin. */
 class NamePatterns {

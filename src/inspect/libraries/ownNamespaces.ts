@@ -1,4 +1,5 @@
-import { libraryTable, parentOf } from './libraryTable';
+import { parentOf } from '../dex/javaNames';
+import { libraryTable } from './libraryTable';
 
 // As in com.example.app. Fewer parts name a maker or a host, not one product.
 const PRODUCT_DEPTH = 3;
