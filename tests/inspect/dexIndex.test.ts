@@ -297,6 +297,7 @@ describe('the tree', () => {
     expect(labelsOf(view, '').length).toBe(view.totalsAt('').classes.value);
     expect((await indexOf(TWO_FILES)).view.looksObfuscated).toBe(false);
     expect(['a', 'a0$b', 'R', 'R$id', '-$$Lambda$1', 'Main$a'].filter(looksRenamed)).toEqual(['a', 'a0$b']);
+    expect(['A', 'Z9', 'zza', 'App', 'Log$1', 'Xff'].filter(looksRenamed)).toEqual(['A', 'Z9', 'zza']);
   });
 
   test('finds the app’s own namespace, also under a variant’s suffix', async () => {

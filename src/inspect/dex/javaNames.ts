@@ -44,8 +44,11 @@ export const isSynthetic = ({ flags }: { flags: number }): boolean => (flags & S
 export function looksRenamed(simpleName: string): boolean {
   const dollar = simpleName.indexOf('$');
   const outerLength = dollar > 0 ? dollar : simpleName.length;
+  if (outerLength > 3) return false;
+  // People write App and Log. A shrinker comes to such names only after thousands of shorter ones, which give it away.
+  if (outerLength === 3 && /^[A-Z]/.test(simpleName)) return false;
   // R holds the resource ids, and -$$Lambda is the compiler's.
-  return outerLength <= 3 && !/^[R-](?:\$|$)/.test(simpleName);
+  return !/^[R-](?:\$|$)/.test(simpleName);
 }
 
 /** In lower case, with `$` as a dot, and as long as it was: only İ would grow. */
