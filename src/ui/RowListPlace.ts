@@ -9,7 +9,7 @@ const ROWS_ABOVE = 8;
 const ROOM_ABOVE = 96;
 // One a frame. A row moves while those above it are measured, and a scroll can come before the room for it does.
 // Arriving adds the rows above, which at the list's very end can leave it a little short again.
-const STEPS = ['aim', 'aim', 'aim', 'aim', 'aim', 'aim', 'arrive', 'wait', 'wait', 'wait', 'aim'] as const;
+const STEPS = ['aim', 'aim', 'aim', 'aim', 'aim', 'aim', 'arrive', 'wait', 'wait', 'wait', 'catchUp'] as const;
 
 type List<T> = RefObject<FlashListRef<T> | null>;
 
@@ -90,8 +90,10 @@ type ListPlace = ReturnType<typeof useListPlace>;
 export function useScrollTo<T>(list: List<T>, { start, from, arrive }: ListPlace, isDrawn: boolean): void {
   const step = useEffectEvent((name: (typeof STEPS)[number], { row, past }: Position) => {
     if (name === 'arrive') arrive();
-    if (name === 'aim')
-      list.current?.scrollToOffset({ offset: Math.max(0, topOf(list, row - from) + past), animated: false });
+    const offset = Math.max(0, topOf(list, row - from) + past);
+    // A list that is already past it was scrolled on by the user.
+    const isShort = (list.current?.getAbsoluteLastScrollOffset() ?? 0) < offset;
+    if (name === 'aim' || (name === 'catchUp' && isShort)) list.current?.scrollToOffset({ offset, animated: false });
   });
   useLayoutEffect(() => {
     const { position } = start;

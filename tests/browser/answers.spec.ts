@@ -163,3 +163,28 @@ test('what could not be read is Unknown on every card and screen, with its cause
   await app.open(signed({ application: { debuggable: reference(0x7f010000) } }));
   await expect(app.button('Debuggable Unknown')).toBeVisible();
 });
+
+test('scrolling on just after a jump to a match is not undone', async ({ app, page }) => {
+  const nameOf = (i: number) => `org.example.${i % 150 === 70 ? 'Needle' : 'Hay'}Activity${i}`;
+  await app.open(
+    signed({ components: Array.from({ length: 400 }, (_, i) => element('activity', { name: nameOf(i) })) }),
+  );
+  await app.tap(/^Manifest components,/, 'XML');
+  await app.field('Find in XML').fill('needle');
+  await expect(app.text('Activity70"')).toBeInViewport();
+  // Counted in frames, to land between the list's arrival and its last correction.
+  await page.getByRole('button', { name: 'Next match' }).evaluate(async (next: HTMLElement) => {
+    const frames = async (count: number) => {
+      while (count-- > 0) await new Promise(requestAnimationFrame);
+    };
+    await frames(20);
+    next.click();
+    await frames(9);
+    const lists = [...document.querySelectorAll('div')].filter((div) => div.scrollTop > 0);
+    lists[lists.length - 1].scrollTop += 400;
+    await frames(20);
+  });
+  await expect(app.text('2 of 3')).toBeVisible();
+  await expect(app.text('Activity220"')).not.toBeInViewport({ timeout: 2000 });
+  await expect(page.getByText('HayActivity235')).toBeInViewport();
+});
